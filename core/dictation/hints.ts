@@ -1,0 +1,6 @@
+import type { Language } from '@/core/languages';
+
+export const speechHints = (language: Language): string[] =>
+  language === 'en'
+    ? ['diagnosis', 'recommend', 'buy', 'remind']
+    : ['diagnóstico', 'recomiendo', 'comprar', 'recordar'];

@@ -1,0 +1,16 @@
+import type { Day } from '@/core/days';
+import type { Language } from '@/core/languages';
+import type { RowOf, Section } from '@/core/records/draft';
+
+/** What it takes to read dictated words: dates count from the visit. */
+export type Setting = { visitDate: Day; language: Language };
+
+/** A stretch of the transcript, in characters. */
+export type Span = { start: number; end: number };
+
+/** What a row says, without its identity or its place in the transcript. */
+export type RowContent<S extends Section = Section> = {
+  [Each in S]: Omit<RowOf<Each>, 'id' | 'source'>;
+}[S];
+
+export type SortedRow = RowContent & { source: Span };
