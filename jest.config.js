@@ -7,7 +7,9 @@ const ALIASES = {
 const node = {
   displayName: 'node',
   testMatch: ['<rootDir>/{core,server,src,test}/**/*.test.ts'],
-  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // Fastify requires these two ES modules, which Node can do and Jest cannot.
+  transformIgnorePatterns: ['/node_modules/(?!(cookie|content-disposition)/)'],
   moduleNameMapper: ALIASES,
 };
 

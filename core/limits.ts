@@ -10,4 +10,10 @@ export const LIMITS = {
   rowsPerVisit: 1_000,
   hectares: 100_000,
   quantity: 1_000_000_000,
+  /** A JSON request, once decompressed. */
+  bodyBytes: 8 * 1024 * 1024,
+  photoBytes: 20 * 1024 * 1024,
+  photoPixels: 64_000_000,
+  /** A stored photo's longer side, in pixels. */
+  photoSide: 1600,
 } as const;

@@ -19,7 +19,11 @@ export const PROBLEMS = {
   notEmail: '{{field}} must look like name@example.com',
   notPhone:
     '{{field}} is not a number that can be called. Check it, or start with + and the country code',
+  tooBig: '{{field}} is too big: {{limit}} MB at most',
+  tooManyPixels: 'The photo is too big: {{limit}} megapixels at most',
+  notImage: 'The file is not a JPEG, PNG or WebP photo',
   wrongCredentials: 'Wrong email or password',
+  wrongPassword: 'Wrong password',
   emailTaken: 'This email already has an account',
   signInNeeded: 'Please sign in again',
   codeNotFound: 'Code not found',

@@ -1,0 +1,45 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, sql, SqliteDialect, type Dialect, type RawBuilder } from 'kysely';
+import pg from 'pg';
+import type { Settings } from '@/server/settings';
+import { migrate } from './migrate';
+import type { Db } from './tables';
+
+/** How long a write waits for another process, such as an operator's command. */
+const BUSY_MS = 10_000;
+
+async function open(dialect: Dialect, beginAlone: RawBuilder<unknown>): Promise<Db> {
+  const db: Db = new Kysely({ dialect });
+  try {
+    await migrate(db, beginAlone);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+export function openSqlite(file: string): Promise<Db> {
+  const database = new Sqlite(file, { timeout: BUSY_MS });
+  database.pragma('journal_mode = WAL');
+  // Without it, WAL mode acknowledges commits that a power cut would lose.
+  database.pragma('synchronous = FULL');
+  return open(new SqliteDialect({ database }), sql`begin immediate`);
+}
+
+function openPostgres(connectionString: string): Promise<Db> {
+  // Counts and sequence numbers come as numbers, as they do from SQLite.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: BUSY_MS });
+  // A dropped connection fails its own query and is replaced. Unheard, it would end the process.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  return open(new PostgresDialect({ pool }), sql`begin; select pg_advisory_xact_lock(1)`);
+}
+
+export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Db> {
+  if (DATABASE_URL) return openPostgres(DATABASE_URL);
+  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  return openSqlite(join(DATA_DIR, 'logbook.sqlite'));
+}

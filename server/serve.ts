@@ -1,0 +1,14 @@
+import { buildApp } from './app';
+import { webApp } from './http/web';
+import type { Services } from './services';
+
+/** Serves the API and the web app until the process is told to stop. */
+export async function serve(services: Services, webRoot: string): Promise<void> {
+  const app = await buildApp(services);
+  app.register(webApp, { root: webRoot });
+  const { HOST: host, PORT: port } = services.settings;
+  const stopped = new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
+  console.log(`Farm Logbook is running at ${await app.listen({ host, port })}`);
+  await stopped;
+  await app.close();
+}

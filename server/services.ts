@@ -1,0 +1,10 @@
+import type { Db } from './db/tables';
+import type { Settings } from './settings';
+
+/** What the routes and the operator's commands work with. */
+export type Services = {
+  db: Db;
+  settings: Settings;
+  /** Milliseconds since 1970. */
+  clock: () => number;
+};

@@ -1,0 +1,82 @@
+import type { Account, Role } from '@/core/accounts';
+import type { Farm } from '@/core/records/entities';
+import { buildApp } from '@/server/app';
+import { openDatabase, openSqlite } from '@/server/db/open';
+import { readSettings } from '@/server/settings';
+import { emptyStorage } from './storage';
+
+export const PASSWORD = 'correct horse';
+
+export type Member = { token: string; user: Account };
+export type TestServer = Awaited<ReturnType<typeof startServer>>;
+
+type Options = {
+  /** Where the clock stands until it is set. Without it, the clock is the real one until then. */
+  now?: number | string;
+  env?: Record<string, string>;
+};
+
+function settableClock(start?: number | string) {
+  let fixed = start === undefined ? undefined : new Date(start).getTime();
+  const now = () => fixed ?? Date.now();
+  return {
+    now,
+    set: (time: number | string) => void (fixed = new Date(time).getTime()),
+    advance: (milliseconds: number) => void (fixed = now() + milliseconds),
+  };
+}
+
+/** The real server on an empty database: in memory, unless the test run names a PostgreSQL. */
+export async function startServer({ now, env }: Options = {}) {
+  const storage = await emptyStorage();
+  const settings = readSettings({ LOG_LEVEL: 'error', ...storage.env, ...env });
+  const db = await (settings.DATABASE_URL ? openDatabase(settings) : openSqlite(':memory:'));
+  const clock = settableClock(now);
+  const services = { db, settings, clock: clock.now };
+  const app = await buildApp(services);
+  let people = 0;
+
+  /** One request, with no socket. */
+  async function call(method: 'GET' | 'POST', url: string, as?: { token: string }, body?: object) {
+    const headers = as ? { authorization: `Bearer ${as.token}` } : {};
+    const answer = await app.inject({ method, url, headers, body });
+    const isJson = String(answer.headers['content-type']).includes('json');
+    return { status: answer.statusCode, body: isJson ? answer.json() : answer.rawPayload };
+  }
+
+  async function succeed(url: string, as: Member | undefined, body: object) {
+    const answer = await call('POST', url, as, body);
+    if (answer.status !== 200) throw new Error(`${url}: ${answer.body.message}`);
+    return answer.body;
+  }
+
+  return {
+    app,
+    db,
+    services,
+    clock,
+    call,
+    /** Opens a loopback port and gives the address. */
+    listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
+    signUp(role: Role, fields: object = {}): Promise<Member> {
+      const name = `${role} ${++people}`;
+      const email = `${role}${people}@example.com`;
+      return succeed('/auth/signup', undefined, {
+        role,
+        name,
+        email,
+        password: PASSWORD,
+        ...fields,
+      });
+    },
+    signIn: ({ user }: Member): Promise<Member> =>
+      succeed('/auth/login', undefined, { email: user.email, password: PASSWORD }),
+    join: (owner: Member, adviser: Member, farmName = 'La Esperanza'): Promise<Farm> =>
+      succeed('/farms/join', owner, { code: adviser.user.inviteCode, farmName }),
+    async stop() {
+      await app.close();
+      await db.destroy();
+      await storage.remove();
+    },
+  };
+}
