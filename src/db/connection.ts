@@ -1,0 +1,84 @@
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+} from 'kysely';
+import { BOOLEAN_COLUMNS, JSON_COLUMNS, type Database } from './schema';
+
+export type SqlValue = string | number | null;
+type Row = Record<string, unknown>;
+
+/** All that the platform supplies. `all` also runs statements that return no rows. */
+export type SqliteConnection = {
+  all(sql: string, params: SqlValue[]): Promise<Row[]>;
+  exec(sql: string): Promise<void>;
+  close(): Promise<void>;
+};
+
+function encode(value: unknown): SqlValue {
+  if (typeof value === 'string' || typeof value === 'number') return value;
+  if (typeof value === 'boolean') return Number(value);
+  return value === null || value === undefined ? null : JSON.stringify(value);
+}
+
+function decode(rows: Row[]): Row[] {
+  for (const column of Object.keys(rows[0] ?? {})) {
+    const isJson = JSON_COLUMNS.includes(column);
+    if (!isJson && !BOOLEAN_COLUMNS.includes(column)) continue;
+    for (const row of rows) {
+      const value = row[column];
+      if (value !== null) row[column] = isJson ? JSON.parse(String(value)) : value === 1;
+    }
+  }
+  return rows;
+}
+
+/** Queries and transactions take turns, so no query lands inside another's transaction. */
+function queuedDriver(sqlite: SqliteConnection): Driver {
+  const connection: DatabaseConnection = {
+    executeQuery: async <R>({ sql, parameters }: CompiledQuery) => ({
+      rows: decode(await sqlite.all(sql, parameters.map(encode))) as R[],
+    }),
+    streamQuery() {
+      throw new Error('The logbook does not stream.');
+    },
+  };
+  let lastInLine = Promise.resolve();
+  let endTurn = (): void => {};
+
+  const acquireConnection = (): Promise<DatabaseConnection> =>
+    new Promise((begin) => {
+      lastInLine = lastInLine.then(
+        () =>
+          new Promise((end) => {
+            endTurn = end;
+            begin(connection);
+          }),
+      );
+    });
+
+  return {
+    init: async () => {},
+    acquireConnection,
+    releaseConnection: async () => endTurn(),
+    beginTransaction: () => sqlite.exec('BEGIN IMMEDIATE'),
+    commitTransaction: () => sqlite.exec('COMMIT'),
+    // On a full disk SQLite has rolled back already, and that first error is the one to report.
+    rollbackTransaction: () => sqlite.exec('ROLLBACK').catch(() => {}),
+    destroy: () => acquireConnection().then(() => sqlite.close().finally(endTurn)),
+  };
+}
+
+export const connect = (sqlite: SqliteConnection): Database =>
+  new Kysely({
+    dialect: {
+      createDriver: () => queuedDriver(sqlite),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });

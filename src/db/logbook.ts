@@ -1,0 +1,83 @@
+import { toInstant } from '@/core/days';
+import { runAction, type Action } from './action';
+import { connect, type SqliteConnection } from './connection';
+import { dropKey, readKey, writeKey } from './keyed';
+import { migrate } from './migrations';
+import type { Writer } from './rows';
+import type { Database, TableName } from './schema';
+
+export type { Action, SqliteConnection, TableName };
+
+type Listener = (tables: ReadonlySet<TableName>) => void;
+
+/** One account's database on this phone. */
+export type Logbook = {
+  /** For reads. Deleted records are still rows, with `deletedAt` set. */
+  db: Database;
+  /** Milliseconds, corrected by the server's clock as last heard. */
+  now(): number;
+  newId(): string;
+  act<T>(work: (action: Action) => Promise<T>): Promise<T>;
+  /** A transaction that queues nothing for the server. */
+  write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  scratch: {
+    get<T>(key: string): Promise<T | undefined>;
+    set(key: string, value: unknown): Promise<void>;
+    drop(key: string): Promise<void>;
+  };
+  /** Called after each commit, with the tables that it changed. */
+  onChange(listener: Listener): () => void;
+  correctClock(serverTime: number): Promise<void>;
+  close(): Promise<void>;
+};
+
+/** Less than this is the network's delay, and not worth a write. */
+const CLOCK_TOLERANCE_MS = 1_000;
+
+export async function openLogbook(
+  connection: SqliteConnection,
+  { newId, clock = Date.now }: { newId: () => string; clock?: () => number },
+): Promise<Logbook> {
+  try {
+    await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await migrate(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  const db = connect(connection);
+  const listeners = new Set<Listener>();
+  let clockError = (await readKey<number>(db, 'meta', 'clockError')) ?? 0;
+  const now = (): number => clock() - clockError;
+
+  async function write<T>(work: (writer: Writer) => Promise<T>): Promise<T> {
+    const changed = new Set<TableName>();
+    const result = await db.transaction().execute((trx) => work({ db: trx, changed }));
+    changed.delete('meta');
+    if (changed.size > 0) listeners.forEach((listener) => listener(changed));
+    return result;
+  }
+
+  return {
+    db,
+    now,
+    newId,
+    write,
+    act: (work) => write((writer) => runAction(writer, { now: toInstant(now()), newId }, work)),
+    scratch: {
+      get: (key) => readKey(db, 'scratch', key),
+      set: (key, value) => write((writer) => writeKey(writer, 'scratch', key, value)),
+      drop: (key) => write((writer) => dropKey(writer, 'scratch', key)),
+    },
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async correctClock(serverTime) {
+      if (Math.abs(now() - serverTime) < CLOCK_TOLERANCE_MS) return;
+      clockError = clock() - serverTime;
+      await write((writer) => writeKey(writer, 'meta', 'clockError', clockError));
+    },
+    close: () => db.destroy(),
+  };
+}
