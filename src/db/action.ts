@@ -15,6 +15,9 @@ export type Action = {
   /** The transaction. Inside an action, read through this: `logbook.db` would wait for ever. */
   db: Database;
   now: Instant;
+  newId(): string;
+  /** Whether the action has changed any record so far. */
+  hasWritten(): boolean;
   get<E extends Entity>(entity: E, id: string): Promise<RecordOf<E>>;
   /** Like `get`, it also gives a deleted record. */
   find<E extends Entity>(entity: E, id: string): Promise<RecordOf<E> | undefined>;
@@ -96,6 +99,8 @@ export async function runAction<T>(
   const result = await work({
     db: writer.db,
     now,
+    newId,
+    hasWritten: () => writes.length > 0,
     get: async (entity, id) => asRecord(entity, await mustRead(entity, id)),
     async find(entity, id) {
       const copy = await read(entity, id);

@@ -1,0 +1,92 @@
+import { extendDraft } from '@/core/dictation/draft';
+import { joinDiagnosis } from '@/core/dictation/sort';
+import { deriveId } from '@/core/ids';
+import type { Draft, DraftRow, RowOf, Section } from '@/core/records/draft';
+import type { Visit } from '@/core/records/entities';
+import type { Action } from '@/db/action';
+import { addTask, editTask } from '@/features/tasks/actions';
+
+/** Sorts on the phone what the server would sort after a sync. */
+export async function sortNow(action: Action, visitId: string): Promise<void> {
+  const visit = await action.get('visit', visitId);
+  const draft = extendDraft(visit.draft, visit);
+  await action.update('visit', visitId, { draft, structuring: 'ready' });
+}
+
+export const rowsOf = <S extends Section>(rows: readonly DraftRow[], section: S): RowOf<S>[] =>
+  rows.filter((row): row is RowOf<S> => row.section === section);
+
+/**
+ * Makes the visit, its purchases and its tasks match the draft. Doing so twice changes nothing,
+ * and doing so with an edited draft corrects the visit.
+ */
+export async function confirmVisit(action: Action, visitId: string, draft: Draft): Promise<void> {
+  const visit = await action.get('visit', visitId);
+  const textsOf = (section: 'diagnosis' | 'recommendations'): string[] =>
+    rowsOf(draft.rows, section).flatMap(({ text }) => text.trim() || []);
+
+  await action.update('visit', visitId, {
+    status: 'done',
+    diagnosis: joinDiagnosis(textsOf('diagnosis')),
+    recommendations: textsOf('recommendations'),
+  });
+  await savePurchases(action, visit, rowsOf(draft.rows, 'purchases'));
+  await saveReminders(action, visit, rowsOf(draft.rows, 'reminders'));
+  if (visit.status === 'done' && action.hasWritten()) {
+    await action.update('visit', visitId, { correctedAt: action.now });
+  }
+  await action.update('visit', visitId, { draft, structuring: 'ready' });
+}
+
+async function savePurchases(
+  action: Action,
+  visit: Visit,
+  rows: RowOf<'purchases'>[],
+): Promise<void> {
+  const kept = new Set<string>();
+  for (const [position, row] of rows.entries()) {
+    const id = await purchaseIdFor(action, row.id, row);
+    const { product, quantity, unit } = row;
+    const item = { id, farmId: visit.farmId, visitId: visit.id, position, product, quantity, unit };
+    kept.add((await action.create('purchaseItem', item)).id);
+  }
+  const before = await action.db
+    .selectFrom('purchaseItem')
+    .select('id')
+    .where('visitId', '=', visit.id)
+    .where('deletedAt', 'is', null)
+    .execute();
+  for (const { id } of before) if (!kept.has(id)) await action.remove('purchaseItem', id);
+}
+
+/** A changed purchase is a new item, so that an old "Bought" cannot land on the new amount. */
+async function purchaseIdFor(action: Action, id: string, row: RowOf<'purchases'>): Promise<string> {
+  const stored = await action.find('purchaseItem', id);
+  const content = ({ quantity, unit, product }: typeof row | NonNullable<typeof stored>): string =>
+    `${quantity} ${unit.trim()} ${product.trim()}`;
+  if (!stored || (!stored.deletedAt && content(stored) === content(row))) return id;
+  return purchaseIdFor(action, deriveId(id, content(row)), row);
+}
+
+/** A task that has been answered stays as it is. */
+async function saveReminders(
+  action: Action,
+  visit: Visit,
+  rows: RowOf<'reminders'>[],
+): Promise<void> {
+  const open = await action.db
+    .selectFrom('task')
+    .select('id')
+    .where('visitId', '=', visit.id)
+    .where('previousId', 'is', null)
+    .where('status', '=', 'open')
+    .where('deletedAt', 'is', null)
+    .execute();
+  const unlisted = new Set(open.map(({ id }) => id));
+  const { id: visitId, farmId, placeId } = visit;
+  for (const { id, title, dueDate, recurrence } of rows) {
+    if (unlisted.delete(id)) await editTask(action, id, { title, dueDate, recurrence });
+    else await addTask(action, { id, farmId, visitId, placeId, title, dueDate, recurrence });
+  }
+  for (const id of unlisted) await action.remove('task', id);
+}

@@ -1,0 +1,51 @@
+import type { NewRecord, Task } from '@/core/records/entities';
+import { nextInstance, nextInstanceId } from '@/core/recurrence';
+import type { Action } from '@/db/action';
+
+export type TaskFields = Pick<Task, 'title' | 'dueDate' | 'recurrence' | 'placeId'>;
+
+export function addTask(action: Action, fields: NewRecord<'task'>): Promise<Task> {
+  const id = fields.id ?? action.newId();
+  const repeats = (fields.recurrence ?? 'none') !== 'none';
+  return action.create('task', { ...fields, id, seriesId: repeats ? id : null });
+}
+
+export async function editTask(
+  action: Action,
+  id: string,
+  fields: Partial<TaskFields>,
+): Promise<void> {
+  const task = await action.get('task', id);
+  const { dueDate = task.dueDate, recurrence = task.recurrence } = fields;
+  if (recurrence === 'none') await stopRepeating(action, id);
+  await action.update('task', id, {
+    ...fields,
+    seriesId: task.seriesId ?? (recurrence === 'none' ? null : id),
+    // A monthly series follows its new day.
+    dayOfMonth: dueDate === task.dueDate ? task.dayOfMonth : null,
+  });
+}
+
+/** Stops the later instances too: after an undone answer, one exists already. */
+export async function stopRepeating(action: Action, id: string): Promise<void> {
+  const task = await action.find('task', id);
+  if (!task || task.recurrence === 'none') return;
+  if (!task.deletedAt) await action.update('task', id, { recurrence: 'none' });
+  await stopRepeating(action, nextInstanceId(id));
+}
+
+export async function answerTask(
+  action: Action,
+  id: string,
+  status: 'done' | 'could_not',
+  reason = '',
+): Promise<void> {
+  await action.update('task', id, { status, reason: reason.trim() || null });
+  const next = nextInstance(await action.get('task', id));
+  if (next) await action.create('task', next);
+}
+
+/** The next instance stays, and a second answer does not make it again. */
+export async function undoAnswer(action: Action, id: string): Promise<void> {
+  await action.update('task', id, { status: 'open', reason: null });
+}
