@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { Instant } from './days';
 import { LIMITS } from './limits';
 import { flag } from './problems';
 import * as field from './records/fields';
@@ -8,26 +7,28 @@ export const ROLES = ['adviser', 'owner'] as const;
 export type Role = (typeof ROLES)[number];
 
 /** The signed-in user, as `GET /me` gives it. */
-export type Account = {
-  id: string;
-  role: Role;
-  name: string;
-  phone: string;
-  email: string;
-  inviteCode: string | null;
-  trialStart: Instant;
-  premiumUntil: Instant | null;
-  voiceAssistant: boolean;
-};
+export const account = z.object({
+  id: z.uuid(),
+  role: z.enum(ROLES),
+  name: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  inviteCode: z.string().nullable(),
+  trialStart: z.iso.datetime(),
+  premiumUntil: z.iso.datetime().nullable(),
+  voiceAssistant: z.boolean(),
+});
+export type Account = z.infer<typeof account>;
 
-export type SignedIn = { token: string; user: Account };
+export const signedIn = z.object({ token: z.string(), user: account });
+export type SignedIn = z.infer<typeof signedIn>;
 
 const MIN_PASSWORD = 8;
 
 export const email = field
   .requiredText(LIMITS.email)
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, flag('notEmail'));
+  .regex(/^[^\s@]+@([^\s@.]+\.)+[^\s@.]+$/, flag('notEmail'));
 
 export const currentPassword = field.text(LIMITS.password).min(1, flag('required'));
 

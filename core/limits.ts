@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 /** How much each kind of input may hold. Text is counted in characters. */
 export const LIMITS = {
   name: 120,
@@ -11,8 +13,8 @@ export const LIMITS = {
   hectares: 100_000,
   quantity: 1_000_000_000,
   /** A JSON request, once decompressed. */
-  bodyBytes: 8 * 1024 * 1024,
-  photoBytes: 20 * 1024 * 1024,
+  bodyBytes: 8 * MEGABYTE,
+  photoBytes: 20 * MEGABYTE,
   photoPixels: 64_000_000,
   /** A stored photo's longer side, in pixels. */
   photoSide: 1600,

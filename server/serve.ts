@@ -1,6 +1,10 @@
+import { setTimeout } from 'node:timers';
 import { buildApp } from './app';
 import { webApp } from './http/web';
 import type { Services } from './services';
+
+/** How long requests under way get to finish. A phone sends again whatever was cut off. */
+const GRACE_MS = 8_000;
 
 /** Serves the API and the web app until the process is told to stop. */
 export async function serve(services: Services, webRoot: string): Promise<void> {
@@ -10,5 +14,6 @@ export async function serve(services: Services, webRoot: string): Promise<void> 
   const stopped = new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
   console.log(`Farm Logbook is running at ${await app.listen({ host, port })}`);
   await stopped;
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
   await app.close();
 }

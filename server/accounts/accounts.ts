@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import type { z } from 'zod';
 import type { Account, signUpInput } from '@/core/accounts';
 import { toInstant } from '@/core/days';
@@ -7,7 +6,7 @@ import { ProblemError } from '@/core/problems';
 import { SCHEMAS, type Person } from '@/core/records/entities';
 import type { Db } from '@/server/db/tables';
 import { write } from '@/server/sync/store';
-import { randomCode } from './secrets';
+import { hashPassword, randomCode } from './secrets';
 
 const INVITE_CODE_LENGTH = 6;
 /** Kept back, so that there is always a code that finds nobody. */
@@ -27,11 +26,13 @@ export async function loadAccount(db: Db, id: string): Promise<Account> {
   return { id, name, phone, voiceAssistant, ...account };
 }
 
+export type Credentials = { id: string; passwordHash: string };
+
 export function findAccount(
   db: Db,
   key: 'id' | 'email' | 'inviteCode',
   value: string,
-): Promise<{ id: string; passwordHash: string } | undefined> {
+): Promise<Credentials | undefined> {
   return db
     .selectFrom('accounts')
     .select(['id', 'passwordHash'])
@@ -45,6 +46,12 @@ export async function unusedInviteCode(db: Db): Promise<string> {
   return isTaken ? unusedInviteCode(db) : code;
 }
 
+export async function refuseTakenEmail(db: Db, email: string): Promise<void> {
+  if (await findAccount(db, 'email', email)) {
+    throw new ProblemError({ code: 'emailTaken', field: 'email' });
+  }
+}
+
 /** Gives the new account's id. */
 export async function createAccount(
   database: Db,
@@ -52,11 +59,9 @@ export async function createAccount(
   now: number,
 ): Promise<string> {
   const id = randomUUID();
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   return write(database, async ({ db, save }) => {
-    if (await findAccount(db, 'email', email)) {
-      throw new ProblemError({ code: 'emailTaken', field: 'email' });
-    }
+    await refuseTakenEmail(db, email);
     const inviteCode = role === 'adviser' ? await unusedInviteCode(db) : null;
     await db
       .insertInto('accounts')

@@ -21,11 +21,15 @@ async function open(dialect: Dialect, beginAlone: RawBuilder<unknown>): Promise<
   }
 }
 
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'logbook.sqlite');
+
 export function openSqlite(file: string): Promise<Db> {
   const database = new Sqlite(file, { timeout: BUSY_MS });
   database.pragma('journal_mode = WAL');
   // Without it, WAL mode acknowledges commits that a power cut would lose.
   database.pragma('synchronous = FULL');
+  // What a deleted account held does not linger in free pages.
+  database.pragma('secure_delete = ON');
   return open(new SqliteDialect({ database }), sql`begin immediate`);
 }
 
@@ -41,5 +45,5 @@ function openPostgres(connectionString: string): Promise<Db> {
 export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Db> {
   if (DATABASE_URL) return openPostgres(DATABASE_URL);
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  return openSqlite(join(DATA_DIR, 'logbook.sqlite'));
+  return openSqlite(sqliteFile(DATA_DIR));
 }

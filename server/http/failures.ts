@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { MEGABYTE } from '@/core/limits';
 import {
   describeProblem,
   firstProblem,
@@ -27,8 +28,6 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
 
 export const statusOf = ({ code }: Problem): number => STATUSES[code] ?? 400;
 
-const MEGABYTE = 1024 * 1024;
-
 function problemOf(error: FastifyError, request: FastifyRequest): Problem {
   if (error instanceof ProblemError) return error.problem;
   if (hasZodFastifySchemaValidationErrors(error)) {
@@ -51,6 +50,7 @@ export function sendFailure(
   reply: FastifyReply,
 ): void {
   const problem = problemOf(error, request);
-  if (problem.code === 'serverFault') request.log.error({ err: error }, 'Request failed');
+  if (problem.code === 'serverFault')
+    request.log.error({ req: request, err: error }, 'Request failed');
   reply.code(statusOf(problem)).send({ message: describeProblem(problem), ...problem });
 }

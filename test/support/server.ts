@@ -2,6 +2,8 @@ import type { Account, Role } from '@/core/accounts';
 import type { Farm } from '@/core/records/entities';
 import { buildApp } from '@/server/app';
 import { openDatabase, openSqlite } from '@/server/db/open';
+import type { LogStream } from '@/server/http/logs';
+import { openFileStore } from '@/server/photos/files';
 import { readSettings } from '@/server/settings';
 import { emptyStorage } from './storage';
 
@@ -14,6 +16,7 @@ type Options = {
   /** Where the clock stands until it is set. Without it, the clock is the real one until then. */
   now?: number | string;
   env?: Record<string, string>;
+  logs?: LogStream;
 };
 
 function settableClock(start?: number | string) {
@@ -27,13 +30,13 @@ function settableClock(start?: number | string) {
 }
 
 /** The real server on an empty database: in memory, unless the test run names a PostgreSQL. */
-export async function startServer({ now, env }: Options = {}) {
+export async function startServer({ now, env, logs }: Options = {}) {
   const storage = await emptyStorage();
   const settings = readSettings({ LOG_LEVEL: 'error', ...storage.env, ...env });
   const db = await (settings.DATABASE_URL ? openDatabase(settings) : openSqlite(':memory:'));
   const clock = settableClock(now);
-  const services = { db, settings, clock: clock.now };
-  const app = await buildApp(services);
+  const services = { db, files: openFileStore(settings), settings, clock: clock.now };
+  const app = await buildApp(services, logs);
   let people = 0;
 
   /** One request, with no socket. */

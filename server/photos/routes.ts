@@ -1,0 +1,41 @@
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import * as field from '@/core/records/fields';
+import type { Routes } from '@/server/http/routes';
+import { SIZES } from './images';
+import { addPhoto, readPhoto } from './photos';
+import { FORM_LIMITS, readForm, uploadForm } from './upload';
+
+const PATHS = { full: '/photos/:id', thumbnail: '/photos/:id/thumbnail' };
+
+export const photoRoutes: Routes = async (app, services) => {
+  await app.register(multipart, { limits: FORM_LIMITS });
+
+  app.post(
+    '/photos',
+    {
+      preValidation: readForm,
+      decompress: false,
+      schema: {
+        summary: 'Add a photo to a farm, once for each id',
+        consumes: ['multipart/form-data'],
+        body: uploadForm,
+        response: { 200: z.object({ remoteUrl: z.string() }) },
+      },
+    },
+    async ({ caller, body }) => ({ remoteUrl: await addPhoto(services, caller, body) }),
+  );
+
+  for (const size of SIZES) {
+    app.get(
+      PATHS[size],
+      { schema: { summary: `A photo as JPEG, ${size} size`, params: z.object({ id: field.id }) } },
+      async ({ caller, params }, reply) => {
+        const bytes = await readPhoto(services, caller, params.id, size);
+        // By session, so that the next account in the same browser is not given it from the cache.
+        reply.header('cache-control', 'private, max-age=31536000, immutable');
+        return reply.header('vary', 'authorization').type('image/jpeg').send(bytes);
+      },
+    );
+  }
+};
