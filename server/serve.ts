@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as wait } from 'node:timers/promises';
 import { buildApp } from './app';
 import { webApp } from './http/web';
 import type { Services } from './services';
@@ -14,6 +14,6 @@ export async function serve(services: Services, webRoot: string): Promise<void> 
   const stopped = new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
   console.log(`Farm Logbook is running at ${await app.listen({ host, port })}`);
   await stopped;
-  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+  wait(GRACE_MS, null, { ref: false }).then(() => app.server.closeAllConnections());
   await app.close();
 }

@@ -1,15 +1,13 @@
-import type { Account, Role } from '@/core/accounts';
-import type { Farm } from '@/core/records/entities';
 import { buildApp } from '@/server/app';
 import { openDatabase, openSqlite } from '@/server/db/open';
 import type { LogStream } from '@/server/http/logs';
 import { openFileStore } from '@/server/photos/files';
 import { readSettings } from '@/server/settings';
+import { clientOf } from './client';
 import { emptyStorage } from './storage';
 
-export const PASSWORD = 'correct horse';
+export { PASSWORD, type Member } from './client';
 
-export type Member = { token: string; user: Account };
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
 type Options = {
@@ -37,7 +35,6 @@ export async function startServer({ now, env, logs }: Options = {}) {
   const clock = settableClock(now);
   const services = { db, files: openFileStore(settings), settings, clock: clock.now };
   const app = await buildApp(services, logs);
-  let people = 0;
 
   /** One request, with no socket. */
   async function call(method: 'GET' | 'POST', url: string, as?: { token: string }, body?: object) {
@@ -47,35 +44,14 @@ export async function startServer({ now, env, logs }: Options = {}) {
     return { status: answer.statusCode, body: isJson ? answer.json() : answer.rawPayload };
   }
 
-  async function succeed(url: string, as: Member | undefined, body: object) {
-    const answer = await call('POST', url, as, body);
-    if (answer.status !== 200) throw new Error(`${url}: ${answer.body.message}`);
-    return answer.body;
-  }
-
   return {
     app,
     db,
     services,
     clock,
-    call,
+    ...clientOf(call),
     /** Opens a loopback port and gives the address. */
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
-    signUp(role: Role, fields: object = {}): Promise<Member> {
-      const name = `${role} ${++people}`;
-      const email = `${role}${people}@example.com`;
-      return succeed('/auth/signup', undefined, {
-        role,
-        name,
-        email,
-        password: PASSWORD,
-        ...fields,
-      });
-    },
-    signIn: ({ user }: Member): Promise<Member> =>
-      succeed('/auth/login', undefined, { email: user.email, password: PASSWORD }),
-    join: (owner: Member, adviser: Member, farmName = 'La Esperanza'): Promise<Farm> =>
-      succeed('/farms/join', owner, { code: adviser.user.inviteCode, farmName }),
     async stop() {
       await app.close();
       await db.destroy();
