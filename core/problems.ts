@@ -31,6 +31,7 @@ export const PROBLEMS = {
   codeUsed: 'Code already used',
   notAllowed: 'This account cannot do that',
   notFound: 'That record is not on the server',
+  serverRestored: 'The server was restored from a backup. Send back what it lacks, then sync again',
   tooManyTries: 'Too many tries. Wait a few minutes',
   serverFault: 'The server had a problem. Try again',
 } as const;

@@ -7,8 +7,7 @@ import type { Entity } from '@/core/records/entities';
 export const SYNC_LIMITS = {
   /** Above the largest action: correcting every row of the longest visit. */
   changesPerPush: 2_500,
-  pushBytes: 4 * 1024 * 1024,
-  /** As JSON. At three bytes a character it still fits in one push. */
+  /** As JSON. At three bytes a character it is still well inside `LIMITS.bodyBytes`. */
   actionCharacters: 1_300_000,
 } as const;
 

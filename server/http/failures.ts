@@ -20,6 +20,7 @@ const STATUSES: Partial<Record<ProblemCode, number>> = {
   emailTaken: 409,
   alreadyLinked: 409,
   codeUsed: 409,
+  serverRestored: 409,
   tooBig: 413,
   tooManyPixels: 413,
   tooManyTries: 429,

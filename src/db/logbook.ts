@@ -27,6 +27,8 @@ export type Logbook = {
   };
   /** Called after each commit, with the tables that it changed. */
   onChange(listener: Listener): () => void;
+  /** Called after each action that queued something. */
+  onQueued(listener: () => void): () => void;
   correctClock(serverTime: number): Promise<void>;
   close(): Promise<void>;
 };
@@ -47,6 +49,7 @@ export async function openLogbook(
   }
   const db = connect(connection);
   const listeners = new Set<Listener>();
+  const queueListeners = new Set<() => void>();
   let clockError = (await readKey<number>(db, 'meta', 'clockError')) ?? 0;
   const now = (): number => clock() - clockError;
 
@@ -63,7 +66,14 @@ export async function openLogbook(
     now,
     newId,
     write,
-    act: (work) => write((writer) => runAction(writer, { now: toInstant(now()), newId }, work)),
+    async act(work) {
+      const [result, changed] = await write(async (writer) => {
+        const done = await runAction(writer, { now: toInstant(now()), newId }, work);
+        return [done, writer.changed] as const;
+      });
+      if (changed.has('pendingChange')) queueListeners.forEach((listener) => listener());
+      return result;
+    },
     scratch: {
       get: (key) => readKey(db, 'scratch', key),
       set: (key, value) => write((writer) => writeKey(writer, 'scratch', key, value)),
@@ -72,6 +82,10 @@ export async function openLogbook(
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    onQueued(listener) {
+      queueListeners.add(listener);
+      return () => queueListeners.delete(listener);
     },
     async correctClock(serverTime) {
       if (Math.abs(now() - serverTime) < CLOCK_TOLERANCE_MS) return;

@@ -1,4 +1,4 @@
-import type { Generated, Kysely } from 'kysely';
+import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Instant } from '@/core/days';
 import type { Problem } from '@/core/problems';
 import type { Entity, Photo, RecordOf } from '@/core/records/entities';
@@ -8,7 +8,7 @@ import type { Basis, Copy } from '@/core/sync/protocol';
 type Searchable = { searchText: string };
 
 /** One write that the server has not acknowledged. */
-export type PendingChange = {
+type PendingChange = {
   /** Its place in the queue. */
   position: Generated<number>;
   id: string;
@@ -22,6 +22,8 @@ export type PendingChange = {
   /** Why the server refused it. Null while it is only waiting. */
   problem: Problem | null;
 };
+
+export type Queued = Selectable<PendingChange>;
 
 /** A photo taken on this phone that has not yet come back from the server as a record. */
 export type PhotoUpload = Pick<Photo, 'id' | 'farmId' | 'placeId' | 'tags' | 'note' | 'takenAt'> & {
