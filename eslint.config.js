@@ -84,6 +84,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Jest's mock factories must require, and Playwright's fixtures must destructure.
+    files: TESTS,
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
+  },
+  {
     files: ['*.js', '**/*.{cjs,mjs}'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

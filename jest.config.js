@@ -13,4 +13,22 @@ const node = {
   moduleNameMapper: ALIASES,
 };
 
-module.exports = { projects: [node], testTimeout: 30_000 };
+/** The whole app as one platform bundles it, with stand-ins for the phone's hardware. */
+const native = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.tsx'],
+  testEnvironment: '<rootDir>/test/native/support/environment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/hardware.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|nativewind|standard-navigation|@shopify|uuid))',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/native/support/empty.js',
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    ...ALIASES,
+  },
+});
+
+module.exports = { projects: [node, native('ios'), native('android')], testTimeout: 60_000 };

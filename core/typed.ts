@@ -20,6 +20,12 @@ function readNumber(typed: string): number | 'ambiguousNumber' | 'notNumber' {
   return DECIMAL.test(plain) ? Number(plain.replace(',', '.')) : 'notNumber';
 }
 
+/** Text that reads back as the same number: 1.125 gains a zero, so that it cannot mean 1125. */
+export function writeNumber(value: number, decimalMark: string): string {
+  const text = String(value).replace('.', decimalMark);
+  return EITHER_WAY.test(text) ? `${text}0` : text;
+}
+
 /** A number with either decimal mark. Empty text gives null. */
 const typedNumber = z.string().transform((typed, context) => {
   const tidy = typed.replace(/\s+/g, ' ').trim();

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { RoleGate } from '@/features/shell/components/RoleGate';
+import { Screens } from '@/features/shell/components/Screens';
+
+export default function OwnerLayout(): ReactElement {
+  return (
+    <RoleGate admits={['owner']}>
+      <Screens />
+    </RoleGate>
+  );
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'expo-crypto';
+import { createApi } from '@/api/client';
+import type { Account, SignedIn } from '@/core/accounts';
+import { openLogbook } from '@/db/logbook';
+import { eraseDatabase, openDatabase } from '@/device/database';
+import { serverAddress } from '@/device/serverAddress';
+import { dropToken, keepToken, readToken } from '@/device/tokenVault';
+import { onWakeUp } from '@/device/wakeUps';
+import { loadPreferences } from '@/stores/preferences';
+import { createSyncEngine } from '@/sync/engine';
+import { hasUnsentWork } from '@/sync/queue';
+import { queryClient, refreshReadsOf } from './queryClient';
+import { setSessionState, useSessionState, type Session } from './store';
+import { dropAccount, keepAccount, readAccount } from './storedAccount';
+
+let token: string | null = null;
+let stopWakeUps: (() => void) | undefined;
+
+export const api = createApi({ baseUrl: serverAddress(), token: () => token });
+
+function currentSession(): Session | undefined {
+  const state = useSessionState.getState();
+  return state.kind === 'open' ? state : undefined;
+}
+
+/** A locked keychain is no sign-out: the token is looked for again at the next sync. */
+async function recallToken(): Promise<void> {
+  const stored = token ?? (await readToken().catch(() => null));
+  token ??= stored;
+}
+
+export async function syncNow(): Promise<void> {
+  await recallToken();
+  await currentSession()?.engine.sync();
+}
+
+/** Takes the server's latest word on the signed-in account. */
+export async function updateAccount(account: Account): Promise<void> {
+  const session = currentSession();
+  if (session?.account.id !== account.id) return;
+  setSessionState({ ...session, kind: 'open', account });
+  await keepAccount(account);
+}
+
+async function openSession(account: Account): Promise<Session> {
+  const logbook = await openLogbook(await openDatabase(account.id), { newId: randomUUID });
+  const engine = await createSyncEngine({
+    logbook,
+    api,
+    account,
+    onAccount: updateAccount,
+    onFault: console.warn,
+    readPhoto: () => Promise.reject(new Error('This phone holds no photos.')),
+  });
+  logbook.onChange(refreshReadsOf);
+  setSessionState({ kind: 'open', account, logbook, engine });
+  engine.start();
+  stopWakeUps = onWakeUp(syncNow);
+  return { account, logbook, engine };
+}
+
+/** Opens the stored session, if there is one. It never waits for the network. */
+export async function resumeSession(): Promise<void> {
+  try {
+    const [account] = await Promise.all([readAccount(), recallToken(), loadPreferences()]);
+    if (currentSession()) return;
+    if (account) return void (await openSession(account));
+    // The iOS keychain outlives a reinstall.
+    token = null;
+    setSessionState({ kind: 'signedOut' });
+    await dropToken();
+  } catch {
+    setSessionState({ kind: 'unreadable' });
+  }
+}
+
+/** Starts a session that the server has just granted. */
+export async function enter({ token: granted, user }: SignedIn): Promise<Session> {
+  const previous = currentSession();
+  const isRenewal = previous?.account.id === user.id;
+  if (!isRenewal) await closeSession();
+  token = granted;
+  await Promise.all([keepToken(granted), keepAccount(user)]);
+  if (!isRenewal) return openSession(user);
+  void previous.engine.sync();
+  return previous;
+}
+
+/** Closes the account's database and leaves all that is stored as it is. */
+export async function closeSession(): Promise<void> {
+  const session = currentSession();
+  if (!session) return;
+  stopWakeUps?.();
+  await session.engine.stop();
+  setSessionState({ kind: 'signedOut' });
+  token = null;
+  await session.logbook.close();
+  queryClient.clear();
+}
+
+/** Unsent work stays on the phone for its account. Without any, the local copy is erased. */
+export async function signOut(): Promise<void> {
+  const session = currentSession();
+  if (!session) return;
+  const keepsWork = await hasUnsentWork(session.logbook.db);
+  const headers = { Authorization: `Bearer ${token}` };
+  await Promise.all([dropAccount(), dropToken()]);
+  await closeSession();
+  // With no signal the server cannot be told, but the token is gone from the phone either way.
+  api.http.post('/auth/logout', {}, { headers }).catch(() => {});
+  if (!keepsWork) await eraseDatabase(session.account.id);
+}

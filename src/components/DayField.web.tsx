@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useScale } from '@/theme/scale';
+import type { DayFieldProps } from './DayField';
+import { fieldSurface, Labelled } from './Labelled';
+
+export function DayField({ value, onChange, ...text }: DayFieldProps): ReactElement {
+  const scale = useScale();
+  return (
+    <Labelled {...text}>
+      <input
+        type="date"
+        aria-label={text.label}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        className={`${fieldSurface(text.error)} w-full px-3 text-night ${scale.text.body} ${scale.target}`}
+      />
+    </Labelled>
+  );
+}

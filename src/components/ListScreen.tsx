@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { AddButton } from './AddButton';
+import { Heading } from './Heading';
+import { Loaded, type Reading } from './Loaded';
+import { ScreenFrame, usePullToRefresh, type FrameProps } from './ScreenFrame';
+
+type Props<Item> = FrameProps & {
+  query: Reading<readonly Item[]> & { loadMore?(): void };
+  /** Cells are recycled, so keep a row's state outside it or key it by the item's id. */
+  renderItem(item: Item): ReactElement;
+  /** The heading that an item stands under. Items of one group must be adjacent. */
+  groupOf?(item: Item): { id: string; title: string };
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: ReactNode;
+  add?: { label: string; onPress(): void };
+  columns?: number;
+};
+
+/** A screen that is one long list, with its loading, failed and empty states. */
+export function ListScreen<Item extends { id: string }>({
+  query,
+  renderItem,
+  groupOf,
+  header,
+  footer,
+  empty,
+  add,
+  columns = 1,
+  ...frame
+}: Props<Item>): ReactElement {
+  const refreshControl = usePullToRefresh();
+  const items = query.data ?? [];
+
+  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    const group = groupOf?.(item);
+    const before = items[index - 1];
+    const opensGroup = group && (!before || groupOf?.(before).id !== group.id);
+    return (
+      <View className="gap-2 px-1 pb-3">
+        {opensGroup && <Heading>{group.title}</Heading>}
+        {renderItem(item)}
+      </View>
+    );
+  }
+
+  return (
+    <ScreenFrame {...frame}>
+      {(title) => (
+        <>
+          <FlashList
+            data={items}
+            numColumns={columns}
+            keyExtractor={(item) => item.id}
+            renderItem={renderCell}
+            onEndReached={query.loadMore}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            // FlashList would otherwise hold its place and hide a new first row.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: add ? 88 : 16 }}
+            ListHeaderComponent={
+              <View className="gap-3 px-1 py-3">
+                {title}
+                {header}
+              </View>
+            }
+            ListEmptyComponent={
+              <View className="px-1">
+                <Loaded query={query}>{() => empty}</Loaded>
+              </View>
+            }
+            ListFooterComponent={<View className="gap-3 px-1">{footer}</View>}
+          />
+          {add && <AddButton {...add} />}
+        </>
+      )}
+    </ScreenFrame>
+  );
+}

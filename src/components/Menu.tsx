@@ -1,0 +1,70 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useScale, type Tone } from '@/theme/scale';
+import { SHADOW } from '@/theme/tokens';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import { usePress, type PressHandler } from './usePress';
+
+/** Rows in one white group, ruled apart. */
+export function Menu({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={SHADOW} className="overflow-hidden rounded-group border border-line bg-paper">
+      {Children.toArray(children).map((row, index) => (
+        <View key={(row as ReactElement).key} className={index ? 'border-t border-line' : ''}>
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type ItemProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail?: string;
+  onPress: PressHandler;
+  /** Makes the row a switch. */
+  checked?: boolean;
+};
+
+export function MenuItem({
+  icon,
+  tone = 'quiet',
+  title,
+  detail,
+  onPress,
+  checked,
+}: ItemProps): ReactElement {
+  const scale = useScale();
+  const { press } = usePress(onPress);
+  const isSwitch = checked !== undefined;
+  return (
+    <Pressable
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={checked}
+      onPress={press}
+      className={`flex-row items-center gap-3 p-3 active:bg-quiet-tint ${scale.target}`}
+    >
+      <IconTile name={icon} tone={tone} />
+      <View className="flex-1">
+        <Text variant={scale.large ? 'tag' : 'strong'}>{title}</Text>
+        {!!detail && (
+          <Text variant="detail" ink="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {isSwitch ? (
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          ink={checked ? 'good' : 'quiet'}
+          size={scale.icon + 8}
+        />
+      ) : (
+        <Icon name="chevron-forward" ink="quiet" />
+      )}
+    </Pressable>
+  );
+}

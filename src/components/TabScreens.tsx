@@ -1,0 +1,70 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useScale } from '@/theme/scale';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type FilledIcon = {
+  [Name in IconName]: `${Name}-outline` extends IconName ? Name : never;
+}[IconName];
+
+type Tab = { name: string; label: string; icon: FilledIcon };
+
+function TabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
+  const scale = useScale();
+  const current = state.routes[state.index]?.name;
+  return (
+    <View
+      role="navigation"
+      className="border-t border-line bg-paper"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="flex-row">
+        {tabs.map(({ name, label, icon }) => {
+          const selected = name === current;
+          const ink = selected ? 'brand' : 'quiet';
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              className={`grow items-center justify-center py-1.5 active:bg-quiet-tint ${scale.target}`}
+            >
+              <Icon name={selected ? icon : `${icon}-outline`} ink={ink} size={scale.icon + 4} />
+              {/* A bar cannot wrap, so its labels keep their size when text is enlarged. */}
+              <Text
+                variant="tag"
+                ink={ink}
+                allowFontScaling={false}
+                style={
+                  scale.large ? { fontSize: 20, lineHeight: 26 } : { fontSize: 12, lineHeight: 16 }
+                }
+              >
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+/** Bottom tabs, whose outline icons fill when active. Each name is a route in the same folder. */
+export function TabScreens({ tabs }: { tabs: Tab[] }): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}>
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useScale } from '@/theme/scale';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { fieldSurface, Labelled, type FieldText } from './Labelled';
+
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+function BareInput(props: InputProps): ReactElement {
+  const scale = useScale();
+  const height = props.multiline ? 'min-h-28 py-3' : scale.target;
+  return (
+    <TextInput
+      placeholderTextColor={scale.ink.quiet}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className={`flex-1 rounded-field px-3 text-night ${scale.text.body} ${height}`}
+      {...props}
+    />
+  );
+}
+
+export type TextFieldProps = InputProps & FieldText & { secret?: boolean };
+
+export function TextField({ label, hint, error, secret, ...input }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(false);
+  const secrecy: TextInputProps = secret
+    ? { secureTextEntry: !shown, autoCapitalize: 'none', autoCorrect: false }
+    : {};
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <View className={fieldSurface(error)}>
+        <BareInput aria-label={label} {...secrecy} {...input} />
+        {secret && (
+          <IconButton
+            icon={shown ? 'eye-off-outline' : 'eye-outline'}
+            label={t(shown ? 'common.hideTyping' : 'common.showTyping')}
+            ink="quiet"
+            onPress={() => setShown(!shown)}
+          />
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+type SearchProps = { label: string; value: string; onChange(text: string): void };
+
+export function SearchField({ label, value, onChange }: SearchProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className={`${fieldSurface()} pl-3`}>
+      <Icon name="search" ink="quiet" />
+      <BareInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {!!value && (
+        <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}

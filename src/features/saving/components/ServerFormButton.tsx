@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+
+type Props = { form: { submit(): Promise<void>; failure?: string }; label: string };
+
+/** Sends a `useServerForm`, under the reason why the last try failed. */
+export function ServerFormButton({ form, label }: Props): ReactElement {
+  return (
+    <>
+      {!!form.failure && <Callout tone="brand" text={form.failure} />}
+      <Button label={label} onPress={form.submit} />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { ApiError } from '@/api/client';
+import { ProblemError } from '@/core/problems';
+import { i18n } from '@/locales/i18n';
+import { problemText } from '@/locales/problemText';
+
+/** Why a write or a call failed, in words that say what to do next. */
+export function failureText(error: unknown): string {
+  if (!(error instanceof ProblemError || error instanceof ApiError)) {
+    return i18n.t('common.saveFailed');
+  }
+  return error.problem ? problemText(error.problem) : i18n.t('common.needsSignal');
+}

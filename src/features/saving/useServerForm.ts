@@ -1,0 +1,27 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { failureText } from './failureText';
+
+export type ServerForm<Typed extends FieldValues, Output> = {
+  control: Control<Typed, unknown, Output>;
+  submit(): Promise<void>;
+  /** Why the last try failed. What was typed stays. */
+  failure?: string;
+};
+
+/** A form that the server must answer, such as signing in or redeeming a code. */
+export function useServerForm<Typed extends FieldValues, Output>(
+  schema: z.ZodType<Output, Typed>,
+  defaultValues: NoInfer<DefaultValues<Typed>>,
+  send: (values: Output) => Promise<unknown>,
+): ServerForm<Typed, Output> {
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const submit = handleSubmit(async (values) => {
+    await send(values).catch((error) => setError('root', { message: failureText(error) }));
+  });
+  return { control, submit, failure: formState.errors.root?.message };
+}

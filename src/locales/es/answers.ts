@@ -1,0 +1,3 @@
+import type { answers as en } from '../en/answers';
+
+export const answers: typeof en = {};

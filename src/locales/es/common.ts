@@ -1,0 +1,28 @@
+import type { common as en } from '../en/common';
+
+export const common: typeof en = {
+  appName: 'Bitácora de Finca',
+  back: 'Atrás',
+  close: 'Cerrar',
+  clear: 'Borrar',
+  save: 'Guardar',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  undo: 'Deshacer',
+  notNow: 'Ahora no',
+  tryAgain: 'Reintentar',
+  loading: 'Cargando',
+  notSet: 'Sin indicar',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  yesterday: 'Ayer',
+  showTyping: 'Mostrar lo escrito',
+  hideTyping: 'Ocultar lo escrito',
+  readFailed: 'No se pudo abrir',
+  gone: 'Esto no está aquí',
+  goneHint: 'Se eliminó, o aún no ha llegado a este teléfono.',
+  saveFailed: 'No se guardó. Puede que el teléfono no tenga espacio: libere un poco y reintente.',
+  needsSignal: 'Esto necesita conexión. Reintente cuando tenga señal.',
+  resumedForm: 'Estos cambios quedaron sin guardar.',
+  discard: 'Descartar',
+};

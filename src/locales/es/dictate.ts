@@ -1,0 +1,3 @@
+import type { dictate as en } from '../en/dictate';
+
+export const dictate: typeof en = {};

@@ -1,0 +1,3 @@
+import type { farm as en } from '../en/farm';
+
+export const farm: typeof en = {};

@@ -1,0 +1,3 @@
+import type { route as en } from '../en/route';
+
+export const route: typeof en = {};

@@ -1,0 +1,3 @@
+import type { tasks as en } from '../en/tasks';
+
+export const tasks: typeof en = {};

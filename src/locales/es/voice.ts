@@ -1,0 +1,3 @@
+import type { voice as en } from '../en/voice';
+
+export const voice: typeof en = {};
