@@ -1,1 +1,26 @@
-export const plans = {};
+export const plans = {
+  title: 'Plans',
+  help: 'The first seven days are free. To go on making changes after that, tap a plan. Tap Restore if you already have one, or I have a code if you were given a gift code.',
+  trial: 'Free trial',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  trialText: 'After that you can read everything and make calls, but changes need a plan.',
+  premium: 'Premium',
+  until: 'Until {{date}}',
+  premiumText: 'A new plan or a code adds to this time.',
+  readOnly: 'Read only',
+  trialEnded: 'Your free trial has ended',
+  planEnded: 'Your plan has ended',
+  readOnlyText:
+    'You can still read everything and make calls. To make changes, add photos or export, choose a plan.',
+  choose: 'Choose a plan',
+  names: { monthly: 'Monthly', halfYear: '6 months', yearly: 'Yearly' },
+  noPayment: 'No payment is taken in this version.',
+  restore: 'Restore',
+  nothingToRestore: 'This account has no plan to restore',
+  granted: 'Premium until {{date}}',
+  haveCode: 'I have a code',
+  redeemHelp: 'Type the gift code that you were given, then tap Redeem.',
+  code: 'Gift code',
+  redeem: 'Redeem',
+};

@@ -1,1 +1,4 @@
-export const voice = {};
+export const voice = {
+  explain: 'Explain this screen',
+  stop: 'Stop reading',
+};
