@@ -14,6 +14,7 @@ import { describeApi } from './http/openapi';
 import type { Routes } from './http/routes';
 import { photoRoutes } from './photos/routes';
 import type { Services } from './services';
+import { syncRoutes } from './sync/routes';
 
 const healthRoutes: Routes = async (app, { db }) => {
   app.get(
@@ -32,6 +33,7 @@ const ROUTES: Routes[] = [
   accountRoutes,
   billingRoutes,
   farmRoutes,
+  syncRoutes,
   photoRoutes,
 ];
 

@@ -2,6 +2,7 @@ import type { Instant } from '@/core/days';
 import type { Copy, Fields } from './protocol';
 
 export const later = (a: Instant, b: Instant): Instant => (a > b ? a : b);
+export const earlier = (a: Instant, b: Instant): Instant => (a < b ? a : b);
 
 export const sameValue = (a: unknown, b: unknown): boolean =>
   a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));

@@ -24,3 +24,10 @@ export function validFields(entity: Entity, fields: Fields): Fields {
   }
   return valid;
 }
+
+/** A payload: valid fields that say which record, and when. */
+export function validCopy(entity: Entity, payload: Fields): Copy {
+  const field = ['id', 'updatedAt'].find((name) => payload[name] === undefined);
+  if (field) throw new ProblemError({ code: 'required', field });
+  return validFields(entity, payload) as Copy;
+}

@@ -1,3 +1,5 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Entity } from '@/core/records/entities';
 import type { Db } from '@/server/db/tables';
 
@@ -16,7 +18,13 @@ export type RecordRow = {
   stamps: string;
 };
 
-export type SyncTables = { records: RecordRow; counter: { seq: number } };
+export type SyncTables = {
+  records: RecordRow;
+  /** One row. `secret` signs the seals of joined farms. */
+  counter: { seq: number; epoch: string; secret: string };
+  pastEpochs: { epoch: string; lastSeq: number };
+  appliedChanges: { accountId: string; id: string };
+};
 
 export async function createSyncTables(db: Db): Promise<void> {
   const { schema } = db;
@@ -37,9 +45,30 @@ export async function createSyncTables(db: Db): Promise<void> {
     .on('records')
     .columns(['adviserId', 'seq'])
     .execute();
+  await sql`create index "peopleBySeq" on records (seq) where entity = 'user'`.execute(db);
+  await sql`create index "farmsByParties" on records ("ownerId", "adviserId")
+    where entity = 'farm'`.execute(db);
   await schema
     .createTable('counter')
     .addColumn('seq', 'bigint', (column) => column.notNull())
+    .addColumn('epoch', 'text', (column) => column.notNull())
+    .addColumn('secret', 'text', (column) => column.notNull())
     .execute();
-  await db.insertInto('counter').values({ seq: 0 }).execute();
+  await db
+    .insertInto('counter')
+    .values({ seq: 0, epoch: randomUUID(), secret: randomBytes(32).toString('hex') })
+    .execute();
+  await schema
+    .createTable('pastEpochs')
+    .addColumn('epoch', 'text', (column) => column.primaryKey())
+    .addColumn('lastSeq', 'bigint', (column) => column.notNull())
+    .execute();
+  await schema
+    .createTable('appliedChanges')
+    .addColumn('accountId', 'text', (column) =>
+      column.notNull().references('accounts.id').onDelete('cascade'),
+    )
+    .addColumn('id', 'text', (column) => column.notNull())
+    .addPrimaryKeyConstraint('appliedChangesKey', ['accountId', 'id'])
+    .execute();
 }

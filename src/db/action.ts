@@ -44,8 +44,8 @@ async function enqueue(writer: Writer, writes: Write[], newId: () => string): Pr
     isCreate: !before,
     payload,
     basis:
-      before && typeof payload.transcript === 'string'
-        ? basisOf(String(before.transcript), payload.transcript)
+      before && ('transcript' in payload || 'draft' in payload)
+        ? basisOf(String(before.transcript), String(payload.transcript ?? before.transcript))
         : null,
   }));
   const { changesPerPush, actionCharacters } = SYNC_LIMITS;

@@ -65,7 +65,8 @@ export async function resend({ logbook, calls }: Round): Promise<void> {
       .where('position', 'in', positions(waiting))
       .execute();
     if (placed.length > 0) await retryNotFound(writer);
-    if (waiting.length > 0) await uploadAgain(writer, missing);
+    const lost = waiting.filter(({ entity, copy }) => entity === 'photo' && !copy.deletedAt);
+    if (lost.length > 0) await uploadAgain(writer, lost.map(({ recordId }) => recordId));
   }
 
   async function send(batch: Owed[]): Promise<void> {

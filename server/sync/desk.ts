@@ -1,0 +1,107 @@
+import type { Instant } from '@/core/days';
+import { ProblemError } from '@/core/problems';
+import { ENTITIES, type Entity } from '@/core/records/entities';
+import type { Actor } from '@/core/sync/permissions';
+import type { Copy, Fields } from '@/core/sync/protocol';
+import { toCopy } from './pull';
+import { loadMany, type Stored, type Writer } from './store';
+
+/** A record with its stamps, and the farm and people that it belongs to. */
+export type Held = Omit<Stored, 'record' | 'stamps'> & { copy: Copy };
+
+const REFERENCES = ['id', 'farmId', 'visitId', 'placeId', 'previousId'];
+const UUID = /^[0-9a-f-]{36}$/;
+
+/** An item of a request, of which nothing is known yet. */
+export type Sent = { entity: string; payload: unknown };
+
+export function readSent({ entity, payload }: Sent): { entity: Entity; payload: Fields } {
+  if (!ENTITIES.includes(entity as Entity)) {
+    throw new ProblemError({ code: 'invalid', field: 'entity' });
+  }
+  if (!payload || typeof payload !== 'object') {
+    throw new ProblemError({ code: 'required', field: 'payload' });
+  }
+  return { entity: entity as Entity, payload: payload as Fields };
+}
+
+/**
+ * The records that one request works on. They are read in bulk, changed in memory, where a refused
+ * action can be undone, and saved in bulk.
+ */
+export class Desk {
+  private readonly read = new Map<string, Held | undefined>();
+  private readonly accepted = new Map<string, Held>();
+  private readonly tentative = new Map<string, Held>();
+
+  constructor(
+    readonly writer: Writer,
+    readonly actor: Actor,
+    readonly now: Instant,
+  ) {}
+
+  /** Reads ahead every record that the items name. */
+  async prepare(items: Sent[]): Promise<void> {
+    const named = items.flatMap(({ payload }) => REFERENCES.map((f) => (payload as Fields)?.[f]));
+    const ids = [...new Set(named)].filter((id) => typeof id === 'string' && UUID.test(id));
+    await this.fetch(ids as string[]);
+  }
+
+  private async fetch(ids: string[]): Promise<void> {
+    for (const id of ids) this.read.set(id, undefined);
+    for (const stored of await loadMany(this.writer.db, ids)) {
+      const { record, stamps, ...place } = stored;
+      this.read.set(record.id, { ...place, copy: toCopy(stored) });
+    }
+  }
+
+  /** Whoever's it is. */
+  async find(id: string): Promise<Held | undefined> {
+    if (!this.read.has(id)) await this.fetch([id]);
+    return this.tentative.get(id) ?? this.accepted.get(id) ?? this.read.get(id);
+  }
+
+  /** Another's record is treated like one that does not exist. */
+  async findOwn(id: unknown, ...entities: Entity[]): Promise<Held | undefined> {
+    const held = typeof id === 'string' && UUID.test(id) ? await this.find(id) : undefined;
+    const isOwn = held?.ownerId === this.actor.id || held?.adviserId === this.actor.id;
+    return held && isOwn && entities.includes(held.entity) ? held : undefined;
+  }
+
+  async mustFindOwn(sent: Fields, field: string, ...entities: Entity[]): Promise<Held> {
+    if (sent[field] === undefined) throw new ProblemError({ code: 'required', field });
+    const held = await this.findOwn(sent[field], ...entities);
+    if (!held) throw new ProblemError({ code: 'notFound', field });
+    return held;
+  }
+
+  put(held: Held): void {
+    this.tentative.set(held.copy.id, held);
+  }
+
+  /** Puts a new version of a record, if it is one. */
+  revise(held: Held, copy: Copy): void {
+    if (copy !== held.copy) this.put({ ...held, copy });
+  }
+
+  /** Keeps all that `work` puts, or none of it. Gives the refusal, if there was one. */
+  async attempt(work: () => Promise<void>): Promise<ProblemError | undefined> {
+    try {
+      await work();
+      for (const [id, held] of this.tentative) this.accepted.set(id, held);
+      return undefined;
+    } catch (error) {
+      if (error instanceof ProblemError) return error;
+      throw error;
+    } finally {
+      this.tentative.clear();
+    }
+  }
+
+  save(): Promise<void> {
+    const stored = [...this.accepted.values()].map(
+      ({ copy: { stamps = {}, ...record }, ...place }) => ({ ...place, record, stamps }) as Stored,
+    );
+    return this.writer.save(...stored);
+  }
+}

@@ -1,0 +1,122 @@
+import type { z } from 'zod';
+import { ProblemError } from '@/core/problems';
+import type { Entity } from '@/core/records/entities';
+import { backdate, earlier, later, sameValue } from '@/core/sync/merge';
+import { permittedEdit } from '@/core/sync/permissions';
+import type { ChangeResult, Copy, Fields, pushInput } from '@/core/sync/protocol';
+import { RULES } from '@/core/sync/rules';
+import { validCopy } from '@/core/sync/validate';
+import { statusOf } from '@/server/http/failures';
+import { readSent, type Desk } from './desk';
+import { sendable } from './pull';
+import { successor } from './series';
+import { inChunks } from './store';
+import { edit, newRecord } from './writes';
+
+type SentChange = z.infer<typeof pushInput>['changes'][number];
+
+async function create(desk: Desk, entity: Entity, sent: Copy): Promise<void> {
+  const isSuccessor = entity === 'task' && sent.previousId;
+  if (!isSuccessor && !RULES[entity].createdBy.includes(desk.actor.role)) {
+    throw new ProblemError({ code: 'notAllowed' });
+  }
+  const stamp = earlier(sent.updatedAt, desk.now);
+  if (await desk.find(sent.id)) {
+    const held = await desk.mustFindOwn(sent, 'id', entity);
+    const mayHaveMadeIt = desk.actor.role === 'adviser' || held.copy.previousId;
+    if (!mayHaveMadeIt) throw new ProblemError({ code: 'notAllowed' });
+    return desk.revise(held, backdate(held.copy, stamp));
+  }
+  desk.put(
+    await (isSuccessor ? successor(desk, sent, stamp) : newRecord(desk, entity, sent, stamp)),
+  );
+}
+
+/** Gives whether the record now holds just what was sent, so that the phone needs no copy. */
+async function apply(desk: Desk, change: SentChange): Promise<boolean> {
+  const { entity, payload } = readSent(change);
+  const sent = validCopy(entity, payload);
+  const { id, updatedAt, ...fields } = sent;
+  const before = await desk.find(id);
+  if (change.create) await create(desk, entity, sent);
+  else {
+    const held = await desk.mustFindOwn(sent, 'id', entity);
+    // The record's own stamp can be ahead of this clock if another process wrote it.
+    const stamp = earlier(updatedAt, later(desk.now, held.copy.updatedAt));
+    await edit(
+      desk,
+      held,
+      permittedEdit(desk.actor, entity, held.copy, fields),
+      stamp,
+      change.basis,
+    );
+  }
+  const after = await desk.find(id);
+  if (!after || after === before || (change.create && before)) return false;
+  return Object.keys(payload).every((field) => sameValue(payload[field], after.copy[field]));
+}
+
+async function standing(desk: Desk, { entity, payload }: SentChange): Promise<Copy | undefined> {
+  const held = await desk.findOwn((payload as Fields)?.id, entity as Entity);
+  return held && sendable(desk.writer.head, desk.actor, held.entity, held.copy);
+}
+
+function groupByAction(changes: SentChange[]): SentChange[][] {
+  const actions = new Map<unknown, SentChange[]>();
+  for (const change of changes) {
+    const key = change.actionId ?? change;
+    if (!actions.get(key)?.push(change)) actions.set(key, [change]);
+  }
+  return [...actions.values()];
+}
+
+async function alreadyApplied(
+  { writer, actor }: Desk,
+  changes: SentChange[],
+): Promise<Set<string>> {
+  const applied = new Set<string>();
+  for (const ids of inChunks(changes.map(({ id }) => id))) {
+    const rows = await writer.db
+      .selectFrom('appliedChanges')
+      .select('id')
+      .where('accountId', '=', actor.id)
+      .where('id', 'in', ids)
+      .execute();
+    for (const { id } of rows) applied.add(id);
+  }
+  return applied;
+}
+
+/** Applies each action wholly or not at all, and no change twice. */
+export async function applyChanges(desk: Desk, changes: SentChange[]): Promise<ChangeResult[]> {
+  await desk.prepare(changes);
+  const applied = await alreadyApplied(desk, changes);
+  const appliedNow = new Set<string>();
+  const results = new Map<SentChange, ChangeResult>();
+
+  for (const action of groupByAction(changes)) {
+    const refusal = await desk.attempt(async () => {
+      for (const change of action) {
+        const { id } = change;
+        const isAsSent = !applied.has(id) && !appliedNow.has(id) && (await apply(desk, change));
+        const record = isAsSent ? undefined : await standing(desk, change);
+        results.set(change, { id, status: 200, record });
+      }
+    });
+    for (const change of action) {
+      const { id } = change;
+      if (refusal) {
+        const { message, problem } = refusal;
+        const record = await standing(desk, change);
+        results.set(change, { id, status: statusOf(problem), message, problem, record });
+      } else if (!applied.has(id)) appliedNow.add(id);
+    }
+  }
+
+  await desk.save();
+  for (const ids of inChunks([...appliedNow])) {
+    const rows = ids.map((id) => ({ accountId: desk.actor.id, id }));
+    await desk.writer.db.insertInto('appliedChanges').values(rows).execute();
+  }
+  return changes.flatMap((change) => results.get(change) ?? []);
+}

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { toInstant } from '@/core/days';
+import { ProblemError } from '@/core/problems';
+import * as field from '@/core/records/fields';
+import type { Actor } from '@/core/sync/permissions';
+import { pullInput, pushInput, resendInput, type Page } from '@/core/sync/protocol';
+import { loadAccount } from '@/server/accounts/accounts';
+import type { Routes } from '@/server/http/routes';
+import { Desk } from './desk';
+import { structure } from './dictation';
+import { cursorAt, openEpoch, readCursor } from './history';
+import { readPage } from './pull';
+import { applyChanges } from './push';
+import { takeBackCopies } from './resend';
+import { write } from './store';
+
+export const syncRoutes: Routes = async (app, { db, clock }) => {
+  await openEpoch(db);
+
+  /** Nothing is written for a phone that remembers more than this server does. */
+  function atDesk<Result>(
+    actor: Actor,
+    mark: string | undefined,
+    work: (desk: Desk) => Promise<Result>,
+  ): Promise<Result & { mark: string }> {
+    return write(db, async (writer) => {
+      const { head } = writer;
+      await readCursor(writer.db, { ...head, seq: head.seq - 1 }, mark);
+      const result = await work(new Desk(writer, actor, toInstant(clock())));
+      return { ...result, mark: cursorAt(head, head.seq) };
+    });
+  }
+
+  app.get(
+    '/sync',
+    { schema: { summary: 'A page of the records changed since a cursor', querystring: pullInput } },
+    async ({ caller, query }): Promise<Page> => ({
+      ...(await readPage(db, caller, query)),
+      me: await loadAccount(db, caller.id),
+      serverTime: toInstant(clock()),
+    }),
+  );
+
+  app.post(
+    '/sync',
+    { schema: { summary: 'Apply changes in order, with a result for each', body: pushInput } },
+    ({ caller, body }) =>
+      atDesk(caller, body.mark, async (desk) => ({
+        results: await applyChanges(desk, body.changes),
+      })),
+  );
+
+  app.post(
+    '/sync/resend',
+    { schema: { summary: 'Take back records lost in a restore', body: resendInput } },
+    ({ caller, body }) =>
+      atDesk(caller, body.mark, async (desk) => ({
+        missing: await takeBackCopies(desk, body.copies),
+      })),
+  );
+
+  app.post(
+    '/visits/:id/structure',
+    { schema: { summary: "Sort a visit's transcript", params: z.object({ id: field.id }) } },
+    async ({ caller, params, log }) => {
+      const { visit } = await atDesk(caller, undefined, async (desk) => {
+        const held = await desk.mustFindOwn(params, 'id', 'visit');
+        if (caller.role !== 'adviser') throw new ProblemError({ code: 'notAllowed' });
+        const sorted = structure(held.copy, (err) => log.error({ err }, 'Sorting failed'));
+        await desk.attempt(async () => desk.revise(held, sorted));
+        await desk.save();
+        return { visit: sorted };
+      });
+      return visit;
+    },
+  );
+};

@@ -1,0 +1,85 @@
+import { addDictation } from '@/features/dictation/actions';
+import { sortNow } from '@/features/review/actions';
+import { OFFLINE, syncAll } from '@/test/support/phone';
+import { confirm, dictate, MINUTE, openFarm, WORDS } from './farm';
+
+test('a visit dictated offline is one pending record, and is sorted after reconnecting', async () => {
+  const { adviser, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.syncOver(OFFLINE);
+  await adviser.restart();
+  expect(await adviser.pending()).toBe(1);
+
+  await adviser.sync();
+  const { structuring, draft } = await adviser.get('visit', id);
+  expect(structuring).toBe('ready');
+  expect(draft.rows.map((row) => row.section)).toEqual(['diagnosis', 'purchases', 'reminders']);
+  expect(await adviser.pending()).toBe(0);
+  expect(adviser.faults).toEqual([]);
+});
+
+test('an owner gets the findings once confirmed, and never the dictation', async () => {
+  const { adviser, owner, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.act((action) => action.update('visit', id, { diagnosis: 'A first guess' }));
+  await syncAll(adviser, owner);
+  const hidden = { transcript: '', draft: null, structuring: null };
+  expect(await owner.get('visit', id)).toMatchObject({ ...hidden, diagnosis: '' });
+
+  await confirm(adviser, id);
+  await syncAll(adviser, owner);
+  expect(await owner.get('visit', id)).toMatchObject({
+    ...hidden,
+    diagnosis: expect.stringMatching(/leaf rust/i),
+  });
+  expect(await owner.all('purchaseItem')).toMatchObject([{ quantity: 2, unit: 'liter' }]);
+  expect(await owner.all('task')).toMatchObject([{ dueDate: '2027-03-16' }]);
+});
+
+test('words added while the server was sorting the first ones are sorted too', async () => {
+  const { adviser, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.syncOver(async (request, deliver) => {
+    if (request.url.endsWith('structure')) {
+      await adviser.act((action) => addDictation(action, id, 'buy 3 bags urea', 'en'));
+    }
+    return deliver();
+  });
+  await adviser.sync();
+
+  expect((await adviser.get('visit', id)).draft.rows.at(-1)).toMatchObject({ product: 'urea' });
+});
+
+test.each([
+  ['earlier', [0, 1]],
+  ['later', [1, 0]],
+])('two phones dictate one visit and the %s arrives first: all is kept', async (_, order) => {
+  const { server, adviser, newPhone, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.sync();
+  const phones = [adviser, await newPhone('adviser')];
+  for (const [index, words] of ['buy 3 bags urea', 'buy 5 kg lime'].entries()) {
+    server.clock.advance(MINUTE);
+    await phones[index].act((action) => addDictation(action, id, words, 'en'));
+    await phones[index].act((action) => sortNow(action, id));
+  }
+  await syncAll(...order.map((index) => phones[index]));
+
+  const { transcript, draft } = await adviser.get('visit', id);
+  expect(transcript.split('\n').sort()).toEqual(['buy 3 bags urea', 'buy 5 kg lime', WORDS]);
+  expect(draft.rows.flatMap(({ quantity }) => quantity ?? []).sort()).toEqual([2, 3, 5]);
+});
+
+test("a person's edit beats the server's sorting, even from a slow clock", async () => {
+  const { server, adviser, newPhone, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.syncOver((request, deliver) => (request.url === '/sync' ? deliver() : OFFLINE()));
+  const other = await newPhone('adviser');
+  server.clock.advance(-MINUTE);
+  const draft = { rows: [], sortedLength: WORDS.length };
+  await adviser.act((action) => action.update('visit', id, { draft, structuring: 'ready' }));
+  server.clock.advance(2 * MINUTE);
+  await syncAll(other, adviser);
+
+  expect(await other.get('visit', id)).toMatchObject({ draft, structuring: 'ready' });
+});
