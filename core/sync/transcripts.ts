@@ -21,5 +21,7 @@ export const startedFrom = (stored: string, basis: Basis): boolean =>
 /** Another phone dictated meanwhile, so this one's new words go after the other's. */
 export function keepBoth(stored: string, sent: string, { kept }: Basis): string {
   const added = sent.slice(kept).trim();
-  return stored.includes(added, Math.min(kept, stored.length - added.length)) ? stored : `${stored}\n${added}`;
+  return stored.includes(added, Math.min(kept, stored.length - added.length))
+    ? stored
+    : `${stored}\n${added}`;
 }

@@ -15,10 +15,14 @@ export function mergeVisit(visit: Copy, fields: Fields, stamp: Instant, basis?: 
   const stored = String(visit.transcript);
   const { transcript: sent, draft, ...others } = fields as Partial<Visit>;
   const isConcurrent = !startedFrom(stored, basis);
-  const transcript = sent === undefined ? stored : isConcurrent ? keepBoth(stored, sent, basis) : sent;
+  const transcript =
+    sent === undefined ? stored : isConcurrent ? keepBoth(stored, sent, basis) : sent;
 
   // A draft points into its transcript, so one made for other words would sort the rest wrongly.
-  const fits = sent === undefined ? startedFrom(stored.slice(0, basis.kept), basis) : transcript.startsWith(sent);
+  const fits =
+    sent === undefined
+      ? startedFrom(stored.slice(0, basis.kept), basis)
+      : transcript.startsWith(sent);
   let merged = merge(visit, fits && draft !== undefined ? { ...others, draft } : others, stamp);
 
   if (transcript !== stored) {
@@ -26,7 +30,8 @@ export function mergeVisit(visit: Copy, fields: Fields, stamp: Instant, basis?: 
     const after = toInstant(Date.parse(stampOf(visit, 'transcript')) + 1);
     merged = overwrite(merged, validFields('visit', { transcript }), later(stamp, after));
   }
-  const isUnsorted = sortedLength(merged) < transcript.length && (isConcurrent || others.structuring === 'pending');
+  const isUnsorted =
+    sortedLength(merged) < transcript.length && (isConcurrent || others.structuring === 'pending');
   return isUnsorted ? overwrite(merged, { structuring: 'pending' }, stamp) : merged;
 }
 

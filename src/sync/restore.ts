@@ -66,7 +66,11 @@ export async function resend({ logbook, calls }: Round): Promise<void> {
       .execute();
     if (placed.length > 0) await retryNotFound(writer);
     const lost = waiting.filter(({ entity, copy }) => entity === 'photo' && !copy.deletedAt);
-    if (lost.length > 0) await uploadAgain(writer, lost.map(({ recordId }) => recordId));
+    if (lost.length > 0)
+      await uploadAgain(
+        writer,
+        lost.map(({ recordId }) => recordId),
+      );
   }
 
   async function send(batch: Owed[]): Promise<void> {
