@@ -1,3 +1,44 @@
 import type { route as en } from '../en/route';
 
-export const route: typeof en = {};
+export const route: typeof en = {
+  help: 'Esta es su semana. Use las flechas para ver otra. Toque una visita para abrirla, Nueva visita para programar una, o Dictar para grabar la que está haciendo.',
+  previousWeek: 'Semana anterior',
+  nextWeek: 'Semana siguiente',
+  thisWeek: 'Esta semana',
+  backToThisWeek: 'Volver a esta semana',
+  progress_one: '{{done}} de {{count}} visita hecha',
+  progress_other: '{{done}} de {{count}} visitas hechas',
+  empty: 'No hay visitas esta semana',
+  emptyHint: 'Programe una con Nueva visita, o toque Dictar cuando esté en una finca.',
+  dictate: 'Dictar',
+  dictateAt: 'Dictar en {{farm}}',
+  dictateMore: 'Dictar más',
+  newVisit: 'Nueva visita',
+  newVisitHelp:
+    'Elija la finca y el día de la visita y toque Guardar. El propietario verá la fecha.',
+  date: 'Fecha',
+  planned: 'Visita programada: {{day}}',
+  status: {
+    scheduled: 'Programada',
+    done: 'Hecha',
+    rescheduled: 'Reprogramada',
+    cancelled: 'Cancelada',
+  },
+  movedTo: 'Nueva fecha: {{day}}',
+  visit: 'Visita',
+  visitHelp:
+    'Esta es una visita. Antes de hacerla puede dictarla, reprogramarla o cancelarla. Después puede leer, compartir o corregir su informe.',
+  review: 'Revisar',
+  correct: 'Corregir',
+  toReview: 'Falta confirmarla. El propietario no ve nada hasta que usted la revise y la confirme.',
+  transcript: 'Transcripción',
+  transcriptHint: 'Solo usted ve este texto.',
+  reschedule: 'Reprogramar',
+  newDate: 'Nueva fecha',
+  sameDay: 'La visita ya es ese día. Elija otro.',
+  wordsMove: 'Lo que dictó pasa a la nueva visita.',
+  openNewVisit: 'Abrir la nueva visita',
+  cancel: 'Cancelar visita',
+  cancelled: 'Visita cancelada',
+  reinstate: 'Devolver a la ruta',
+};

@@ -47,3 +47,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: size(50),
   };
 });
+
+jest.mock('react-native-maps', () => require('./maps'));

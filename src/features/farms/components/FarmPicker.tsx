@@ -1,0 +1,38 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Loaded } from '@/components/Loaded';
+import { Sheet } from '@/components/Sheet';
+import { SearchField } from '@/components/TextField';
+import { useFarmList } from '../queries';
+import type { ListedFarm } from '../reads';
+import { FarmRow } from './FarmRow';
+import { NoMatch } from './NoFarms';
+
+type Props = { onPick(farm: ListedFarm): void; onClose(): void };
+
+/** Picking does not close it: its parent does. */
+export function FarmPicker({ onPick, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const farms = useFarmList(search);
+  return (
+    <Sheet tall title={t('clients.choose')} onClose={onClose}>
+      <SearchField label={t('clients.search')} value={search} onChange={setSearch} />
+      <FlashList
+        data={farms.data}
+        keyExtractor={(farm) => farm.id}
+        renderItem={({ item }) => (
+          <View className="pb-2">
+            <FarmRow farm={item} onPress={() => onPick(item)} />
+          </View>
+        )}
+        onEndReached={farms.loadMore}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<Loaded query={farms}>{() => <NoMatch />}</Loaded>}
+      />
+    </Sheet>
+  );
+}
