@@ -1,1 +1,80 @@
-export const dictate = {};
+export const dictate = {
+  title: 'Dictate',
+  help: 'Tap Record and describe the visit. Say diagnosis, recommend, buy or remind before each part. Tap Stop when you have finished.',
+  choose: {
+    help: 'Tap one of today’s visits, or any farm, to start recording.',
+    hint: 'Tap a visit or a farm, and start speaking.',
+    today: 'Today’s visits',
+    farms: 'All farms',
+    planned: 'Planned',
+    addMore: 'Add to what you dictated',
+  },
+  record: 'Record',
+  resume: 'Continue recording',
+  stop: 'Stop',
+  type: 'Type instead',
+  review: 'Review',
+  status: {
+    waiting: 'Getting ready…',
+    listening: 'Listening',
+    stopping: 'Saving…',
+    onDevice: 'On this phone',
+    service: 'Online speech service',
+  },
+  cues: {
+    title: 'Say a cue word before each part',
+    diagnosis: { word: 'Diagnosis', example: 'leaf rust on the lower plot' },
+    recommendations: { word: 'Recommend', example: 'pruning the shade trees' },
+    purchases: { word: 'Buy', example: '2 liters of fungicide' },
+    reminders: { word: 'Remind', example: 'in 15 days to spray again' },
+  },
+  day: {
+    label: 'Day of the visit',
+    hint: 'Reminders count from this day.',
+    early: 'Planned for {{day}}. It becomes today’s visit, and reminders count from today.',
+  },
+  kept: 'Your words are safe on this phone. Continue recording, or review them as they are.',
+  trouble: {
+    denied:
+      'The microphone is turned off for this app, and dictation needs it to turn your voice into text. Allow it in the settings, or type the visit.',
+    absent: 'There is no speech recognition here. Type the visit, and it is sorted the same way.',
+    language:
+      'Speech recognition is not available in this language right now. Any words so far are safe. Type the rest, or try again with signal.',
+    noSignal:
+      'Speech recognition needs signal on this device. Any words so far are safe. Type the rest, or continue when you have signal.',
+    interrupted: 'Recording was interrupted. Any words so far are safe.',
+    silence: 'Recording paused after five minutes of silence. Any words so far are safe.',
+    full: 'This visit has reached its limit, about an hour of speech. Everything up to here is kept.',
+  },
+  openSettings: 'Open phone settings',
+  discard: {
+    label: 'Discard these words',
+    title: 'Discard these words?',
+    text: 'They have not been added to the visit, and cannot be brought back.',
+  },
+  typed: {
+    label: 'Visit notes',
+    hint: 'Start each part with diagnosis, recommend, buy or remind.',
+    example: 'Diagnosis leaf rust, buy 2 liters fungicide, remind in 15 days fumigate',
+    save: 'Save and sort',
+  },
+  offline: {
+    ready: 'Dictation is ready to work with no signal.',
+    missing: 'Dictation is not ready to work with no signal. Prepare it while you are online.',
+    unknown: 'Dictation has not been checked for use with no signal.',
+    unsupported: 'Dictation on this device may need signal. Typing always works.',
+    underWay: 'The phone is fetching the language. Stay online until this says ready.',
+    failedDownload: 'The language could not be fetched. Try again on a good connection.',
+    failedTrial:
+      'Dictation is not ready to work with no signal. Allow the microphone, turn on Dictation in Settings › General › Keyboard, stay on Wi-Fi for a while and try again.',
+    prepare: 'Prepare offline dictation',
+  },
+  waiting: {
+    title: 'Waiting for you',
+    interrupted: 'Dictation not finished',
+    sorting: 'Saved, not sorted yet',
+    review: 'Ready to review',
+    correcting: 'Correction not confirmed',
+    showAll: 'Show all {{total}}',
+  },
+};

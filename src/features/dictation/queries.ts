@@ -1,0 +1,58 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { Language } from '@/core/languages';
+import { speechSetup, type SpeechSetup } from '@/device/offlineSpeech';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/locales/format';
+import * as reads from './reads';
+
+/** The visit that the open screen's address names. */
+export function useSubject(): UseQueryResult<reads.Subject | null> {
+  const { id, farmId } = useLocalSearchParams<{ id: string; farmId?: string }>();
+  return useLocalQuery({
+    key: ['dictationSubject', id, farmId],
+    tables: ['visit', 'farm'],
+    read: (db) => reads.readSubject(db, id, farmId),
+  });
+}
+
+export function useTodaysVisits(): reads.DayVisit[] {
+  const today = useToday();
+  const { data } = useLocalQuery({
+    key: ['visitsToDictate', today],
+    tables: ['visit', 'farm'],
+    read: (db) => reads.readVisitsOn(db, today),
+  });
+  return data ?? [];
+}
+
+export const useWaitingVisits = (): reads.WaitingVisit[] =>
+  useLocalQuery({
+    key: ['waitingVisits'],
+    tables: ['visit', 'farm', 'scratch'],
+    read: reads.readWaitingVisits,
+  }).data ?? [];
+
+export const usePastProducts = (search: string, limit: number): string[] =>
+  useLocalQuery({
+    key: ['pastProducts', search, limit],
+    tables: ['purchaseItem'],
+    read: (db) => reads.readPastProducts(db, search, limit),
+    keepPrevious: true,
+  }).data ?? [];
+
+export const speechSetupQuery = (
+  language: Language,
+): { queryKey: string[]; queryFn(): Promise<SpeechSetup> } => ({
+  queryKey: ['speechSetup', language],
+  queryFn: () => speechSetup(language),
+});
+
+/** Asked anew by each screen, and watched while a model is missing: one may be on its way. */
+export const useSpeechSetup = (): UseQueryResult<SpeechSetup> =>
+  useQuery({
+    ...speechSetupQuery(useFormat().language),
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.data?.readiness === 'missing' && 15_000,
+  });

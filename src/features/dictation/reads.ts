@@ -1,0 +1,151 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import type { Farm, Visit } from '@/core/records/entities';
+import { fold } from '@/core/text';
+import { anyOf } from '@/db/rows';
+import type { Database } from '@/db/schema';
+import { EDITS_PREFIX } from '@/features/review/edits';
+import { NOTES_PREFIX, type Notes } from './actions';
+
+/** What Dictate and Visit Review work on. An unplanned visit is null until its first words. */
+export type Subject = {
+  id: string;
+  visit: Visit | null;
+  farm: Pick<Farm, 'id' | 'name' | 'hectares'>;
+};
+
+export async function readSubject(
+  db: Database,
+  id: string,
+  farmId: string | undefined,
+): Promise<Subject | null> {
+  const visit = await db.selectFrom('visit').selectAll().where('id', '=', id).executeTakeFirst();
+  const farm = await db
+    .selectFrom('farm')
+    .select(['id', 'name', 'hectares'])
+    .where('id', '=', visit?.farmId ?? farmId ?? '')
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return farm && !visit?.deletedAt ? { id, visit: visit ?? null, farm } : null;
+}
+
+export type DayVisit = Pick<Visit, 'id' | 'farmId' | 'status' | 'structuring'> & {
+  farmName: string;
+};
+
+/** The day's visits, those still to make first. */
+export const readVisitsOn = (db: Database, day: Day): Promise<DayVisit[]> =>
+  db
+    .selectFrom('visit')
+    .innerJoin('farm', 'farm.id', 'visit.farmId')
+    .select(['visit.id', 'farmId', 'status', 'structuring', 'farm.name as farmName'])
+    .where('scheduledFor', '=', day)
+    .where('status', 'in', ['scheduled', 'done'])
+    .where('visit.deletedAt', 'is', null)
+    .where('farm.deletedAt', 'is', null)
+    .orderBy('status', 'desc')
+    .orderBy('farm.searchText')
+    .execute();
+
+/** Scratch under a prefix, by the id of its visit. */
+async function readScratch<Value>(db: Database, prefix: string): Promise<Map<string, Value>> {
+  const rows = await db
+    .selectFrom('scratch')
+    .selectAll()
+    .where('key', 'like', `${prefix}%`)
+    .execute();
+  return new Map(rows.map(({ key, value }) => [key.slice(prefix.length), value as Value]));
+}
+
+/** The visit that dictating at a farm goes into: the day's own, or one that was begun unplanned. */
+export async function visitIdAt(
+  db: Database,
+  farmId: string,
+  day: Day,
+): Promise<string | undefined> {
+  const planned = (await readVisitsOn(db, day)).find((visit) => visit.farmId === farmId);
+  const notes = [...(await readScratch<Notes>(db, NOTES_PREFIX))];
+  return planned?.id ?? notes.find(([, each]) => each.farmId === farmId && each.day === day)?.[0];
+}
+
+export type WaitingVisit = {
+  id: string;
+  farmId: string;
+  farmName: string;
+  day: Day;
+  step: 'interrupted' | 'sorting' | 'review' | 'correcting';
+};
+
+/** Visits with work that the owner has not seen: broken off first, then the newest. */
+export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
+  const notes = await readScratch<Notes>(db, NOTES_PREFIX);
+  const edited = [...(await readScratch(db, EDITS_PREFIX)).keys()];
+  const visits = db
+    .selectFrom('visit')
+    .select(['id', 'farmId', 'scheduledFor as day', 'status', 'structuring'])
+    .where('deletedAt', 'is', null);
+  const unconfirmed = await visits
+    .where('status', '=', 'scheduled')
+    .where('structuring', 'is not', null)
+    .union(visits.where('id', 'in', anyOf(edited)))
+    .orderBy('day', 'desc')
+    .execute();
+
+  const waiting: Omit<WaitingVisit, 'farmName'>[] = [
+    ...[...notes].map(([id, { farmId, day }]) => ({
+      id,
+      farmId,
+      day,
+      step: 'interrupted' as const,
+    })),
+    ...unconfirmed
+      .filter(({ id }) => !notes.has(id))
+      .map(({ status, structuring, ...visit }) => ({
+        ...visit,
+        step: stepOf(status, structuring),
+      })),
+  ];
+  const farms = await db
+    .selectFrom('farm')
+    .select(['id', 'name'])
+    .where('id', 'in', anyOf(waiting.map(({ farmId }) => farmId)))
+    .where('deletedAt', 'is', null)
+    .execute();
+  const names = new Map(farms.map(({ id, name }) => [id, name]));
+  return waiting.flatMap((visit) => {
+    const farmName = names.get(visit.farmId);
+    return farmName ? { ...visit, farmName } : [];
+  });
+}
+
+function stepOf(status: Visit['status'], structuring: Visit['structuring']): WaitingVisit['step'] {
+  if (status === 'done') return 'correcting';
+  return structuring === 'pending' ? 'sorting' : 'review';
+}
+
+const RECENT_PURCHASES = 300;
+
+/** What this adviser has lately told clients to buy, the most usual first. */
+export async function readPastProducts(
+  db: Database,
+  search: string,
+  limit: number,
+): Promise<string[]> {
+  const recent = db
+    .selectFrom('purchaseItem')
+    .select(['product', 'searchText'])
+    .where('deletedAt', 'is', null)
+    .where(sql<number>`instr(searchText, ${fold(search)})`, '>', 0)
+    // A long line is a sentence that was not understood, and no product's name.
+    .where(sql<number>`length(product)`, '<=', 60)
+    .orderBy(sql`rowid`, 'desc')
+    .limit(RECENT_PURCHASES);
+  const rows = await db
+    .selectFrom(recent.as('recent'))
+    .select('product')
+    .groupBy('searchText')
+    .orderBy(sql`count(*)`, 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(({ product }) => product);
+}
