@@ -9,3 +9,12 @@ export function fold(text: string): string {
 }
 
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The start of a text on one line, cut between words where it is longer than `length`. */
+export function shorten(text: string, length: number): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  if (line.length <= length) return line;
+  const space = line.lastIndexOf(' ', length);
+  // Half an emoji cannot go into a link.
+  return `${line.slice(0, space > 0 ? space : length).replace(/[,.;:\ud800-\udbff]$/, '')}…`;
+}

@@ -1,1 +1,22 @@
-export const answers = {};
+export const answers = {
+  help: 'These are your tasks for this month. Tap Done when you finish one, or Couldn’t if it was not possible. To reach your adviser, tap Call or Message.',
+  stillToDo: 'Still to do',
+  due: 'Due: {{day}}',
+  wasDue: 'Was due: {{day}}',
+  done: 'Done',
+  couldNot: "Couldn't",
+  send: 'Send',
+  sendHint: 'You can also send this to {{name}} as a text message.',
+  // A curly apostrophe would more than halve what one SMS holds.
+  couldNotMessage: "I couldn't do this task: {{task}} ({{day}}).",
+  reasonGiven: 'Reason: {{reason}}',
+  reasonTitle: 'What happened?',
+  reason: 'Reason (optional)',
+  usualReasons: 'Usual reasons',
+  weather: 'Bad weather',
+  supplies: 'No supplies',
+  workers: 'No workers',
+  time: 'No time',
+  empty: 'No tasks this month',
+  emptyHint: 'When your adviser sets a task, it appears here.',
+};

@@ -1,1 +1,22 @@
-export const contact = {};
+export const contact = {
+  yourAdviser: 'Your adviser',
+  adviserFor: 'Adviser for {{farms}}',
+  client: 'Client',
+  call: 'Call',
+  callName: 'Call {{name}}',
+  message: 'Message',
+  messageName: 'Message {{name}}',
+  noNumber: 'No phone number yet.',
+  adviserAsked: 'No phone number yet. The app is asking your adviser for one.',
+  addNumber: 'Add a number',
+  gone: 'This account was closed. The farm’s records stay here.',
+  notHereYet: 'The name and number will arrive when there is signal.',
+  didNotOpen: 'Did nothing open?',
+  useAnotherPhone: 'You can reach {{name}} from any phone at this number.',
+  copyNumber: 'Copy the number',
+  copyMessage: 'Copy the message',
+  copied: 'Copied',
+  copyFailed: 'It could not be copied.',
+  askWhom: 'Who do you want to ask?',
+  greeting: 'Hello {{adviser}}, this is {{owner}} from {{farms}}.',
+};

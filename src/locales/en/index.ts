@@ -7,6 +7,7 @@ import { common } from './common';
 import { contact } from './contact';
 import { dictate } from './dictate';
 import { farm } from './farm';
+import { myFarm } from './myFarm';
 import { notices } from './notices';
 import { photos } from './photos';
 import { places } from './places';
@@ -32,6 +33,7 @@ export const en = {
   contact,
   dictate,
   farm,
+  myFarm,
   notices,
   photos,
   places,

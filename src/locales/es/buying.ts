@@ -1,3 +1,36 @@
 import type { buying as en } from '../en/buying';
 
-export const buying: typeof en = {};
+export const buying: typeof en = {
+  help: 'Esto es todo lo que su asesor le pidió comprar. Toque Comprado cuando tenga un producto, o Preguntar para escribirle a su asesor. Mostrar en la tienda pone la lista en letra muy grande.',
+  perHa: '{{amount}} por hectárea',
+  perAcre: '{{amount}} por acre',
+  bought: 'Comprado',
+  boughtOn: 'Comprado: {{moment}}',
+  notBought: 'Sin comprar',
+  ask: 'Preguntar',
+  askAbout: 'Preguntar sobre esto: {{matter}}',
+  question: 'Tengo una pregunta sobre esta compra: {{item}}.',
+  left_one: '{{count}} producto por comprar',
+  left_other: '{{count}} productos por comprar',
+  allBought: 'Todo comprado',
+  nothingNew: 'Nada nuevo por comprar',
+  updated: 'Actualizada: {{moment}}',
+  fromVisit: 'Visita del {{day}}',
+  moreVisits_one: 'y {{count}} visita más',
+  moreVisits_other: 'y {{count}} visitas más',
+  old: 'De hace más de {{days}} días',
+  oldHint: 'Puede que este consejo ya no sirva. Pregunte antes de comprar.',
+  oldLeftOut_one: 'No incluye {{count}} producto de hace más de {{days}} días.',
+  oldLeftOut_other: 'No incluye {{count}} productos de hace más de {{days}} días.',
+  empty: 'Nada por comprar',
+  emptyHint: 'Cuando su asesor recomiende un producto, aparecerá aquí.',
+  showAtShop: 'Mostrar en la tienda',
+  shopTitle: 'Necesito',
+  shopHelp:
+    'Esta es su lista en letra muy grande. Muéstrela en el mostrador. Toque Atrás para marcar lo que compró.',
+  share: 'Compartir la lista',
+  listTitle: 'Lista de compras',
+  copiedInstead: 'Copiado. Péguelo donde quiera enviarlo.',
+  shareFailed: 'No se pudo compartir. Reintente.',
+  readAloud: 'Leer la lista en voz alta',
+};

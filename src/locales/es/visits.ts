@@ -1,3 +1,34 @@
 import type { visits as en } from '../en/visits';
 
-export const visits: typeof en = {};
+export const visits: typeof en = {
+  title: 'Visitas',
+  help: 'Estas son las visitas a esta finca, desde la más reciente. Toque una para leerla. Para encontrar una, escriba un producto o cualquier palabra.',
+  search: 'Producto o palabra',
+  next: 'Próxima visita: {{day}}',
+  empty: 'Aún no hay visitas',
+  emptyHint: 'Cada visita aparece aquí cuando el asesor la confirma.',
+  noMatch: 'Ninguna visita menciona “{{search}}”',
+  noMatchHint: 'Pruebe con menos letras o con otra palabra.',
+  showAll: 'Ver todas las visitas',
+  visit: 'Visita',
+  visitHelp:
+    'Esto es lo que encontró su asesor, qué hacer y qué comprar. Puede escucharlo, compartirlo o preguntarle a su asesor.',
+  heading: 'Visita a {{farm}}, {{day}}',
+  corrected: 'Corregida',
+  correctedOn: 'Corregida por el asesor el {{day}}',
+  scheduled: 'Esta visita está programada. El informe aparecerá aquí después.',
+  rescheduled: 'Esta visita se pasó a otro día.',
+  cancelled: 'Esta visita se canceló.',
+  diagnosis: 'Diagnóstico',
+  recommendations: 'Recomendaciones',
+  purchases: 'Lista de compras',
+  tasks: 'Tareas',
+  nothingWritten: 'No se anotó nada en esta visita.',
+  earlier_one: 'y {{count}} vez antes',
+  earlier_other: 'y {{count}} veces antes',
+  ask: 'Preguntar sobre esto',
+  question: 'Tengo una pregunta sobre la visita del {{day}}.',
+  questionAbout: 'Tengo una pregunta sobre la visita del {{day}} ({{matter}}).',
+  share: 'Compartir esta visita',
+  readAloud: 'Leer esta visita en voz alta',
+};

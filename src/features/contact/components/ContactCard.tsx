@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useRole } from '@/features/shell/components/RoleGate';
+import { phoneText } from '../links';
+import { useContact, type Contact } from '../queries';
+import { ReachButton } from './ReachButton';
+
+/** The other party to a farm, with Call and Message. It works offline and after the trial. */
+export function ContactCard({ farmId }: { farmId: string }): ReactElement | null {
+  const contact = useContact(farmId).data;
+  return contact ? <PersonCard contact={contact} /> : null;
+}
+
+type Props = {
+  contact: Contact;
+  /** Says who this is, where "Your adviser" would not be enough. */
+  caption?: string;
+};
+
+export function PersonCard({ contact, caption }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOwner = useRole() === 'owner';
+  const { farmId, personId, phone, standing } = contact;
+  const name = contact.name || contact.farmName;
+  const whyNoNumber = {
+    known: isOwner ? t('contact.adviserAsked') : t('contact.noNumber'),
+    awaited: t('contact.notHereYet'),
+    closed: t('contact.gone'),
+  }[standing];
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconTile name="person" tone="info" />
+        <View className="flex-1">
+          <Text variant="detail" ink="quiet">
+            {caption ?? t(isOwner ? 'contact.yourAdviser' : 'contact.client')}
+          </Text>
+          {!!contact.name && <Text variant="strong">{contact.name}</Text>}
+          {!!phone && <Text selectable>{phoneText(phone)}</Text>}
+        </View>
+      </View>
+      {phone ? (
+        <ButtonRow>
+          <ReachButton
+            grow
+            contact={contact}
+            by="call"
+            label={t('contact.call')}
+            spokenLabel={t('contact.callName', { name })}
+          />
+          <ReachButton
+            grow
+            contact={contact}
+            by="message"
+            variant="outline"
+            label={t('contact.message')}
+            spokenLabel={t('contact.messageName', { name })}
+          />
+        </ButtonRow>
+      ) : (
+        <Text>{whyNoNumber}</Text>
+      )}
+      {!phone && !personId && (
+        <Button
+          variant="outline"
+          label={t('contact.addNumber')}
+          onPress={() => router.navigate(`/farm/${farmId}/edit`)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@/auth/store';
+import { groupBy } from '@/core/lists';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import type { Contact } from '../queries';
+import { ReachButton, type ButtonLook } from './ReachButton';
+
+type Props = ButtonLook & {
+  /** The farms that the matter concerns. */
+  farms: readonly Contact[];
+  /** What to say to the adviser of some of those farms. */
+  matter(farmIds: string[]): string;
+};
+
+/** How much of a product or a task goes into a message. */
+export const MATTER_LENGTH = 120;
+
+export const farmNames = (farms: readonly Contact[]): string =>
+  farms.map(({ farmName }) => farmName).join(', ');
+
+/**
+ * Opens an SMS that already names the owner, the farm and the matter. Only a matter that several
+ * advisers share asks whom it is for. With no number to write to, there is no button.
+ */
+export function WriteToAdviser({ farms, matter, ...look }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const owner = useSession().account.name;
+  const [choosing, setChoosing] = useState(false);
+  const letters = groupBy(
+    farms.filter(({ phone }) => phone),
+    ({ personId }) => personId,
+  ).map((own) => {
+    const [contact] = own;
+    const greeting = t('contact.greeting', { adviser: contact.name, owner, farms: farmNames(own) });
+    const text = `${greeting} ${matter(own.map(({ farmId }) => farmId))}`;
+    return { name: `${contact.name} (${farmNames(own)})`, contact, text };
+  });
+
+  const [first, second] = letters;
+  if (!first) return null;
+  if (!second) {
+    return (
+      <ReachButton
+        variant="outline"
+        {...look}
+        by="message"
+        contact={first.contact}
+        text={first.text}
+      />
+    );
+  }
+  return (
+    <>
+      <Button variant="outline" icon="chatbubble" {...look} onPress={() => setChoosing(true)} />
+      {choosing && (
+        <Sheet title={t('contact.askWhom')} onClose={() => setChoosing(false)}>
+          {letters.map(({ name, ...letter }) => (
+            <ReachButton
+              key={letter.contact.farmId}
+              variant="outline"
+              by="message"
+              label={name}
+              {...letter}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

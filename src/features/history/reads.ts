@@ -1,0 +1,119 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
+import { groupBy, type NonEmpty } from '@/core/lists';
+import type { Task, Visit } from '@/core/records/entities';
+import { fold } from '@/core/text';
+import { readPurchasesOf } from '@/features/purchases/reads';
+import type { Purchase } from '@/features/purchases/shoppingList';
+import type { Db } from '@/hooks/useLocalQuery';
+
+export type HistoryScope = { farmId: string } | { placeId: string };
+
+export type PastVisit = Pick<
+  Visit,
+  'id' | 'scheduledFor' | 'status' | 'correctedAt' | 'diagnosis' | 'recommendations'
+> & {
+  adviserName: string | null;
+  products: string[];
+  leftToBuy: number;
+  /** The passage that a search found. */
+  found?: string;
+};
+
+type Listing = { scope: HistoryScope; search: string; confirmedOnly: boolean; limit: number };
+
+const ofVisit = sql`from purchaseItem where visitId = visit.id and deletedAt is null`;
+const SEPARATOR = '\u001f';
+
+/** Newest first. Each word of the search must be in the visit or in one of its products. */
+export async function readHistory(
+  db: Db,
+  { scope, search, confirmedOnly, limit }: Listing,
+): Promise<PastVisit[]> {
+  const words = fold(search).split(' ').filter(Boolean);
+  const rows = await db
+    .selectFrom('visit')
+    .leftJoin('user', 'user.id', 'visit.adviserId')
+    .select(['visit.id', 'scheduledFor', 'status', 'correctedAt', 'diagnosis', 'recommendations'])
+    .select([
+      'user.name as adviserName',
+      sql<string | null>`(select group_concat(product, ${SEPARATOR}) ${ofVisit})`.as('products'),
+      sql<number>`(select count(*) ${ofVisit} and boughtAt is null)`.as('leftToBuy'),
+    ])
+    .where((row) => row.and(scope))
+    .where('visit.deletedAt', 'is', null)
+    .$if(confirmedOnly, (query) => query.where('status', '=', 'done'))
+    .$if(words.length > 0, (query) =>
+      query.where(sql<boolean>`not exists (
+        select 1 from json_each(${JSON.stringify(words)}) as word
+        where not instr(visit.searchText, word.value)
+          and not exists (select 1 ${ofVisit} and instr(searchText, word.value)))`),
+    )
+    .orderBy('scheduledFor', 'desc')
+    .orderBy('visit.id')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => {
+    const visit = { ...row, products: row.products?.split(SEPARATOR) ?? [] };
+    return { ...visit, found: words[0] && passageWith(words[0], visit) };
+  });
+}
+
+function passageWith(
+  word: string,
+  { products, recommendations, diagnosis }: PastVisit,
+): string | undefined {
+  const passages = [...products, ...recommendations, ...diagnosis.split(/[.;\n]\s/)];
+  return passages.find((passage) => fold(passage).includes(word));
+}
+
+export async function readNextVisit(db: Db, farmId: string, today: Day): Promise<Day | null> {
+  const next = await db
+    .selectFrom('visit')
+    .select('scheduledFor')
+    .where((row) => row.and({ farmId, status: 'scheduled' }))
+    .where('scheduledFor', '>=', today)
+    .where('deletedAt', 'is', null)
+    .orderBy('scheduledFor')
+    .limit(1)
+    .executeTakeFirst();
+  return next?.scheduledFor ?? null;
+}
+
+export type VisitTask = Pick<Task, 'id' | 'title' | 'dueDate' | 'recurrence' | 'status' | 'reason'>;
+
+/** All that a visit says to its reader. */
+export type Report = Omit<PastVisit, 'products' | 'leftToBuy' | 'found'> & {
+  farmId: string;
+  farmName: string;
+  purchases: Purchase[];
+  /** Each task with its repeats, the latest first. */
+  tasks: NonEmpty<VisitTask>[];
+};
+
+export async function readReport(db: Db, visitId: string): Promise<Report | null> {
+  const [visit, purchases, tasks] = await Promise.all([
+    db
+      .selectFrom('visit')
+      .innerJoin('farm', 'farm.id', 'visit.farmId')
+      .leftJoin('user', 'user.id', 'visit.adviserId')
+      .select(['visit.id', 'scheduledFor', 'status', 'correctedAt', 'diagnosis', 'recommendations'])
+      .select(['farmId', 'farm.name as farmName', 'user.name as adviserName'])
+      .where('visit.id', '=', visitId)
+      .where('visit.deletedAt', 'is', null)
+      .executeTakeFirst(),
+    readPurchasesOf(db, visitId),
+    db
+      .selectFrom('task')
+      .select(['id', 'title', 'dueDate', 'recurrence', 'status', 'reason', 'seriesId'])
+      .where('visitId', '=', visitId)
+      .where('deletedAt', 'is', null)
+      .orderBy('dueDate')
+      .orderBy('title')
+      .execute(),
+  ]);
+  if (!visit) return null;
+  const series = groupBy(tasks, ({ id, seriesId }) => seriesId ?? id);
+  for (const repeats of series) repeats.reverse();
+  return { ...visit, purchases, tasks: series };
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { showToast } from '@/components/Toast';
+import { shareText } from '@/device/share';
+import { useGate } from '@/features/saving/useGate';
+
+/** Hands plain text to the share sheet. Like any export, it ends with the trial. */
+export function ShareTextButton({ text, label }: { text: string; label: string }): ReactElement {
+  const { t } = useTranslation();
+  const mayExport = useGate();
+  async function share(): Promise<void> {
+    if (!mayExport()) return;
+    const outcome = await shareText(text).catch(() => 'failed');
+    if (outcome === 'copied') showToast({ text: t('buying.copiedInstead') });
+    if (outcome === 'failed') showToast({ text: t('buying.shareFailed'), failure: true });
+  }
+  return <Button variant="outline" icon="share-social" label={label} onPress={share} />;
+}

@@ -1,0 +1,14 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useToday } from '@/hooks/useToday';
+import { readShoppingList } from './reads';
+import type { Line } from './shoppingList';
+
+export function useShoppingList(): UseQueryResult<Line[]> {
+  const today = useToday();
+  return useLocalQuery({
+    key: ['shoppingList', today],
+    tables: ['purchaseItem', 'visit'],
+    read: (db) => readShoppingList(db, today),
+  });
+}

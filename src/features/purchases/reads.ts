@@ -1,0 +1,30 @@
+import { startOfDay } from 'date-fns';
+import { toDate, type Day } from '@/core/days';
+import type { Db } from '@/hooks/useLocalQuery';
+import { shoppingList, type Line, type Purchase } from './shoppingList';
+
+/** The purchases of confirmed visits, newest visit first. */
+const purchases = (db: Db) =>
+  db
+    .selectFrom('purchaseItem as item')
+    .innerJoin('visit', 'visit.id', 'item.visitId')
+    .select(['item.id', 'item.farmId', 'visitId', 'product', 'quantity', 'unit', 'boughtAt'])
+    .select('scheduledFor as day')
+    .where('item.deletedAt', 'is', null)
+    .where('visit.deletedAt', 'is', null)
+    .where('visit.status', '=', 'done')
+    .orderBy('scheduledFor', 'desc')
+    .orderBy('visitId')
+    .orderBy('position');
+
+export const readPurchasesOf = (db: Db, visitId: string): Promise<Purchase[]> =>
+  purchases(db).where('visitId', '=', visitId).execute();
+
+/** What was bought today keeps its place until tomorrow, so that it can be undone. */
+export async function readShoppingList(db: Db, today: Day): Promise<Line[]> {
+  const midnight = startOfDay(toDate(today)).toISOString();
+  const listed = await purchases(db)
+    .where((row) => row('boughtAt', 'is', null).or('boughtAt', '>=', midnight))
+    .execute();
+  return shoppingList(listed, today);
+}
