@@ -1,32 +1,20 @@
-import { randomUUID } from 'node:crypto';
-import { createApi } from '@/api/client';
 import type { Role, SignedIn } from '@/core/accounts';
 import { toDay } from '@/core/days';
 import type { Language } from '@/core/languages';
 import type { Action } from '@/db/action';
-import { openLogbook } from '@/db/logbook';
 import { addDictation } from '@/features/dictation/actions';
 import { confirmVisit, sortNow } from '@/features/review/actions';
 import { planVisit } from '@/features/visits/actions';
 import { webApp } from '@/server/http/web';
-import { createSyncEngine } from '@/sync/engine';
+import { openPhone } from './phone';
 import { startServer } from './server';
-import { sqliteConnection } from './sqlite';
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
 export type Person = Awaited<ReturnType<typeof withPhone>>;
 
-/** Gives someone a phone with no screen: the app's own database, actions and sync engine. */
+/** Gives someone a phone that is always up to date. */
 export async function withPhone(url: string, { token, user }: SignedIn) {
-  const logbook = await openLogbook(sqliteConnection(), { newId: randomUUID });
-  const engine = await createSyncEngine({
-    logbook,
-    api: createApi({ baseUrl: url, token: () => token }),
-    account: user,
-    onAccount() {},
-    onFault: console.error,
-    readPhoto: () => Promise.reject(new Error('This phone has no camera.')),
-  });
+  const { logbook, engine } = await openPhone({ url }, { token, user });
   return {
     token,
     user,

@@ -5,7 +5,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { registerCSS } from 'react-native-css-interop/dist/test';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/dist/test';
 import { api, closeSession, enter } from '@/auth/session';
 import { setSessionState } from '@/auth/store';
 import { hideToast } from '@/components/Toast';
@@ -17,6 +17,7 @@ import { newPhone, phone } from './phone';
 export { phone };
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+setupAllComponents();
 configure({ asyncUtilTimeout: 10_000 });
 
 /** The real server, and other people's phones. Each test has its own. */
