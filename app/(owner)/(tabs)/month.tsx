@@ -1,12 +1,29 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { ListScreen } from '@/components/ListScreen';
+import { MonthItem } from '@/features/answers/components/MonthItem';
+import { ReasonSheet } from '@/features/answers/components/ReasonSheet';
+import type { MonthTask } from '@/features/answers/monthRows';
+import { useMonth } from '@/features/answers/queries';
+import { useGate } from '@/features/saving/useGate';
 
-export default function Tab(): ReactElement {
+export default function ThisMonth(): ReactElement {
   const { t } = useTranslation();
+  const mayWrite = useGate();
+  const [excused, setExcused] = useState<MonthTask>();
   return (
-    <Screen root title={t('tabs.month')} help="">
-      {null}
-    </Screen>
+    <>
+      <ListScreen
+        root
+        title={t('tabs.month')}
+        help={t('answers.help')}
+        query={useMonth()}
+        renderItem={(row) => (
+          <MonthItem row={row} onCouldNot={(task) => mayWrite() && setExcused(task)} />
+        )}
+        empty={null}
+      />
+      {excused && <ReasonSheet task={excused} onClose={() => setExcused(undefined)} />}
+    </>
   );
 }

@@ -1,12 +1,43 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { Blank } from '@/components/Blank';
+import { Callout } from '@/components/Callout';
+import { Heading } from '@/components/Heading';
+import { ListScreen } from '@/components/ListScreen';
+import { useOwnFarms } from '@/features/contact/queries';
+import { AskedBy } from '@/features/purchases/components/AskedBy';
+import { ListSummary } from '@/features/purchases/components/ListSummary';
+import { PurchaseCard } from '@/features/purchases/components/PurchaseCard';
+import { useShoppingList } from '@/features/purchases/queries';
+import { FRESH_DAYS } from '@/features/purchases/shoppingList';
 
-export default function Tab(): ReactElement {
+export default function ToBuy(): ReactElement {
   const { t } = useTranslation();
+  const list = useShoppingList();
+  const farms = useOwnFarms().data ?? [];
+  const lines = list.data ?? [];
+  const firstOld = lines.find(({ isOld }) => isOld);
   return (
-    <Screen root title={t('tabs.toBuy')} help="">
-      {null}
-    </Screen>
+    <ListScreen
+      root
+      title={t('tabs.toBuy')}
+      help={t('buying.help')}
+      query={list}
+      header={<ListSummary lines={lines} />}
+      renderItem={(line) => (
+        <>
+          {line === firstOld && (
+            <>
+              <Heading>{t('buying.old', { days: FRESH_DAYS })}</Heading>
+              <Callout tone="warn" text={t('buying.oldHint')} />
+            </>
+          )}
+          <PurchaseCard key={line.id} line={line} farms={farms}>
+            <AskedBy line={line} farms={farms} />
+          </PurchaseCard>
+        </>
+      )}
+      empty={<Blank icon="cart-outline" title={t('buying.empty')} text={t('buying.emptyHint')} />}
+    />
   );
 }

@@ -17,7 +17,7 @@ export type Contact = {
 };
 
 /** One contact for each farm, in the order in which the farms were added. */
-async function readContacts(db: Db, role: Role, farmId?: string): Promise<Contact[]> {
+export async function readContacts(db: Db, role: Role, farmId?: string): Promise<Contact[]> {
   const other = role === 'owner' ? 'farm.adviserId' : 'farm.ownerId';
   const rows = await db
     .selectFrom('farm')

@@ -26,9 +26,9 @@ export const buying = {
   shopTitle: 'I need',
   shopHelp:
     'This is your list in very large type. Show it at the counter. Tap Back to mark what you bought.',
-  share: 'Share the list',
+  share: 'Share',
   listTitle: 'Shopping list',
   copiedInstead: 'Copied. Paste it where you want to send it.',
   shareFailed: 'It could not be shared. Try again.',
-  readAloud: 'Read the list aloud',
+  readAloud: 'Listen',
 };

@@ -2,15 +2,12 @@ export const myFarm = {
   help: 'This is your farm and its adviser. Tap Call or Message to reach your adviser. Below are the visits, the photos and the settings.',
   farm: 'Farm',
   choose: 'Choose a farm',
-  photos: 'Photos',
-  edit: 'Edit farm',
   settings: 'Settings',
   join: 'Join Farm',
   joinAnother: 'Add another with a code',
   joinHelp:
     'Ask your adviser for their code. Type it here with the name of your farm, then tap Join.',
   joinText: 'Ask your adviser for their code. It has 6 letters and numbers.',
-  code: 'Adviser’s code',
-  name: 'Farm name',
+  code: "Adviser's code",
   joinVerb: 'Join',
 };

@@ -13,7 +13,7 @@ export const visits = {
     'This is what your adviser found, what to do and what to buy. You can listen to it, share it, or ask your adviser about it.',
   heading: 'Visit to {{farm}}, {{day}}',
   corrected: 'Corrected',
-  correctedOn: 'Corrected by the adviser on {{day}}',
+  questions: 'Any questions?',
   scheduled: 'This visit is planned. The report will appear here afterwards.',
   rescheduled: 'This visit was moved to another day.',
   cancelled: 'This visit was cancelled.',
@@ -28,5 +28,4 @@ export const visits = {
   question: 'I have a question about the visit of {{day}}.',
   questionAbout: 'I have a question about the visit of {{day}} ({{matter}}).',
   share: 'Share this visit',
-  readAloud: 'Read this visit aloud',
 };

@@ -28,9 +28,9 @@ export const buying: typeof en = {
   shopTitle: 'Necesito',
   shopHelp:
     'Esta es su lista en letra muy grande. Muéstrela en el mostrador. Toque Atrás para marcar lo que compró.',
-  share: 'Compartir la lista',
+  share: 'Compartir',
   listTitle: 'Lista de compras',
   copiedInstead: 'Copiado. Péguelo donde quiera enviarlo.',
   shareFailed: 'No se pudo compartir. Reintente.',
-  readAloud: 'Leer la lista en voz alta',
+  readAloud: 'Escuchar',
 };

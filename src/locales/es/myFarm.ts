@@ -4,8 +4,6 @@ export const myFarm: typeof en = {
   help: 'Esta es su finca y su asesor. Toque Llamar o Mensaje para hablar con su asesor. Más abajo están las visitas, las fotos y los ajustes.',
   farm: 'Finca',
   choose: 'Elija una finca',
-  photos: 'Fotos',
-  edit: 'Editar finca',
   settings: 'Ajustes',
   join: 'Vincular finca',
   joinAnother: 'Agregue otra con un código',
@@ -13,6 +11,5 @@ export const myFarm: typeof en = {
     'Pídale el código a su asesor. Escríbalo aquí con el nombre de su finca y toque Vincular.',
   joinText: 'Pídale el código a su asesor. Tiene 6 letras y números.',
   code: 'Código del asesor',
-  name: 'Nombre de la finca',
   joinVerb: 'Vincular',
 };

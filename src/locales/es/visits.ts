@@ -15,7 +15,7 @@ export const visits: typeof en = {
     'Esto es lo que encontró su asesor, qué hacer y qué comprar. Puede escucharlo, compartirlo o preguntarle a su asesor.',
   heading: 'Visita a {{farm}}, {{day}}',
   corrected: 'Corregida',
-  correctedOn: 'Corregida por el asesor el {{day}}',
+  questions: '¿Tiene preguntas?',
   scheduled: 'Esta visita está programada. El informe aparecerá aquí después.',
   rescheduled: 'Esta visita se pasó a otro día.',
   cancelled: 'Esta visita se canceló.',
@@ -30,5 +30,4 @@ export const visits: typeof en = {
   question: 'Tengo una pregunta sobre la visita del {{day}}.',
   questionAbout: 'Tengo una pregunta sobre la visita del {{day}} ({{matter}}).',
   share: 'Compartir esta visita',
-  readAloud: 'Leer esta visita en voz alta',
 };

@@ -2,11 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { ReadAloudButton } from '@/features/voice/components/ReadAloudButton';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useFormat } from '@/locales/format';
+import { listText } from '../listText';
 import { wantedNow, type Line } from '../shoppingList';
+import { ShareTextButton } from './ShareTextButton';
 
 /** How much is left, how fresh the list is, and the way to the counter. */
 export function ListSummary({ lines }: { lines: readonly Line[] }): ReactElement {
@@ -14,7 +17,9 @@ export function ListSummary({ lines }: { lines: readonly Line[] }): ReactElement
   const format = useFormat();
   const syncedAt = useSyncStatus('lastSyncedAt');
   const count = wantedNow(lines).length;
-  const none = lines.some(({ isOld }) => !isOld) ? t('buying.allBought') : t('buying.nothingNew');
+  const text = listText(lines, t, format);
+  const hasFresh = lines.some(({ isOld }) => !isOld);
+  const none = hasFresh ? t('buying.allBought') : t('buying.nothingNew');
   return (
     <>
       <View>
@@ -25,13 +30,19 @@ export function ListSummary({ lines }: { lines: readonly Line[] }): ReactElement
           <Text ink="quiet">{t('buying.updated', { moment: format.moment(syncedAt) })}</Text>
         )}
       </View>
-      {/* It stays after the last tick, so that the list does not jump under the finger. */}
-      {lines.some(({ isOld }) => !isOld) && (
-        <Button
-          icon="storefront"
-          label={t('buying.showAtShop')}
-          onPress={() => router.navigate('/shop')}
-        />
+      {/* These stay after the last tick, so that the list does not jump under the finger. */}
+      {hasFresh && (
+        <View className="gap-2">
+          <Button
+            icon="storefront"
+            label={t('buying.showAtShop')}
+            onPress={() => router.navigate('/shop')}
+          />
+          <ButtonRow>
+            <ShareTextButton grow text={text} label={t('buying.share')} />
+            <ReadAloudButton worded text={text} label={t('buying.readAloud')} />
+          </ButtonRow>
+        </View>
       )}
     </>
   );

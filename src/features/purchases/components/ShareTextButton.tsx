@@ -5,8 +5,10 @@ import { showToast } from '@/components/Toast';
 import { shareText } from '@/device/share';
 import { useGate } from '@/features/saving/useGate';
 
+type Props = { text: string; label: string; grow?: boolean };
+
 /** Hands plain text to the share sheet. Like any export, it ends with the trial. */
-export function ShareTextButton({ text, label }: { text: string; label: string }): ReactElement {
+export function ShareTextButton({ text, ...look }: Props): ReactElement {
   const { t } = useTranslation();
   const mayExport = useGate();
   async function share(): Promise<void> {
@@ -15,5 +17,5 @@ export function ShareTextButton({ text, label }: { text: string; label: string }
     if (outcome === 'copied') showToast({ text: t('buying.copiedInstead') });
     if (outcome === 'failed') showToast({ text: t('buying.shareFailed'), failure: true });
   }
-  return <Button variant="outline" icon="share-social" label={label} onPress={share} />;
+  return <Button variant="outline" icon="share-social" {...look} onPress={share} />;
 }

@@ -1,0 +1,66 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Blank } from '@/components/Blank';
+import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { ListScreen } from '@/components/ListScreen';
+import { Text } from '@/components/Text';
+import { SearchField } from '@/components/TextField';
+import { firstOfMonth } from '@/core/days';
+import { useContact } from '@/features/contact/queries';
+import { VisitCard } from '@/features/history/components/VisitCard';
+import { useNextVisit, useVisitHistory } from '@/features/history/queries';
+import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/locales/format';
+
+export default function Visits(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { id: farmId } = useLocalSearchParams<{ id: string }>();
+  const [search, setSearch] = useState('');
+  const visits = useVisitHistory({ farmId }, search);
+  const next = useNextVisit(farmId);
+  const farmName = useContact(farmId).data?.farmName;
+  return (
+    <ListScreen
+      title={t('visits.title')}
+      help={t('visits.help')}
+      query={visits}
+      header={
+        <>
+          <Text variant="strong" ink="quiet">
+            {farmName}
+          </Text>
+          {next && (
+            <Callout
+              tone="info"
+              icon="calendar"
+              text={t('visits.next', { day: format.nearDay(next, today) })}
+            />
+          )}
+          <SearchField label={t('visits.search')} value={search} onChange={setSearch} />
+        </>
+      }
+      groupOf={({ scheduledFor }) => ({
+        id: firstOfMonth(scheduledFor),
+        title: format.day(scheduledFor, 'month'),
+      })}
+      renderItem={(visit) => <VisitCard visit={visit} />}
+      empty={
+        search.trim() ? (
+          <Blank
+            icon="search"
+            title={t('visits.noMatch', { search: search.trim() })}
+            text={t('visits.noMatchHint')}
+          >
+            <Button variant="outline" label={t('visits.showAll')} onPress={() => setSearch('')} />
+          </Blank>
+        ) : (
+          <Blank icon="clipboard-outline" title={t('visits.empty')} text={t('visits.emptyHint')} />
+        )
+      }
+    />
+  );
+}

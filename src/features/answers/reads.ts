@@ -1,0 +1,25 @@
+import { firstOfMonth, lastOfMonth, type Day } from '@/core/days';
+import { anyOf } from '@/db/rows';
+import type { Db } from '@/hooks/useLocalQuery';
+import type { MonthTask } from './monthRows';
+
+/** The tasks of this calendar month, and earlier ones that are open or `kept`, by due date. */
+export async function readMonthTasks(db: Db, today: Day, kept: string[]): Promise<MonthTask[]> {
+  const tasks = await db
+    .selectFrom('task')
+    .select(['id', 'farmId', 'title', 'dueDate', 'recurrence', 'status', 'reason'])
+    .where('deletedAt', 'is', null)
+    .where('dueDate', '<=', lastOfMonth(today))
+    .where((row) =>
+      row('dueDate', '>=', firstOfMonth(today))
+        .or('status', '=', 'open')
+        .or('id', 'in', anyOf(kept)),
+    )
+    .orderBy('dueDate')
+    .orderBy('title')
+    .execute();
+  return tasks.map((task) => ({
+    ...task,
+    isCurrent: task.status === 'open' || kept.includes(task.id),
+  }));
+}
