@@ -7,11 +7,20 @@ import { COLORS } from '@/theme/tokens';
 import type { FieldText } from './Labelled';
 import { PickerField } from './PickerField';
 
-export type DayFieldProps = FieldText & { value: Day; onChange(day: Day): void };
+export type DayFieldProps = FieldText & {
+  value: Day;
+  onChange(day: Day): void;
+  autoFocus?: boolean;
+};
 
-export function DayField({ value, onChange, ...text }: DayFieldProps): ReactElement {
+export function DayField({
+  value,
+  onChange,
+  autoFocus = false,
+  ...text
+}: DayFieldProps): ReactElement {
   const format = useFormat();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(autoFocus);
   return (
     <>
       <PickerField

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useScale } from '@/theme/scale';
@@ -21,9 +21,16 @@ function BareInput(props: InputProps): ReactElement {
   );
 }
 
-export type TextFieldProps = InputProps & FieldText & { secret?: boolean };
+export type TextFieldProps = InputProps & FieldText & { secret?: boolean; trailing?: ReactNode };
 
-export function TextField({ label, hint, error, secret, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  secret,
+  trailing,
+  ...input
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
   const secrecy: TextInputProps = secret
@@ -33,6 +40,7 @@ export function TextField({ label, hint, error, secret, ...input }: TextFieldPro
     <Labelled label={label} hint={hint} error={error}>
       <View className={fieldSurface(error)}>
         <BareInput aria-label={label} {...secrecy} {...input} />
+        {trailing}
         {secret && (
           <IconButton
             icon={shown ? 'eye-off-outline' : 'eye-outline'}

@@ -1,7 +1,9 @@
 import type { Day } from '@/core/days';
 import { extendDraft } from '@/core/dictation/draft';
 import type { Language } from '@/core/languages';
+import type { Visit } from '@/core/records/entities';
 import type { Action } from '@/db/action';
+import { editsKey, NO_EDITS } from '@/features/review/edits';
 
 /** Words spoken or typed for a visit, kept on the phone until they join its transcript. */
 export type Notes = {
@@ -42,8 +44,18 @@ export async function saveNotes(action: Action, visitId: string, notes: Notes): 
   if (isUntouched(visit)) await action.update('visit', visitId, { scheduledFor: day });
   await addDictation(action, visitId, words.trim(), language);
   await action.dropScratch(notesKey(visitId));
+  if (visit.status === 'done') await beginCorrection(action, visitId);
+}
+
+/** Keeps a confirmed visit on Route's waiting list until its new words are confirmed too. */
+async function beginCorrection({ db }: Action, visitId: string): Promise<void> {
+  await db
+    .insertInto('scratch')
+    .values({ key: editsKey(visitId), value: NO_EDITS })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Planned, with nothing dictated yet. */
-export const isUntouched = (visit: { status: string; transcript: string }): boolean =>
+export const isUntouched = (visit: Visit): boolean =>
   visit.status === 'scheduled' && !visit.transcript;

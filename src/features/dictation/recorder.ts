@@ -14,13 +14,15 @@ export type RecorderState = {
   level: number;
 };
 
+/** The engines are tried in order. */
+export type Means = { engines: Engine[]; hints: string[] };
+
 export type Take = {
   /** What was said earlier, which new words follow. */
   words: string;
   /** The most characters that the words may grow to. */
   room: number;
-  engines: Engine[];
-  hints: string[];
+  prepare(): Promise<Means>;
   onWords(words: string): void;
 };
 
@@ -59,12 +61,12 @@ export function createRecorder(recogniser: Recogniser): Recorder {
   const state = createStore(() => IDLE);
   let current: Pick<Recorder, 'stop' | 'interrupt'> | undefined;
 
-  const record: Recorder['record'] = ({ words, room, engines, hints, onWords }) =>
+  const record: Recorder['record'] = ({ words, room, prepare, onWords }) =>
     new Promise((resolve) => {
       let heard = heardSoFar(words);
       let heardAt = Date.now();
       let failures = 0;
-      let [engine, ...spare] = engines;
+      let means: Means;
       let listening: Listening | undefined;
       let timer: ReturnType<typeof setTimeout> | undefined;
       let over = false;
@@ -115,15 +117,16 @@ export function createRecorder(recogniser: Recogniser): Recorder {
         const hopeless = refusal || (error === 'network' && failures >= 2);
         const wait = hopeless ? undefined : BACKOFF_MS[failures++];
         if (wait !== undefined) return after(wait, listen);
-        if (spare.length === 0 || error === 'interrupted') {
+        if (means.engines.length === 1 || error === 'interrupted') {
           return finish(refusal ?? (error === 'network' ? 'noSignal' : 'interrupted'));
         }
-        [failures, [engine, ...spare]] = [0, spare];
+        failures = 0;
+        means = { ...means, engines: means.engines.slice(1) };
         after(BACKOFF_MS[0]!, listen);
       }
 
       function listen(): void {
-        if (!engine) return finish('absent');
+        const engine = means.engines[0]!;
         const since = Date.now();
         let answered = false;
         let error: SpeechError | undefined;
@@ -148,10 +151,18 @@ export function createRecorder(recogniser: Recogniser): Recorder {
 
         state.setState({ onDevice: engine.onDevice });
         try {
-          listening = recogniser.listen(engine, hints, onEvent);
+          listening = recogniser.listen(engine, means.hints, onEvent);
         } catch {
           finish('absent');
         }
+      }
+
+      async function begin(): Promise<void> {
+        if (words.length >= room) return finish('full');
+        const answer = await recogniser.allow();
+        if (answer !== 'granted') return finish(answer);
+        means = await prepare();
+        if (!over) listen();
       }
 
       current?.interrupt();
@@ -162,14 +173,10 @@ export function createRecorder(recogniser: Recogniser): Recorder {
           after(END_MS, () => finish(null));
           listening.stop();
         },
-        interrupt: () => finish(isStopping() ? null : 'interrupted'),
+        interrupt: () => finish('interrupted'),
       };
       state.setState({ ...IDLE, phase: 'waiting' });
-      if (words.length >= room) return finish('full');
-      recogniser.allow().then(
-        (answer) => (answer !== 'granted' ? finish(answer) : over || listen()),
-        () => finish('absent'),
-      );
+      begin().catch(() => finish('absent'));
     });
 
   return { state, record, stop: () => current?.stop(), interrupt: () => current?.interrupt() };

@@ -8,7 +8,8 @@ import { visitIdAt } from './reads';
 export const dictateHref = (id: string, farmId: string, start = false): Href =>
   `/dictate/${id}?farmId=${farmId}${start ? '&start=1' : ''}`;
 
-export const reviewHref = (id: string, farmId: string): Href => `/review/${id}?farmId=${farmId}`;
+export const reviewHref = (id: string, farmId: string, typing = false): Href =>
+  `/review/${id}?farmId=${farmId}${typing ? '&typing=1' : ''}`;
 
 /** Opens Dictate for a visit, or with none, the choice of a visit or a farm. */
 export function useOpenDictation(): (visitId?: string) => void {

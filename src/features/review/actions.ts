@@ -1,20 +1,42 @@
 import { extendDraft } from '@/core/dictation/draft';
 import { joinDiagnosis } from '@/core/dictation/sort';
 import { deriveId } from '@/core/ids';
-import type { Draft, DraftRow, RowOf, Section } from '@/core/records/draft';
+import type { Draft, RowOf } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import type { Action } from '@/db/action';
+import { readKey } from '@/db/keyed';
+import { addDictation, notesKey, type Notes } from '@/features/dictation/actions';
 import { addTask, editTask } from '@/features/tasks/actions';
+import { applyEdits, editsKey, type Edits } from './edits';
+import { checkRow, rowsOf, toRow } from './rows';
 
 /** Sorts on the phone what the server would sort after a sync. */
 export async function sortNow(action: Action, visitId: string): Promise<void> {
   const visit = await action.get('visit', visitId);
+  if (visit.structuring === 'ready') return;
   const draft = extendDraft(visit.draft, visit);
   await action.update('visit', visitId, { draft, structuring: 'ready' });
 }
 
-export const rowsOf = <S extends Section>(rows: readonly DraftRow[], section: S): RowOf<S>[] =>
-  rows.filter((row): row is RowOf<S> => row.section === section);
+/**
+ * Moves a visit's unsaved words and edits into its record, for when it is about to be rescheduled
+ * or cancelled. An edit that could not be confirmed gives way to what was dictated.
+ */
+export async function keepUnsavedWork(action: Action, visitId: string): Promise<void> {
+  const notes = await readKey<Notes>(action.db, 'scratch', notesKey(visitId));
+  const edits = await readKey<Edits>(action.db, 'scratch', editsKey(visitId));
+  const { draft } = await action.get('visit', visitId);
+  if (edits && draft) {
+    const rows = applyEdits(
+      draft.rows.map((row) => toRow(row)),
+      edits,
+    ).flatMap((row) => checkRow(row).valid ?? draft.rows.filter(({ id }) => id === row.id));
+    await action.update('visit', visitId, { draft: { ...draft, rows } });
+  }
+  if (notes) await addDictation(action, visitId, notes.words, notes.language);
+  await action.dropScratch(notesKey(visitId));
+  await action.dropScratch(editsKey(visitId));
+}
 
 /**
  * Makes the visit, its purchases and its tasks match the draft. Doing so twice changes nothing,
@@ -30,26 +52,36 @@ export async function confirmVisit(action: Action, visitId: string, draft: Draft
     diagnosis: joinDiagnosis(textsOf('diagnosis')),
     recommendations: textsOf('recommendations'),
   });
-  await savePurchases(action, visit, rowsOf(draft.rows, 'purchases'));
+  const itemIds = await savePurchases(action, visit, rowsOf(draft.rows, 'purchases'));
   await saveReminders(action, visit, rowsOf(draft.rows, 'reminders'));
   if (visit.status === 'done' && action.hasWritten()) {
     await action.update('visit', visitId, { correctedAt: action.now });
   }
-  await action.update('visit', visitId, { draft, structuring: 'ready' });
+  const rows = draft.rows.map((row) => ({ ...row, id: itemIds.get(row.id) ?? row.id }));
+  await action.update('visit', visitId, {
+    draft: { ...draft, rows },
+    // Words that came from another phone meanwhile are still to be sorted.
+    structuring: draft.sortedLength < visit.transcript.length ? 'pending' : 'ready',
+  });
+  await action.dropScratch(editsKey(visitId));
 }
 
+/** Gives the id of each row's item. */
 async function savePurchases(
   action: Action,
   visit: Visit,
   rows: RowOf<'purchases'>[],
-): Promise<void> {
-  const kept = new Set<string>();
+): Promise<Map<string, string>> {
+  const itemIds = new Map<string, string>();
   for (const [position, row] of rows.entries()) {
     const id = await purchaseIdFor(action, row.id, row);
     const { product, quantity, unit } = row;
     const item = { id, farmId: visit.farmId, visitId: visit.id, position, product, quantity, unit };
-    kept.add((await action.create('purchaseItem', item)).id);
+    const stored = await action.create('purchaseItem', item);
+    if (stored.position !== position) await action.update('purchaseItem', id, { position });
+    itemIds.set(row.id, id);
   }
+  const kept = new Set(itemIds.values());
   const before = await action.db
     .selectFrom('purchaseItem')
     .select('id')
@@ -57,6 +89,7 @@ async function savePurchases(
     .where('deletedAt', 'is', null)
     .execute();
   for (const { id } of before) if (!kept.has(id)) await action.remove('purchaseItem', id);
+  return itemIds;
 }
 
 /** A changed purchase is a new item, so that an old "Bought" cannot land on the new amount. */

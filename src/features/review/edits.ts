@@ -24,11 +24,18 @@ export const NO_EDITS: Edits = { added: [], changed: {}, removed: [] };
 export const EDITS_PREFIX = 'review/';
 export const editsKey = (visitId: string): string => EDITS_PREFIX + visitId;
 
-export function applyEdits(rows: readonly Row[], { added, changed, removed }: Edits): Row[] {
+/** Rows that are `fixed` stand as they are, whatever was done to them before they became so. */
+export function applyEdits(
+  rows: readonly Row[],
+  { added, changed, removed }: Edits,
+  fixed: Record<string, unknown> = {},
+): Row[] {
   const gone = new Set(removed);
-  return [...rows, ...added]
-    .filter(({ id }) => !gone.has(id))
-    .map((row) => (changed[row.id] ? { ...row, ...changed[row.id] } : row));
+  return [...rows, ...added].flatMap((row) => {
+    if (fixed[row.id]) return row;
+    if (gone.has(row.id)) return [];
+    return changed[row.id] ? { ...row, ...changed[row.id] } : row;
+  });
 }
 
 export const addRows = (edits: Edits, rows: Row[]): Edits => ({

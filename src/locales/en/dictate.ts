@@ -31,6 +31,8 @@ export const dictate = {
   day: {
     label: 'Day of the visit',
     hint: 'Reminders count from this day.',
+    cancelled: 'This visit was cancelled. Confirming it records it as done.',
+    rescheduled: 'This visit was rescheduled. Confirming it records it as done on this day.',
     early: 'Planned for {{day}}. It becomes today’s visit, and reminders count from today.',
   },
   kept: 'Your words are safe on this phone. Continue recording, or review them as they are.',

@@ -33,6 +33,8 @@ export const dictate: typeof en = {
   day: {
     label: 'Día de la visita',
     hint: 'Los recordatorios se cuentan desde este día.',
+    cancelled: 'Esta visita se canceló. Si la confirma, queda registrada como hecha.',
+    rescheduled: 'Esta visita se reprogramó. Si la confirma, queda registrada como hecha este día.',
     early:
       'Programada para: {{day}}. Pasa a ser la visita de hoy, y los recordatorios se cuentan desde hoy.',
   },

@@ -1,3 +1,92 @@
 import type { review as en } from '../en/review';
 
-export const review: typeof en = {};
+export const review: typeof en = {
+  title: 'Revisar visita',
+  help: 'Revise cada sección. Toque una línea para cambiarla o moverla. Las notas amarillas marcan una suposición. Toque Confirmar para enviar la visita y sus tareas al propietario.',
+  sections: {
+    diagnosis: 'Diagnóstico',
+    recommendations: 'Recomendaciones',
+    purchases: 'Compras',
+    reminders: 'Recordatorios',
+  },
+  rows: {
+    diagnosis: 'Diagnóstico',
+    recommendations: 'Recomendación',
+    purchases: 'Compra',
+    reminders: 'Recordatorio',
+  },
+  add: {
+    diagnosis: 'Agregar al diagnóstico',
+    recommendations: 'Agregar una recomendación',
+    purchases: 'Agregar una compra',
+    reminders: 'Agregar un recordatorio',
+  },
+  fields: {
+    text: 'Texto',
+    product: 'Producto',
+    quantity: 'Cantidad',
+    unit: 'Unidad',
+    title: 'Título',
+    dueDate: 'Fecha',
+    recurrence: 'Repetir',
+  },
+  doubts: {
+    noAmount: 'No se oyó la cantidad',
+    amountRange: 'Dijo un rango',
+    heardBy: 'Se tomó como compra',
+    defaultDate: 'No se oyó la fecha',
+    dateGuess: 'Revise la fecha',
+    oddRepeat: 'No se repetirá',
+  },
+  doubtHints: {
+    noAmount: 'No se oyó la cantidad, así que quedó en 1.',
+    amountRange: 'Es el valor más alto del rango que dijo.',
+    heardBy: 'Si no es algo para comprar, muévalo abajo.',
+    defaultDate: 'No se oyó la fecha, así que vence una semana después de la visita.',
+    dateGuess: 'Dijo un rango o una fecha aproximada, y esta es la más cercana.',
+    oddRepeat:
+      'Una tarea no puede repetirse con ese intervalo, así que vence una vez. Puede elegir otro.',
+  },
+  unsorted: {
+    noSignal:
+      'Guardada en este teléfono. Se ordenará sola cuando haya señal, o toque Ordenar ahora.',
+    underWay: 'Guardada y ordenándose. Para no esperar, toque Ordenar ahora.',
+    failed:
+      'Sus palabras están guardadas, pero el servidor no pudo ordenarlas. Toque Ordenar ahora.',
+  },
+  none: 'Nada',
+  blank: '(vacío)',
+  said: 'Usted dijo: «{{words}}»',
+  removeRow: 'Quitar {{words}}',
+  removed: 'Línea quitada',
+  moveTo: 'Mover a',
+  moved: 'Se movió a {{section}}',
+  done: 'Listo',
+  less: 'Uno menos',
+  more: 'Uno más',
+  pastProducts: 'Productos que ha usado',
+  usualUnits: 'Unidades comunes',
+  afterVisit: 'Tiempo después de la visita',
+  inDays: '{{count}} días',
+  inAMonth: '1 mes',
+  total: 'Usar {{amount}} para {{area}} ha',
+  totalAt: 'Usar {{amount}} para {{name}}, {{area}} ha',
+  noArea: 'Indique las hectáreas de la finca para calcular el total.',
+  answered: 'Ya tiene respuesta, así que queda como está.',
+  bought: 'El propietario ya lo compró. Si lo cambia, vuelve a la lista de compras.',
+  correcting:
+    'Esta visita ya está confirmada. El propietario verá sus cambios cuando vuelva a confirmar.',
+  sortNow: 'Ordenar ahora',
+  dictateMore: 'Dictar más',
+  typeMore: 'Escribir más',
+  transcript: 'Lo dictado',
+  confirm: 'Confirmar',
+  fixFirst: 'Corrija la línea marcada en rojo y luego confirme.',
+  confirmed: 'Visita confirmada',
+  corrected: 'Visita guardada',
+  discard: {
+    label: 'Descartar mis cambios',
+    title: '¿Descartar sus cambios?',
+    text: 'Las líneas vuelven a quedar como estaban antes de editarlas.',
+  },
+};

@@ -1,0 +1,107 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform, ScrollView } from 'react-native';
+import { Button, ButtonRow } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { useFormat } from '@/locales/format';
+import { reviewHref } from '../useOpenDictation';
+import { useRecording } from '../useRecording';
+import { CueGuide, CueWords } from './CueGuide';
+import { DiscardButton } from './DiscardButton';
+import { OfflineDictation } from './OfflineDictation';
+import { RecordButton } from './RecordButton';
+import { RecordingStatus } from './RecordingStatus';
+import { Transcript } from './Transcript';
+import { VisitHeading } from './VisitHeading';
+import type { VisitProps } from './WithNotes';
+
+export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const navigation = useNavigation();
+  const scroller = useRef<ScrollView>(null);
+  const { words, saving } = notes;
+
+  function openReview(typing = false): void {
+    // Saving takes a moment, in which the adviser may have left.
+    if (navigation.isFocused()) router.replace(reviewHref(subject.id, subject.farm.id, typing));
+  }
+  const finish = (): Promise<void> => notes.save(openReview);
+
+  const { state, active, trouble, start, stop } = useRecording(notes, finish);
+  const resting = !active && !saving;
+
+  const asked = useLocalSearchParams<{ start?: string }>().start;
+  const startUnasked = useEffectEvent(() => {
+    // A reload must not switch the microphone on again.
+    router.setParams({ start: undefined });
+    void start();
+  });
+  useEffect(() => void (asked && startUnasked()), [asked]);
+
+  const idleLabel = t(words ? 'dictate.resume' : 'dictate.record');
+  const actions = (
+    <>
+      {resting && trouble && (
+        <Callout tone="warn" text={t(`dictate.trouble.${trouble}`)}>
+          {trouble === 'denied' && Platform.OS !== 'web' && (
+            <Button
+              variant="outline"
+              label={t('dictate.openSettings')}
+              onPress={Linking.openSettings}
+            />
+          )}
+        </Callout>
+      )}
+      {resting && !trouble && !!words && <Callout tone="info" text={t('dictate.kept')} />}
+      {resting && (
+        <ButtonRow>
+          <Button
+            grow
+            variant="outline"
+            icon="create-outline"
+            label={t('dictate.type')}
+            onPress={() => openReview(true)}
+          />
+          {!!(words || subject.visit?.transcript) && (
+            <Button
+              grow
+              variant="outline"
+              icon="reader-outline"
+              label={t('dictate.review')}
+              onPress={() => (words.trim() ? finish() : openReview())}
+            />
+          )}
+        </ButtonRow>
+      )}
+      {active && <RecordingStatus state={state} />}
+      <RecordButton
+        label={saving ? t('dictate.status.stopping') : active ? t('dictate.stop') : idleLabel}
+        recording={!resting}
+        busy={saving}
+        words={words}
+        onPress={active ? stop : start}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame title={t('dictate.title')} help={t('dictate.help')} actions={actions}>
+      {() => (
+        <ScrollView
+          ref={scroller}
+          onContentSizeChange={() => words && scroller.current?.scrollToEnd()}
+          contentContainerClassName="gap-3 p-4"
+        >
+          <VisitHeading subject={subject} notes={notes} />
+          {words ? <Transcript words={words} language={language} /> : <CueGuide />}
+          {!!words && active && <CueWords />}
+          {resting && !words && <OfflineDictation />}
+          {resting && !!words && <DiscardButton what="dictate.discard" onDiscard={notes.discard} />}
+        </ScrollView>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,121 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '@/components/Button';
+import { Callout } from '@/components/Callout';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { TextField } from '@/components/TextField';
+import { isUntouched } from '@/features/dictation/actions';
+import { VisitHeading } from '@/features/dictation/components/VisitHeading';
+import type { VisitProps } from '@/features/dictation/components/WithNotes';
+import { dictateHref } from '@/features/dictation/useOpenDictation';
+import { useGate } from '@/features/saving/useGate';
+import { useWrite } from '@/features/saving/useWrite';
+import { problemText } from '@/locales/problemText';
+import { sortNow } from '../actions';
+import { useReview } from '../useReview';
+import { ConfirmButton } from './ConfirmButton';
+import { ReviewFooter } from './ReviewFooter';
+import { RowEditor } from './RowEditor';
+import { SectionList, type SectionListRef } from './SectionList';
+import { Unsorted } from './Unsorted';
+
+export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
+  const { t } = useTranslation();
+  const mayWrite = useGate();
+  const write = useWrite();
+  const review = useReview(subject);
+  const list = useRef<SectionListRef>(null);
+  const [openId, setOpenId] = useState<string>();
+  const [askedToType, setAskedToType] = useState(!!useLocalSearchParams().typing);
+
+  const visit = review?.visit ?? subject.visit;
+  const begun = !!visit && !isUntouched(visit);
+  const unsorted = visit?.structuring === 'pending' || visit?.structuring === 'failed';
+  const sorted = visit?.draft || visit?.status === 'done' ? review : null;
+  // Words left from a broken-off dictation come up here too, so that Confirm cannot miss them.
+  const typing = askedToType || !begun || !!notes.words;
+  const openRow = review?.rows.find(({ id }) => id === openId);
+
+  function typeMore(): void {
+    setAskedToType(true);
+    list.current?.showTop();
+  }
+
+  const label = t('dictate.typed.label');
+  const tooLong = notes.words.length > notes.room;
+  const header = (
+    <>
+      <VisitHeading subject={subject} notes={notes} />
+      {visit?.status === 'done' && <Callout tone="info" text={t('review.correcting')} />}
+      {typing && (
+        <TextField
+          multiline
+          numberOfLines={8}
+          autoFocus={askedToType}
+          label={label}
+          placeholder={t('dictate.typed.example')}
+          hint={t('dictate.typed.hint')}
+          error={
+            tooLong ? problemText({ code: 'tooLong', field: label, limit: notes.room }) : undefined
+          }
+          readOnly={notes.saving}
+          value={notes.words}
+          onChangeText={notes.setWords}
+        />
+      )}
+      {visit && unsorted && !notes.saving && <Unsorted visit={visit} />}
+    </>
+  );
+
+  function mainButton(): ReactElement | null {
+    if (typing && (notes.words.trim() || !begun)) {
+      return (
+        <Button
+          grow
+          label={t('dictate.typed.save')}
+          disabled={tooLong || !notes.words.trim()}
+          onPress={() => notes.save(() => setAskedToType(false))}
+        />
+      );
+    }
+    if (unsorted) {
+      const sort = (): Promise<void> => write((action) => sortNow(action, subject.id));
+      return <Button grow key="sort" label={t('review.sortNow')} onPress={sort} />;
+    }
+    return review && <ConfirmButton review={review} onInvalid={(id) => list.current?.show(id)} />;
+  }
+
+  const actions = (
+    <ButtonRow>
+      <Button
+        grow
+        variant="outline"
+        icon="mic-outline"
+        label={t(begun ? 'review.dictateMore' : 'dictate.title')}
+        disabled={notes.saving}
+        onPress={() => mayWrite() && router.replace(dictateHref(subject.id, subject.farm.id, true))}
+      />
+      {mainButton()}
+    </ButtonRow>
+  );
+
+  return (
+    <ScreenFrame title={t('review.title')} help={t('review.help')} actions={actions}>
+      {() => (
+        <>
+          <SectionList
+            ref={list}
+            review={sorted}
+            header={header}
+            footer={sorted && <ReviewFooter review={sorted} onType={typeMore} />}
+            onOpen={setOpenId}
+          />
+          {review && openRow && (
+            <RowEditor row={openRow} review={review} onClose={() => setOpenId(undefined)} />
+          )}
+        </>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { plusDays, type Day } from '@/core/days';
+import { rateOf } from '@/core/dictation/units';
+import type { Doubt, DraftRow, RowOf, Section } from '@/core/records/draft';
+import * as field from '@/core/records/fields';
+import { numberInput, writeNumber } from '@/core/typed';
+import type { Row, RowIn } from './edits';
+
+export type Field = 'text' | 'product' | 'quantity' | 'unit' | 'title' | 'dueDate' | 'recurrence';
+
+/** The field that settles each doubt. */
+export const DOUBTED_FIELDS: Record<Doubt, Field> = {
+  noAmount: 'quantity',
+  amountRange: 'quantity',
+  heardBy: 'product',
+  defaultDate: 'dueDate',
+  dateGuess: 'dueDate',
+  oddRepeat: 'recurrence',
+};
+
+const quantityInput = numberInput(field.quantity);
+
+const RULES = {
+  // An emptied line is left out, so it needs no message.
+  diagnosis: z.object({}),
+  recommendations: z.object({}),
+  purchases: z.object({ product: field.line, quantity: quantityInput, unit: field.unit }),
+  reminders: z.object({ title: field.line, dueDate: field.day }),
+};
+
+export const rowsOf = <S extends Section>(rows: readonly DraftRow[], section: S): RowOf<S>[] =>
+  rows.filter((row): row is RowOf<S> => row.section === section);
+
+export const toRow = (row: DraftRow, typed = (value: number) => writeNumber(value, '.')): Row =>
+  row.section === 'purchases' ? { ...row, quantity: typed(row.quantity) } : row;
+
+export const quantityOf = (row: RowIn<'purchases'>): number | undefined =>
+  quantityInput.safeParse(row.quantity).data;
+
+/** The row as it would be saved, or else what is wrong with it, as flags from `core/problems`. */
+export function checkRow(row: Row): { valid?: DraftRow; flags: [Field, string][] } {
+  const { data, error } = RULES[row.section].safeParse(row);
+  if (!error) return { valid: { ...row, ...data } as DraftRow, flags: [] };
+  return { flags: error.issues.map(({ path, message }) => [path[0] as Field, message]) };
+}
+
+/** A row's own words: the line, the product or the task's title. */
+export function wordsOf(row: Row): string {
+  if (row.section === 'purchases') return row.product;
+  return row.section === 'reminders' ? row.title : row.text;
+}
+
+export function blankRow(id: string, section: Section, visitDay: Day): Row {
+  const origin = { id, source: null, doubts: [] };
+  if (section === 'purchases')
+    return { ...origin, section, product: '', quantity: '1', unit: 'unit' };
+  if (section !== 'reminders') return { ...origin, section, text: '' };
+  return { ...origin, section, title: '', dueDate: plusDays(visitDay, 7), recurrence: 'none' };
+}
+
+const ACRES_PER_HECTARE = 2.47105;
+
+/** What a rate, such as 2 liter/ha, comes to over an area. Null if the row is no rate. */
+export function totalFor(
+  row: RowIn<'purchases'>,
+  hectares: number,
+): { quantity: number; unit: string } | null {
+  const [rate, each] = [rateOf(row.unit), quantityOf(row)];
+  if (!rate || !each) return null;
+  const exact = each * hectares * (rate.area === 'acre' ? ACRES_PER_HECTARE : 1);
+  return { quantity: Number(exact < 1 ? exact.toPrecision(2) : exact.toFixed(2)), unit: rate.unit };
+}

@@ -1,0 +1,127 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@/auth/store';
+import { showToast } from '@/components/Toast';
+import { readAs } from '@/core/dictation/draft';
+import { unitLabel } from '@/core/dictation/units';
+import type { Section } from '@/core/records/draft';
+import type { Visit } from '@/core/records/entities';
+import type { Subject } from '@/features/dictation/reads';
+import { readPlace } from '@/features/places/reads';
+import { useScratch } from '@/features/saving/useScratch';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useFormat } from '@/locales/format';
+import * as edit from './edits';
+import type { Row, RowChange } from './edits';
+import { blankRow, toRow, wordsOf } from './rows';
+import { readStanding, type Standing } from './standing';
+
+/** Land over which a rate can be totalled. */
+export type Area = { name: string; hectares: number };
+
+export type Review = Omit<Standing, 'rows'> & {
+  /** The version of the visit that the rows were read from. */
+  visit: Visit;
+  rows: Row[];
+  areas: Area[];
+  edited: boolean;
+  /** The dictated words that a row came from. */
+  saidFor(row: Row): string;
+  /** Gives the new row's id. */
+  add(section: Section): string;
+  change(id: string, change: RowChange): void;
+  remove(row: Row): void;
+  move(row: Row, section: Section): void;
+  discard(): void;
+};
+
+/** A visit's rows with the adviser's edits, which are kept on the phone until Confirm. */
+export function useReview({ id: visitId, farm }: Subject): Review | null {
+  const { t } = useTranslation();
+  const { newId } = useSession().logbook;
+  const { typed, language } = useFormat();
+  const scratch = useScratch(edit.editsKey(visitId), edit.NO_EDITS, edit.hasEdits);
+  const { data } = useLocalQuery({
+    key: ['review', visitId],
+    tables: ['visit', 'purchaseItem', 'task', 'plot'],
+    async read(db) {
+      const visit = await db
+        .selectFrom('visit')
+        .selectAll()
+        .where('id', '=', visitId)
+        .executeTakeFirst();
+      if (!visit) return null;
+      const place = visit.placeId ? await readPlace(db, visit.placeId) : null;
+      return { visit, place, ...(await readStanding(db, visit)) };
+    },
+  });
+  const standing = useMemo(() => data?.rows.map((row) => toRow(row, typed)), [data, typed]);
+  if (!scratch || !data || !standing) return null;
+
+  const { visit, place, answers, bought } = data;
+  const { value: edits, update } = scratch;
+
+  const saidFor = ({ source }: Row): string =>
+    source ? visit.transcript.slice(source.start, source.end).trim() : '';
+
+  /** What was said holds more than its row does, such as a date. An edit outranks it. */
+  function wordsToReread(row: Row): string {
+    const reworded = Object.keys(edits.changed[row.id] ?? {}).some((field) => field !== 'doubts');
+    if (row.source && !reworded && visit.status !== 'done' && !sharesSource(row))
+      return saidFor(row);
+    const counted = row.section === 'purchases' && !row.doubts.includes('noAmount');
+    const amount = counted ? `${row.quantity} ${unitLabel(row.unit, 2, visit.language)} ` : '';
+    return amount + wordsOf(row);
+  }
+
+  const rows = edit.applyEdits(standing, edits, answers);
+  const sharesSource = ({ id, source }: Row): boolean =>
+    rows.some((other) => other.id !== id && other.source?.start === source?.start);
+
+  return {
+    visit,
+    rows,
+    answers,
+    bought,
+    areas: [place, farm].flatMap((land) =>
+      land?.hectares ? { name: land.name, hectares: land.hectares } : [],
+    ),
+    edited: edits !== edit.NO_EDITS && (edit.hasEdits(edits) || visit.status === 'done'),
+    saidFor,
+    discard: scratch.clear,
+    change: (id, change) => update((now) => edit.changeRow(now, id, change)),
+
+    add(section) {
+      const row = blankRow(newId(), section, visit.scheduledFor);
+      update((now) => edit.addRows(now, [row]));
+      return row.id;
+    },
+
+    remove(row) {
+      const neverFilled =
+        !wordsOf(row).trim() && !row.source && edits.added.some(({ id }) => id === row.id);
+      if (neverFilled) return update((now) => edit.withdrawRows(now, [row.id]));
+      update((now) => edit.removeRow(now, row.id));
+      showToast({
+        text: t('review.removed'),
+        undo: () => update((now) => edit.restoreRow(now, row.id)),
+      });
+    },
+
+    move(row, section) {
+      const setting = {
+        visitDate: visit.scheduledFor,
+        language: row.source ? visit.language : language,
+      };
+      const read = readAs(section, wordsToReread(row), setting).map((content) =>
+        toRow({ ...content, id: newId(), source: row.source }, typed),
+      );
+      const ids = read.map(({ id }) => id);
+      update((now) => edit.addRows(edit.removeRow(now, row.id), read));
+      showToast({
+        text: t('review.moved', { section: t(`review.sections.${section}`) }),
+        undo: () => update((now) => edit.restoreRow(edit.withdrawRows(now, ids), row.id)),
+      });
+    },
+  };
+}
