@@ -49,3 +49,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('react-native-maps', () => require('./maps'));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
