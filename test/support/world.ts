@@ -50,10 +50,10 @@ export async function recordVisit(action: Action, dictated: Dictated) {
 }
 
 /** The real server on a loopback port, and the people who use it. */
-export async function startWorld({ webRoot }: { webRoot?: string } = {}) {
+export async function startWorld({ webRoot = '', host = '127.0.0.1', port = 0 } = {}) {
   const server = await startServer();
   if (webRoot) server.app.register(webApp, { root: webRoot });
-  const url = await server.listen();
+  const url = await server.app.listen({ host, port });
 
   const person = async (role: Role, fields: object = {}) =>
     withPhone(url, await server.signUp(role, fields));
