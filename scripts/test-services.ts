@@ -99,6 +99,7 @@ async function startS3(): Promise<Record<string, string>> {
       cwd,
       env: {
         ...process.env,
+        TMPDIR: cwd,
         AWS_ACCESS_KEY_ID: keys.accessKeyId,
         AWS_SECRET_ACCESS_KEY: keys.secretAccessKey,
       },
@@ -126,7 +127,7 @@ async function main(args: string[]): Promise<void> {
     running.push(jest);
     process.exitCode = (await once(jest, 'exit'))[0] ?? 1;
   } finally {
-    const alive = running.filter((child) => child.kill('SIGQUIT'));
+    const alive = running.filter((child) => child.kill('SIGINT'));
     await Promise.all(alive.map((child) => once(child, 'exit')));
     for (const folder of folders) rmSync(folder, { recursive: true, force: true });
   }

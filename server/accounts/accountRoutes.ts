@@ -3,6 +3,7 @@ import { toInstant } from '@/core/days';
 import { ProblemError } from '@/core/problems';
 import { done, type Routes } from '@/server/http/routes';
 import { removePhotoFiles } from '@/server/photos/photos';
+import { readEverything } from '@/server/sync/pull';
 import { write, type Writer } from '@/server/sync/store';
 import { findAccount, loadAccount, unusedInviteCode } from './accounts';
 import { eraseAccount } from './erase';
@@ -30,6 +31,16 @@ export const accountRoutes: Routes = async (app, services) => {
     '/me',
     { schema: { summary: 'The signed-in account', response: { 200: account } } },
     ({ caller }) => loadAccount(db, caller.id),
+  );
+
+  app.get(
+    '/me/export',
+    { schema: { summary: 'The account and every record that it can see' } },
+    async ({ caller }) => ({
+      exportedAt: toInstant(clock()),
+      account: await loadAccount(db, caller.id),
+      records: await readEverything(db, caller),
+    }),
   );
 
   app.post(

@@ -7,8 +7,8 @@ import pg from 'pg';
 const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 const TEST_S3_BUCKET_URL = process.env.TEST_S3_BUCKET_URL;
 
-async function runOnPostgres(statement: string) {
-  const client = new pg.Client(TEST_DATABASE_URL);
+export async function runOnPostgres(statement: string, url = TEST_DATABASE_URL) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
