@@ -39,6 +39,16 @@ async function joinedFarm(desk: Desk, copy: Copy, stamp: string): Promise<Held> 
   return { entity: 'farm', farmId: copy.id, ownerId, adviserId, copy: farm };
 }
 
+/** A photo comes back with its file, by upload. A deleted one needs none. */
+async function deletedPhoto(desk: Desk, copy: Copy, stamp: string): Promise<Held> {
+  const farm = await desk.mustFindOwn(copy, 'farmId', 'farm');
+  const mayDelete = writableFields(desk.actor, 'photo', copy).includes('deletedAt');
+  const isPartys = [farm.ownerId, farm.adviserId].includes(copy.uploaderId as string);
+  if (!mayDelete || !isPartys) throw new ProblemError({ code: 'notAllowed' });
+  const fields = { ...copy, placeId: null, remoteUrl: '', updatedAt: stamp };
+  return { ...farm, entity: 'photo', copy: validRecord('photo', fields) };
+}
+
 /** Makes a lost record again, if this person could have made it in the first place. */
 async function remake(desk: Desk, entity: Entity, copy: Copy, stamp: string): Promise<Held> {
   const { role } = desk.actor;
@@ -47,6 +57,7 @@ async function remake(desk: Desk, entity: Entity, copy: Copy, stamp: string): Pr
   if (entity === 'farm' && copy.ownerId) return joinedFarm(desk, alive, stamp);
   if (RULES[entity].createdBy.includes(role)) return newRecord(desk, entity, alive, stamp);
   if (entity === 'task' && copy.previousId) return successor(desk, copy, stamp);
+  if (entity === 'photo' && copy.deletedAt) return deletedPhoto(desk, copy, stamp);
   throw new ProblemError({ code: 'notFound' });
 }
 

@@ -2,6 +2,7 @@ import { addDictation } from '@/features/dictation/actions';
 import { confirmVisit, sortNow } from '@/features/review/actions';
 import { addTask } from '@/features/tasks/actions';
 import { planVisit } from '@/features/visits/actions';
+import { change, type Member } from '@/test/support/client';
 import { openPhone, syncAll, type Phone } from '@/test/support/phone';
 import { startServer, type TestServer } from '@/test/support/server';
 
@@ -47,3 +48,10 @@ export const confirm = (phone: Phone, id: string) =>
     await sortNow(action, id);
     await confirmVisit(action, id, (await action.get('visit', id)).draft!);
   });
+
+export async function addManyTasks(server: TestServer, as: Member, farmId: string, count: number) {
+  const task = () => change('task', { farmId, title: 'Weed', dueDate: '2027-03-05' });
+  for (let sent = 0; sent < count; sent += 500) {
+    await server.call('POST', '/sync', as, { changes: Array.from({ length: 500 }, task) });
+  }
+}
