@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { PHOTO_SIZES } from '@/core/photos';
 import type { Photo } from '@/core/records/entities';
 import { copyDatabase, listTables } from './db/copy';
 import { openSqlite, sqliteFile } from './db/open';
 import type { Db } from './db/tables';
 import { diskStore, renameDurably, type FileStore } from './photos/files';
-import { SIZES } from './photos/images';
 import { fileName } from './photos/photos';
 import type { Services } from './services';
 
@@ -25,7 +25,7 @@ async function copyPhotos(db: Db, from: FileStore, to: FileStore): Promise<Photo
     const photo: Photo = JSON.parse(data);
     if (photo.deletedAt) continue;
     const found = await Promise.all(
-      SIZES.map(async (size) => {
+      PHOTO_SIZES.map(async (size) => {
         const bytes = await from.get(fileName(photo, size));
         if (bytes) await to.put(fileName(photo, size), bytes);
         return bytes;

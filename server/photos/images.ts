@@ -1,9 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import { LIMITS } from '@/core/limits';
+import type { PhotoSize } from '@/core/photos';
 import { ProblemError } from '@/core/problems';
-
-export const SIZES = ['full', 'thumbnail'] as const;
-export type Size = (typeof SIZES)[number];
 
 const THUMBNAIL_SIDE = 480;
 
@@ -23,7 +21,7 @@ const shrink = (image: Sharp, side: number): Promise<Buffer> =>
   image.resize(side, side, { fit: 'inside', withoutEnlargement: true }).jpeg().toBuffer();
 
 /** Upright JPEGs with no metadata, so a photo does not tell where it was taken. */
-export async function prepareImages(upload: Buffer): Promise<Record<Size, Buffer>> {
+export async function prepareImages(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
   if (!upload.length) refuse();
   // Cameras often write JPEGs that draw a warning, and those are still good photos.
   const image = sharp(upload, { autoOrient: true, failOn: 'error', limitInputPixels: false });

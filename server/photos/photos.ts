@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@/core/days';
+import { PHOTO_SIZES, type PhotoSize } from '@/core/photos';
 import { ProblemError } from '@/core/problems';
 import type { Photo } from '@/core/records/entities';
 import type { Caller } from '@/server/accounts/sessions';
@@ -7,13 +8,13 @@ import type { Db } from '@/server/db/tables';
 import type { Services } from '@/server/services';
 import { load, write, type Stored } from '@/server/sync/store';
 import type { FileStore } from './files';
-import { prepareImages, SIZES, type Size } from './images';
+import { prepareImages } from './images';
 import type { Upload } from './upload';
 
 export type PhotoKey = Pick<Photo, 'id' | 'farmId'>;
 
 /** The farm is part of the name, so that a forged id can never overwrite another farm's file. */
-export const fileName = ({ farmId, id }: PhotoKey, size: Size): string =>
+export const fileName = ({ farmId, id }: PhotoKey, size: PhotoSize): string =>
   `${farmId}.${id}.${size}.jpg`;
 
 /** Another farm's record is "not found", so that ids cannot be probed. */
@@ -67,7 +68,7 @@ export async function addPhoto(
 
   // Files first: a crash may leave a file with no record, but never a record with no file.
   const images = await prepareImages(file);
-  await Promise.all(SIZES.map((size) => files.put(fileName(photo, size), images[size])));
+  await Promise.all(PHOTO_SIZES.map((size) => files.put(fileName(photo, size), images[size])));
   await write(db, async (writer) => {
     const farm = await admit(writer.db, caller, photo);
     if (farm) await writer.save({ ...farm, entity: 'photo', record: photo, stamps: {} });
@@ -79,7 +80,7 @@ export async function readPhoto(
   { db, files }: Services,
   caller: Caller,
   id: string,
-  size: Size,
+  size: PhotoSize,
 ): Promise<Buffer> {
   const { record } = await loadVisible(db, caller, 'photo', id);
   const bytes = !record.deletedAt && (await files.get(fileName(record, size)));
@@ -88,5 +89,5 @@ export async function readPhoto(
 }
 
 export async function removePhotoFiles(files: FileStore, photo: PhotoKey): Promise<void> {
-  await Promise.all(SIZES.map((size) => files.remove(fileName(photo, size))));
+  await Promise.all(PHOTO_SIZES.map((size) => files.remove(fileName(photo, size))));
 }

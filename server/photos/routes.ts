@@ -1,8 +1,8 @@
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
+import { PHOTO_SIZES } from '@/core/photos';
 import * as field from '@/core/records/fields';
 import type { Routes } from '@/server/http/routes';
-import { SIZES } from './images';
 import { addPhoto, readPhoto } from './photos';
 import { FORM_LIMITS, readForm, uploadForm } from './upload';
 
@@ -26,15 +26,14 @@ export const photoRoutes: Routes = async (app, services) => {
     async ({ caller, body }) => ({ remoteUrl: await addPhoto(services, caller, body) }),
   );
 
-  for (const size of SIZES) {
+  for (const size of PHOTO_SIZES) {
     app.get(
       PATHS[size],
       { schema: { summary: `A photo as JPEG, ${size} size`, params: z.object({ id: field.id }) } },
       async ({ caller, params }, reply) => {
         const bytes = await readPhoto(services, caller, params.id, size);
-        // By session, so that the next account in the same browser is not given it from the cache.
-        reply.header('cache-control', 'private, max-age=31536000, immutable');
-        return reply.header('vary', 'authorization').type('image/jpeg').send(bytes);
+        // It is not cached: the app keeps its own copy, which it erases at sign-out.
+        return reply.type('image/jpeg').send(bytes);
       },
     );
   }

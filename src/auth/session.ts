@@ -3,11 +3,13 @@ import { createApi } from '@/api/client';
 import type { Account, SignedIn } from '@/core/accounts';
 import { openLogbook } from '@/db/logbook';
 import { eraseDatabase, openDatabase } from '@/device/database';
+import { photoFilesOf } from '@/device/photoFiles';
 import { serverAddress } from '@/device/serverAddress';
 import { dropToken, keepToken, readToken } from '@/device/tokenVault';
 import { onWakeUp } from '@/device/wakeUps';
 import { loadPreferences } from '@/stores/preferences';
 import { createSyncEngine } from '@/sync/engine';
+import { watchPhotoFiles } from '@/sync/photoFiles';
 import { hasUnsentWork } from '@/sync/queue';
 import { queryClient, refreshReadsOf } from './queryClient';
 import { setSessionState, useSessionState, type Session } from './store';
@@ -44,19 +46,22 @@ export async function updateAccount(account: Account): Promise<void> {
 
 async function openSession(account: Account): Promise<Session> {
   const logbook = await openLogbook(await openDatabase(account.id), { newId: randomUUID });
+  const photoFiles = photoFilesOf(account.id);
   const engine = await createSyncEngine({
     logbook,
     api,
     account,
     onAccount: updateAccount,
     onFault: console.warn,
-    readPhoto: () => Promise.reject(new Error('This phone holds no photos.')),
+    readPhoto: photoFiles.formPart,
   });
   logbook.onChange(refreshReadsOf);
-  setSessionState({ kind: 'open', account, logbook, engine });
+  watchPhotoFiles(logbook, photoFiles);
+  const session = { account, logbook, engine, photoFiles };
+  setSessionState({ kind: 'open', ...session });
   engine.start();
   stopWakeUps = onWakeUp(syncNow);
-  return { account, logbook, engine };
+  return session;
 }
 
 /** Opens the stored session, if there is one. It never waits for the network. */
@@ -108,5 +113,6 @@ export async function signOut(): Promise<void> {
   await closeSession();
   // With no signal the server cannot be told, but the token is gone from the phone either way.
   api.http.post('/auth/logout', {}, { headers }).catch(() => {});
-  if (!keepsWork) await eraseDatabase(session.account.id);
+  if (!keepsWork)
+    await Promise.all([eraseDatabase(session.account.id), session.photoFiles.erase()]);
 }

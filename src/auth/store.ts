@@ -1,10 +1,16 @@
 import { create } from 'zustand';
 import type { Account } from '@/core/accounts';
 import type { Logbook } from '@/db/logbook';
+import type { PhotoFiles } from '@/device/photoFiles';
 import type { SyncEngine } from '@/sync/engine';
 
 /** An account that is open on this phone. */
-export type Session = { account: Account; logbook: Logbook; engine: SyncEngine };
+export type Session = {
+  account: Account;
+  logbook: Logbook;
+  engine: SyncEngine;
+  photoFiles: PhotoFiles;
+};
 
 type SessionState =
   | { kind: 'starting' }

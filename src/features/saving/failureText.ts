@@ -1,4 +1,5 @@
 import { ApiError } from '@/api/client';
+import { showToast } from '@/components/Toast';
 import { ProblemError } from '@/core/problems';
 import { i18n } from '@/locales/i18n';
 import { problemText } from '@/locales/problemText';
@@ -10,3 +11,6 @@ export function failureText(error: unknown): string {
   }
   return error.problem ? problemText(error.problem) : i18n.t('common.needsSignal');
 }
+
+export const showFailure = (error: unknown): void =>
+  showToast({ text: failureText(error), failure: true });

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSession } from '@/auth/store';
-import { showToast } from '@/components/Toast';
-import { failureText } from './failureText';
+import { showFailure } from './failureText';
 
 export type Scratch<Value> = {
   value: Value;
@@ -12,9 +11,6 @@ export type Scratch<Value> = {
   /** Goes back to the blank value, and leaves nothing on the phone. */
   clear(): void;
 };
-
-const showFailure = (error: unknown): void =>
-  showToast({ text: failureText(error), failure: true });
 
 /**
  * State that outlives its screen and the app. Null while it loads. A value that is not worth

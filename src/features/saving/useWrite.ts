@@ -1,7 +1,6 @@
 import { useSession } from '@/auth/store';
-import { showToast } from '@/components/Toast';
 import type { Action } from '@/db/action';
-import { failureText } from './failureText';
+import { showFailure } from './failureText';
 import { useGate } from './useGate';
 
 export type Write = <Result>(
@@ -12,11 +11,7 @@ export type Write = <Result>(
 /** Runs an action, all or nothing, and shows a failure. For settings, which outlive the trial. */
 export function useUngatedWrite(): Write {
   const { logbook } = useSession();
-  return (work, onSaved) =>
-    logbook.act(work).then(
-      (result) => void onSaved?.(result),
-      (error) => showToast({ text: failureText(error), failure: true }),
-    );
+  return (work, onSaved) => logbook.act(work).then((result) => void onSaved?.(result), showFailure);
 }
 
 /** Every write to farm records. After the trial it opens Plans instead. */

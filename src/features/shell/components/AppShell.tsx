@@ -7,6 +7,7 @@ import { queryClient } from '@/auth/queryClient';
 import { resumeSession, syncNow } from '@/auth/session';
 import { useSessionState } from '@/auth/store';
 import { ScreenExtras } from '@/components/ScreenFrame';
+import { PictureRecovery } from '@/features/photos/components/PictureRecovery';
 import { LARGE, REGULAR, ScaleContext } from '@/theme/scale';
 import { ConnectionStrip } from './ConnectionStrip';
 import { useRole } from './RoleGate';
@@ -36,6 +37,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
             >
               {role && <ConnectionStrip />}
               {children}
+              {role && <PictureRecovery />}
             </View>
           </KeyboardAvoidingView>
         </ScreenExtras>

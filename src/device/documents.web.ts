@@ -1,0 +1,28 @@
+import { DOCX_TYPE } from '@/core/documents';
+
+let printFrame: HTMLIFrameElement | undefined;
+
+/** Opens the browser's print dialog, which can save a PDF. */
+export async function sharePdf(name: string, html: string): Promise<void> {
+  // Not every browser waits in `print`, so a frame stays until the next one replaces it.
+  printFrame?.remove();
+  const frame = (printFrame = document.createElement('iframe'));
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; visibility: hidden';
+  frame.srcdoc = html;
+  await new Promise((loaded) => {
+    frame.onload = loaded;
+    document.body.append(frame);
+  });
+  // Chrome names the file after the outer page.
+  const { title } = document;
+  document.title = name;
+  frame.contentWindow?.print();
+  document.title = title;
+}
+
+export async function shareDocx(name: string, base64: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = `data:${DOCX_TYPE};base64,${base64}`;
+  link.download = `${name}.docx`;
+  link.click();
+}

@@ -1,0 +1,31 @@
+import type { Session } from '@/auth/store';
+import type { Day } from '@/core/days';
+import { paperIn } from '@/core/documents';
+import { shareDocx, sharePdf } from '@/device/documents';
+import { phoneRegion } from '@/device/region';
+import type { Format } from '@/locales/format';
+import { reportHtml } from './html';
+import { composeReport } from './model';
+import { readReportedWeek } from './reads';
+
+export const FILE_KINDS = ['pdf', 'docx'] as const;
+export type FileKind = (typeof FILE_KINDS)[number];
+
+export async function shareReport(
+  { account, logbook }: Session,
+  monday: Day,
+  kind: FileKind,
+  format: Format,
+): Promise<void> {
+  const [visits, me] = await Promise.all([
+    readReportedWeek(logbook.db, monday),
+    // A new name is here before the server has heard of it.
+    logbook.db.selectFrom('user').select('name').where('id', '=', account.id).executeTakeFirst(),
+  ]);
+  const report = composeReport({ monday, author: (me ?? account).name, visits }, format);
+  const paper = paperIn(phoneRegion());
+  if (kind === 'pdf') return sharePdf(report.fileName, reportHtml(report, paper), paper);
+  // The docx library is large, so it is not loaded with the app.
+  const { reportDocx } = await import('./word');
+  return shareDocx(report.fileName, await reportDocx(report, paper));
+}
