@@ -32,6 +32,7 @@ test('a portrait of 4000×3000 with EXIF orientation 6 is upright at 1200×1600'
     await picture(4000, 3000).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
   );
   await expect.poll(() => drawnPictures(page)).toEqual(['1200x1600']);
+  await expect(shown(page, 'Queued')).toBeHidden();
 });
 
 test('a photo whose upload is cut arrives once after a restart', async ({ world, open }) => {
