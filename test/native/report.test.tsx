@@ -13,6 +13,10 @@ import { launchApp, phone, setSignal, tap, world } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+// Jest cannot run `import()`.
+jest.mock('@/features/report/loadWord', () => ({
+  loadWord: async () => require('@/features/report/word'),
+}));
 
 const monday = mondayOf(toDay(new Date()));
 

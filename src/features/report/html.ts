@@ -14,7 +14,8 @@ const each = <Item>(items: Item[], render: (item: Item) => string): string =>
   items.map(render).join('');
 
 const styles = ({ width, height, margin }: Paper): string => `
-  @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
+  @page { size: ${width}pt ${height}pt; margin: ${margin}pt;
+    @bottom-right { content: counter(page); font: 9pt Helvetica, Arial, sans-serif; } }
   body { margin: 0; color: ${COLORS.night}; font: 10.5pt/1.4 Helvetica, Arial, sans-serif;
     overflow-wrap: break-word; -webkit-print-color-adjust: exact; }
   h1 { margin: 0 0 2pt; font-size: 22pt; color: ${COLORS.brand.pressed}; }

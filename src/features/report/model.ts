@@ -85,7 +85,7 @@ function statusText({ status, rescheduledTo }: ReportedVisit, format: Format): s
 }
 
 /** "2 of 3 visits done". One that was moved or cancelled was not left undone. */
-export function progressText(visits: Pick<ReportedVisit, 'status'>[]): string {
+function progressText(visits: Pick<ReportedVisit, 'status'>[]): string {
   const count = (wanted: string): number => visits.filter(({ status }) => status === wanted).length;
   return t('route.progress', { done: count('done'), count: count('done') + count('scheduled') });
 }

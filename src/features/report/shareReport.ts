@@ -5,6 +5,7 @@ import { shareDocx, sharePdf } from '@/device/documents';
 import { phoneRegion } from '@/device/region';
 import type { Format } from '@/locales/format';
 import { reportHtml } from './html';
+import { loadWord } from './loadWord';
 import { composeReport } from './model';
 import { readReportedWeek } from './reads';
 
@@ -25,7 +26,6 @@ export async function shareReport(
   const report = composeReport({ monday, author: (me ?? account).name, visits }, format);
   const paper = paperIn(phoneRegion());
   if (kind === 'pdf') return sharePdf(report.fileName, reportHtml(report, paper), paper);
-  // The docx library is large, so it is not loaded with the app.
-  const { reportDocx } = await import('./word');
+  const { reportDocx } = await loadWord();
   return shareDocx(report.fileName, await reportDocx(report, paper));
 }

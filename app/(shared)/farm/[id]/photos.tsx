@@ -10,6 +10,7 @@ import { PhotoTile } from '@/features/photos/components/PhotoTile';
 import { usePhotos } from '@/features/photos/queries';
 import { usePlaces } from '@/features/places/queries';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
+import { useToday } from '@/hooks/useToday';
 
 export default function Photos(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export default function Photos(): ReactElement {
   const photos = usePhotos({ farmId: id, placeId });
   const farm = useFarm(id).data;
   const place = usePlaces(id).data?.find((each) => each.id === placeId);
+  const today = useToday();
   const open = useGatedOpen();
   const add = (): void => open(`/farm/${id}/add-photo${placeId ? `?placeId=${placeId}` : ''}`);
   return (
@@ -26,7 +28,7 @@ export default function Photos(): ReactElement {
       header={<Text ink="quiet">{[farm?.name, place?.name].filter(Boolean).join(' · ')}</Text>}
       query={photos}
       columns={2}
-      renderItem={(photo) => <PhotoTile photo={photo} />}
+      renderItem={(photo) => <PhotoTile photo={photo} today={today} />}
       empty={<Blank icon="images-outline" title={t('photos.none')} text={t('photos.noneHint')} />}
       actions={farm !== null && <Button icon="camera" label={t('photos.add')} onPress={add} />}
     />

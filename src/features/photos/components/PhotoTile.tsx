@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { toDay } from '@/core/days';
+import { toDay, type Day } from '@/core/days';
 import { useFormat } from '@/locales/format';
 import { tagsText } from '../labels';
 import type { ListedPhoto } from '../reads';
@@ -11,7 +11,7 @@ import { usePicture } from '../usePicture';
 import { Picture } from './Picture';
 import { RetryButton, UploadPill } from './UploadState';
 
-export function PhotoTile({ photo }: { photo: ListedPhoto }): ReactElement {
+export function PhotoTile({ photo, today }: { photo: ListedPhoto; today: Day }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, tags, takenAt, uploadState } = photo;
@@ -27,7 +27,7 @@ export function PhotoTile({ photo }: { photo: ListedPhoto }): ReactElement {
         <View>
           <Text variant="tag">{tagsText(tags, t) || t('photos.photo')}</Text>
           <Text variant="detail" ink="quiet">
-            {format.day(toDay(new Date(takenAt)), 'date')}
+            {format.nearDay(toDay(new Date(takenAt)), today)}
           </Text>
         </View>
         <UploadPill uploadState={uploadState} />

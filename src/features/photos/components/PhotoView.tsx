@@ -4,6 +4,7 @@ import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
+import { toDay } from '@/core/days';
 import { usePlaces } from '@/features/places/queries';
 import { useFormat } from '@/locales/format';
 import { problemText } from '@/locales/problemText';
@@ -40,7 +41,7 @@ export function PhotoView({ photo }: { photo: PhotoDetail }): ReactElement {
         {tags.length > 0 && <Text variant="strong">{tagsText(tags, t)}</Text>}
         {!!note && <Text>{note}</Text>}
         {place && <Fact icon="location-outline" text={place.name} />}
-        <Fact icon="calendar-outline" text={format.moment(photo.takenAt)} />
+        <Fact icon="calendar-outline" text={format.day(toDay(new Date(photo.takenAt)), 'full')} />
         {!!uploaderName && <Fact icon="person-outline" text={uploaderName} />}
       </Card>
     </>
