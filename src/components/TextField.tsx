@@ -58,13 +58,14 @@ type SearchProps = { label: string; value: string; onChange(text: string): void 
 
 export function SearchField({ label, value, onChange }: SearchProps): ReactElement {
   const { t } = useTranslation();
-  return (
+  const { large } = useScale();
+  const field = (
     <View className={`${fieldSurface()} pl-3`}>
       <Icon name="search" ink="quiet" />
       <BareInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={large ? undefined : label}
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
@@ -75,4 +76,6 @@ export function SearchField({ label, value, onChange }: SearchProps): ReactEleme
       )}
     </View>
   );
+  // A placeholder cannot wrap, so large type gets a label instead.
+  return large ? <Labelled label={label}>{field}</Labelled> : field;
 }

@@ -17,6 +17,8 @@ const DAY_STYLES = {
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   /** Wednesday, January 6 */
   long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** January 6, 2027: in a sentence, or to be read aloud. */
+  spelled: { day: 'numeric', month: 'long', year: 'numeric' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
   /** Jan 6, 9:41 AM */

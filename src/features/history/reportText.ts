@@ -9,13 +9,13 @@ import type { Report, VisitTask } from './reads';
 export function reportText(report: Report, t: TFunction, format: Format): string {
   const heading = t('visits.heading', {
     farm: report.farmName,
-    day: format.day(report.scheduledFor, 'date'),
+    day: format.day(report.scheduledFor, 'spelled'),
   });
   const section = (title: string, lines: string[]): string =>
     lines.length ? [title, ...lines.map((line) => `• ${capitalize(line)}`)].join('\n') : '';
   const taskText = ({ title, dueDate, recurrence, status, reason }: VisitTask): string => {
     const notes = [
-      format.day(dueDate, 'date'),
+      format.day(dueDate, 'spelled'),
       recurrence !== 'none' && repeatLabel(recurrence, t),
       status !== 'open' && t(`tasks.status.${status}`),
       reason,

@@ -4,7 +4,7 @@ export const myFarm = {
   choose: 'Choose a farm',
   settings: 'Settings',
   join: 'Join Farm',
-  joinAnother: 'Add another with a code',
+  joinAnother: 'Add another farm',
   joinHelp:
     'Ask your adviser for their code. Type it here with the name of your farm, then tap Join.',
   joinText: 'Ask your adviser for their code. It has 6 letters and numbers.',

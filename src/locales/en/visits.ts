@@ -1,7 +1,7 @@
 export const visits = {
   title: 'Visits',
   help: 'These are the visits to this farm, newest first. Tap one to read it. To find one, type a product or any word.',
-  search: 'Product or word',
+  search: 'Search by product or word',
   next: 'Next visit: {{day}}',
   empty: 'No visits yet',
   emptyHint: 'Each visit appears here once the adviser has confirmed it.',

@@ -6,7 +6,7 @@ export const myFarm: typeof en = {
   choose: 'Elija una finca',
   settings: 'Ajustes',
   join: 'Vincular finca',
-  joinAnother: 'Agregue otra con un código',
+  joinAnother: 'Agregar otra finca',
   joinHelp:
     'Pídale el código a su asesor. Escríbalo aquí con el nombre de su finca y toque Vincular.',
   joinText: 'Pídale el código a su asesor. Tiene 6 letras y números.',

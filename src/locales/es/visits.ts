@@ -3,7 +3,7 @@ import type { visits as en } from '../en/visits';
 export const visits: typeof en = {
   title: 'Visitas',
   help: 'Estas son las visitas a esta finca, desde la más reciente. Toque una para leerla. Para encontrar una, escriba un producto o cualquier palabra.',
-  search: 'Producto o palabra',
+  search: 'Buscar producto o palabra',
   next: 'Próxima visita: {{day}}',
   empty: 'Aún no hay visitas',
   emptyHint: 'Cada visita aparece aquí cuando el asesor la confirma.',

@@ -84,6 +84,7 @@ export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props
             <WriteToAdviser
               grow
               variant="brand"
+              icon="chatbubble"
               farms={[farm]}
               matter={excuse}
               {...named(t('answers.send'))}

@@ -36,9 +36,10 @@ export function PersonCard({ contact, caption }: Props): ReactElement {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      {/* A long name, or enlarged text, moves under the tile and takes the whole width. */}
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <IconTile name="person" tone="info" />
-        <View className="flex-1">
+        <View className="max-w-full">
           <Text variant="detail" ink="quiet">
             {caption ?? t(isOwner ? 'contact.yourAdviser' : 'contact.client')}
           </Text>
@@ -52,6 +53,7 @@ export function PersonCard({ contact, caption }: Props): ReactElement {
             grow
             contact={contact}
             by="call"
+            icon="call"
             label={t('contact.call')}
             spokenLabel={t('contact.callName', { name })}
           />
@@ -59,6 +61,7 @@ export function PersonCard({ contact, caption }: Props): ReactElement {
             grow
             contact={contact}
             by="message"
+            icon="chatbubble"
             variant="outline"
             label={t('contact.message')}
             spokenLabel={t('contact.messageName', { name })}

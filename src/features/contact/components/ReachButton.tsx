@@ -20,11 +20,7 @@ export function ReachButton({ contact, by, text, ...look }: Props): ReactElement
   const link = by === 'call' ? callLink(contact.phone) : messageLink(contact.phone, text);
   return (
     <>
-      <Button
-        icon={by === 'call' ? 'call' : 'chatbubble'}
-        {...look}
-        onPress={async () => setStuck(!(await openPhoneLink(link)))}
-      />
+      <Button {...look} onPress={async () => setStuck(!(await openPhoneLink(link)))} />
       {stuck && <NumberSheet contact={contact} text={text} onClose={() => setStuck(false)} />}
     </>
   );

@@ -53,7 +53,7 @@ export function WriteToAdviser({ farms, matter, ...look }: Props): ReactElement 
   }
   return (
     <>
-      <Button variant="outline" icon="chatbubble" {...look} onPress={() => setChoosing(true)} />
+      <Button variant="outline" {...look} onPress={() => setChoosing(true)} />
       {choosing && (
         <Sheet title={t('contact.askWhom')} onClose={() => setChoosing(false)}>
           {letters.map(({ name, ...letter }) => (

@@ -30,7 +30,7 @@ export function OwnerVisit({ id }: { id: string }): ReactElement {
     <RecordScreen query={useReport(id)} title={t('visits.visit')} help={help}>
       {(report) => (
         <Screen
-          title={t('buying.fromVisit', { day: format.day(report.scheduledFor, 'date') })}
+          title={t('buying.fromVisit', { day: format.day(report.scheduledFor, 'spelled') })}
           help={help}
         >
           <Body report={report} />
@@ -48,7 +48,7 @@ function Body({ report }: { report: Report }): ReactElement {
   const text = reportText(report, t, format);
 
   function question(): string {
-    const day = format.day(scheduledFor, 'date');
+    const day = format.day(scheduledFor, 'spelled');
     const matter = shorten(diagnosis, REMINDER_LENGTH).replace('…', '...');
     return matter ? t('visits.questionAbout', { day, matter }) : t('visits.question', { day });
   }
@@ -73,7 +73,12 @@ function Body({ report }: { report: Report }): ReactElement {
         <Callout tone="info" icon="calendar" text={t(`visits.${status}`)} />
       )}
       <Heading>{t('visits.questions')}</Heading>
-      <WriteToAdviser farms={contact ? [contact] : []} matter={question} label={t('visits.ask')} />
+      <WriteToAdviser
+        icon="chatbubble"
+        farms={contact ? [contact] : []}
+        matter={question}
+        label={t('visits.ask')}
+      />
       <ContactCard farmId={farmId} />
     </>
   );

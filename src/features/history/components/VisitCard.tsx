@@ -26,16 +26,16 @@ export function VisitCard({ visit }: { visit: PastVisit }): ReactElement {
   );
   return (
     <Card onPress={() => router.navigate(`/visit/${id}`)}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View>
+        <View className="flex-row items-center justify-between gap-2">
           <Text variant="strong">{format.nearDay(scheduledFor, today)}</Text>
-          {!!adviserName && (
-            <Text variant="detail" ink="quiet">
-              {adviserName}
-            </Text>
-          )}
+          <Icon name="chevron-forward" ink="quiet" />
         </View>
-        <Icon name="chevron-forward" ink="quiet" />
+        {!!adviserName && (
+          <Text variant="detail" ink="quiet">
+            {adviserName}
+          </Text>
+        )}
       </View>
       {!!opening && <Text>{capitalize(opening)}</Text>}
       {!!found && !opening.includes(found) && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { Heading } from '@/components/Heading';
 import { Loaded } from '@/components/Loaded';
@@ -8,7 +9,8 @@ import { Text } from '@/components/Text';
 import { capitalize } from '@/core/text';
 import { useContact } from '@/features/contact/queries';
 import { PurchaseCard } from '@/features/purchases/components/PurchaseCard';
-import { lineOf } from '@/features/purchases/shoppingList';
+import { countOld, lineOf } from '@/features/purchases/shoppingList';
+import { useRole } from '@/features/shell/components/RoleGate';
 import { useToday } from '@/hooks/useToday';
 import { useReport } from '../queries';
 import type { Report } from '../reads';
@@ -22,6 +24,7 @@ export function VisitReport({ visitId }: { visitId: string }): ReactElement {
 function Sections({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isOwner = useRole() === 'owner';
   const contact = useContact(report.farmId).data;
   const { diagnosis, recommendations, purchases, tasks } = report;
   const lines = purchases.map((item) => lineOf([item], today));
@@ -52,6 +55,7 @@ function Sections({ report }: { report: Report }): ReactElement {
         </>
       )}
       {lines.length > 0 && <Heading>{t('visits.purchases')}</Heading>}
+      {isOwner && countOld(lines) > 0 && <Callout tone="warn" text={t('buying.oldHint')} />}
       {lines.map((line) => (
         <PurchaseCard key={line.id} line={line} farms={contact ? [contact] : []} />
       ))}
