@@ -1,30 +1,56 @@
 import { deriveId } from '@/core/ids';
+import { LIMITS } from '@/core/limits';
 import type { Draft, Section } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
+import { defaultDueDate } from './dates/reminders';
 import type { RowContent, Setting } from './rows';
-import { readRow, sortDictation } from './sort';
+import { findPassages } from './sections';
+import { READERS, sortRows } from './sort';
+import { tokenize } from './tokens';
 
-export function extendDraft(
-  draft: Draft | null,
-  visit: Pick<Visit, 'id' | 'transcript' | 'scheduledFor' | 'language'>,
-): Draft {
-  const from = draft?.sortedLength ?? 0;
-  const { rows } = sortDictation({
-    transcript: visit.transcript.slice(from),
-    visitDate: visit.scheduledFor,
-    language: visit.language,
+type DictatedVisit = Pick<Visit, 'id' | 'transcript' | 'scheduledFor' | 'language'>;
+
+/** Adds rows for what was dictated since the draft was made. Earlier rows stay as they are. */
+export function extendDraft(draft: Draft | null, visit: DictatedVisit): Draft {
+  const { rows, sortedLength } = draft ?? { rows: [], sortedLength: 0 };
+  const room = LIMITS.rowsPerVisit - rows.length;
+  // The new words wait in the transcript until a row is removed.
+  if (room <= 0) return { rows, sortedLength };
+
+  const transcript = visit.transcript.slice(sortedLength);
+  const dictation = { transcript, visitDate: visit.scheduledFor, language: visit.language };
+  const added = sortRows(dictation, room).map((row) => {
+    const source = { start: row.source.start + sortedLength, end: row.source.end + sortedLength };
+    // The id's hash takes only well-formed text, which JSON makes of a broken emoji.
+    const words = JSON.stringify(visit.transcript.slice(source.start, source.end));
+    return { ...row, source, id: deriveId(visit.id, `${source.start}:${words}`) };
   });
-  const added = rows.map((row) => {
-    const source = { start: row.source.start + from, end: row.source.end + from };
-    return {
-      ...row,
-      source,
-      id: deriveId(visit.id, `${source.start}:${visit.transcript.slice(source.start, source.end)}`),
-    };
-  });
-  return { rows: [...(draft?.rows ?? []), ...added], sortedLength: visit.transcript.length };
+  return { rows: [...rows, ...added], sortedLength: visit.transcript.length };
 }
 
-export const readAs = (section: Section, words: string, setting: Setting): RowContent[] => [
-  readRow(section, words, setting),
-];
+/** The row for words in which the section's reader finds nothing, such as a lone "okay". */
+function asSaid(section: Section, text: string, { visitDate }: Setting): RowContent {
+  switch (section) {
+    case 'purchases':
+      return { section, quantity: 1, unit: 'unit', product: text, doubts: ['noAmount'] };
+    case 'reminders':
+      return {
+        section,
+        title: text,
+        dueDate: defaultDueDate(visitDate),
+        recurrence: 'none',
+        doubts: ['defaultDate'],
+      };
+    default:
+      return { section, text, doubts: [] };
+  }
+}
+
+/** Reads words again under the section that the adviser moved them to, whatever their cues say. */
+export function readAs(section: Section, words: string, setting: Setting): RowContent[] {
+  const tokens = tokenize(words, setting.language);
+  const body = tokens.slice(findPassages(tokens)[0]?.body);
+  const rows = READERS[section](body, setting.visitDate).map(({ source, ...row }) => row);
+  const text = words.trim();
+  return rows.length || !text ? rows : [asSaid(section, text, setting)];
+}

@@ -13,4 +13,4 @@ export type RowContent<S extends Section = Section> = {
   [Each in S]: Omit<RowOf<Each>, 'id' | 'source'>;
 }[S];
 
-export type SortedRow = RowContent & { source: Span };
+export type SortedRow<S extends Section = Section> = RowContent<S> & { source: Span };

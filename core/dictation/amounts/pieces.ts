@@ -1,0 +1,110 @@
+import {
+  followedBy,
+  maybe,
+  notFollowedBy,
+  oneOf,
+  read,
+  sequence,
+  several,
+  where,
+  type Match,
+} from '../grammar';
+import { correction, subjectAndModal } from '../prose';
+import { is, isApart, type Token } from '../tokens';
+import { amount, amountWithUnit, isUsable, numberedName, perDose, type Amount } from './amounts';
+import { number } from './numbers';
+
+/** What stands between a piece and the one before it, from the weakest parting to the strongest. */
+export type Joint = 'none' | 'pause' | 'and' | 'comma' | 'break' | 'correction';
+
+/** A shopping list is a run of pieces: amounts, and the words between them. */
+export type Piece = { joint: Joint; jointWords: Token[]; words: Token[]; amount?: Amount };
+
+const dose = sequence([amountWithUnit, perDose]);
+const rate = sequence(
+  ['atRate', where(amountWithUnit, ({ area }) => !!area)],
+  ([, value]) => value,
+);
+
+/** "(Buy) bag of urea". */
+const lonePack = sequence(
+  [where('unit', ({ isPack }) => isPack), followedBy('of')],
+  ([unit]): Amount => ({
+    quantity: 1,
+    unit: { ...unit, words: [] },
+  }),
+);
+
+/** Words that go on about the product before them. */
+export const qualifier = oneOf('preposition', 'qualifier', 'or');
+
+/** Words that open a line though they hold no amount to buy. */
+export const vagueAmount = oneOf('some', dose);
+
+const connective = several(oneOf('joiner', 'filler'), 1, 4);
+/** "He will also need", "get". */
+const need = oneOf(
+  sequence([subjectAndModal, 'need']),
+  sequence([maybe('pronoun'), maybe('also'), 'need']),
+);
+const mend = oneOf('correction', sequence([correction, followedBy(amountWithUnit)]));
+
+function readJoint(tokens: Token[], at: number): Match<Joint> {
+  const gap = tokens[at]?.gap;
+  const joined = connective(tokens, at)?.end ?? at;
+  const mended = at > 0 ? (mend(tokens, at) ?? mend(tokens, joined)) : null;
+  if (mended) return { value: 'correction', end: mended.end };
+  const needed = need(tokens, joined);
+  if (needed) return { value: 'break', end: needed.end };
+  const isAnd = joined === at + 1 && is(tokens[at], 'and');
+  if (gap === 'stop' || (joined > at && !isAnd)) return { value: 'break', end: joined };
+  if (gap === 'comma') return { value: 'comma', end: joined };
+  return { value: isAnd ? 'and' : gap === 'pause' ? 'pause' : 'none', end: joined };
+}
+
+/** The amount to buy that starts here, if the number is one. */
+function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Amount> | null {
+  const [before, first] = [tokens[at - 1], tokens[at]];
+  // "B12", "for 20 cows", "or 2 liters of neem"
+  const isBound = first?.gap === 'glued' || is(before, 'preposition') || is(before, 'or');
+  if (!opensClause && isBound) return null;
+  const match =
+    amount(tokens, at) ??
+    rate(tokens, at) ??
+    (opensClause && !first?.isPlural ? lonePack(tokens, at) : null);
+  if (!match || !isUsable(match.value)) return null;
+  if (match.value.unit) return match;
+
+  const next = tokens[match.end];
+  if (next?.gap === 'glued' && !is(next, 'times')) return null;
+  if (opensClause) return match;
+  if (!Number.isInteger(match.value.quantity)) return null;
+  const hasProduct = !isApart(next) && !read(qualifier, tokens, match.end) && !is(next, 'joiner');
+  if (is(first, 'article')) return hasProduct ? match : null;
+  // With no product after it, only a plural makes it a count: "traps 20", but "mancozeb 80".
+  return (hasProduct && !number(tokens, match.end)) ||
+    (before?.isPlural && !amountWithUnit(tokens, match.end))
+    ? match
+    : null;
+}
+
+const keptWhole = oneOf(numberedName, dose, perDose, sequence(['some', notFollowedBy(number)]));
+
+export function readPieces(tokens: Token[]): Piece[] {
+  const pieces: Piece[] = [];
+  for (let at = 0; at < tokens.length;) {
+    const { value: joint, end: start } = readJoint(tokens, at);
+    if (start === tokens.length && joint !== 'correction') break;
+    const opensClause = at === 0 || (joint !== 'none' && joint !== 'pause');
+    const kept = keptWhole(tokens, start);
+    const found = readAmount(tokens, start, opensClause);
+    const amount = found && (!kept || found.end > kept.end) ? found : null;
+    const end = (amount ?? kept ?? number(tokens, start))?.end ?? start + 1;
+    const words = tokens.slice(start, end);
+    const last = pieces.at(-1);
+    if (!amount && joint === 'none' && last && !last.amount) last.words.push(...words);
+    else pieces.push({ joint, jointWords: tokens.slice(at, start), words, amount: amount?.value });
+    at = end;
+  }
+  return pieces;
+}

@@ -1,0 +1,159 @@
+import type { Doubt } from '@/core/records/draft';
+import { read } from '../grammar';
+import { trim } from '../prose';
+import type { SortedRow } from '../rows';
+import { is, spanOf, textOf, type Token } from '../tokens';
+import { correct, perArea, perDose, type Amount } from './amounts';
+import { qualifier, readPieces, vagueAmount, type Piece } from './pieces';
+
+type Line = {
+  /** Everything that was said for it. */
+  words: Token[];
+  product: Token[];
+  /** The piece that gave it its amount. */
+  counted?: Piece & { amount: Amount };
+  productFirst?: boolean;
+  /** The amount was just corrected, so the product may be said again. */
+  isRestated?: boolean;
+};
+
+const isTight = (piece?: Piece): boolean => piece?.joint === 'none' || piece?.joint === 'pause';
+
+/** Whether the words name a product. "Of urea" does; "for the maize" and "of 50 kg" do not. */
+function namesProduct(piece?: Piece): boolean {
+  if (!piece || piece.amount || !isTight(piece)) return false;
+  const { words } = piece;
+  if (!is(words[0], 'of')) return !qualifier(words, 0);
+  return !is(words.at(-1), 'unit') || words.length === 1;
+}
+
+/**
+ * The amounts that close a line ("urea 30 kg") and do not open one ("30 kg urea"). With no
+ * punctuation only the end of the list tells which it is, so it is read backwards.
+ */
+function findClosingAmounts(pieces: Piece[]): Set<Piece | undefined> {
+  const closing = new Set<Piece | undefined>();
+  for (let at = pieces.length - 1; at >= 0; at--) {
+    const [piece, next, afterNext] = pieces.slice(at, at + 3);
+    const isTaken = next?.joint === 'pause' || (isTight(afterNext) && closing.has(afterNext));
+    const opens = namesProduct(next) && (is(next?.words[0], 'of') || !isTaken);
+    if (piece?.amount && !opens) closing.add(piece);
+  }
+  return closing;
+}
+
+/** A piece, with what the pieces after it say about it. */
+type Place = { piece: Piece; next?: Piece; closing: Set<Piece | undefined> };
+
+function amountStartsLine(line: Line, { piece, next, closing }: Place): boolean {
+  const hasProduct = namesProduct(next);
+  if (piece.joint === 'correction') return false;
+  if (!line.counted) {
+    if (qualifier(line.product, 0)) return false;
+    return isTight(piece) ? !closing.has(piece) : hasProduct || piece.joint === 'and';
+  }
+  if (!trim(line.product, 'of').length && piece.joint !== 'break') return false;
+  if (hasProduct || piece.joint === 'and' || piece.joint === 'break') return true;
+  // "3 buckets" is a line, while "500 ml" is the size of the product before it.
+  return !!piece.amount?.unit?.isPack && !line.productFirst;
+}
+
+function wordsStartLine(line: Line, { piece, next, closing }: Place): boolean {
+  const { joint, words } = piece;
+  const hasAmount =
+    !!next?.amount && (isTight(next) || next.joint === 'comma') && closing.has(next);
+  if (joint === 'correction' || (line.counted && !line.product.length)) return false;
+  if (qualifier(words, 0) && !vagueAmount(words, 0))
+    return !isTight(piece) && isTight(next) && !!next?.amount;
+  if (joint === 'break' || joint === 'comma') return true;
+  if (joint === 'and')
+    return !!line.productFirst || (!!line.counted && hasAmount) || !!vagueAmount(words, 0);
+  if (line.productFirst) return hasAmount || joint === 'pause';
+  return (
+    joint === 'pause' && !!line.counted && hasAmount && !is(line.product.at(-1), 'preposition')
+  );
+}
+
+function addAmount(line: Line, piece: Piece & { amount: Amount }): void {
+  const { counted } = line;
+  if (!counted) {
+    line.productFirst = line.product.length > 0 && !qualifier(line.product, 0);
+    line.counted = piece;
+  } else if (piece.joint === 'correction') {
+    line.counted = { ...piece, amount: correct(counted.amount, piece.amount) };
+  } else if (line.productFirst && piece.amount.unit?.isPack && !counted.amount.unit?.isPack) {
+    // "Ivermectin 500 ml 2 bottles": the first amount was the size.
+    line.product.push(...counted.words);
+    line.counted = piece;
+  } else {
+    line.product.push(...piece.jointWords, ...piece.words);
+  }
+  line.isRestated = piece.joint === 'correction';
+}
+
+function addWords(line: Line, piece: Piece): void {
+  if (line.isRestated && namesProduct(piece)) line.product = [];
+  for (const word of [...piece.jointWords, ...piece.words]) line.product.push(word);
+  line.isRestated = false;
+}
+
+function readLines(pieces: Piece[]): Line[] {
+  const closing = findClosingAmounts(pieces);
+  const lines: Line[] = [];
+  pieces.forEach((piece, at) => {
+    const { amount } = piece;
+    const startsLine = amount ? amountStartsLine : wordsStartLine;
+    let line = lines.at(-1);
+    if (!line || startsLine(line, { piece, next: pieces[at + 1], closing })) {
+      line = { words: [], product: [] };
+      lines.push(line);
+      piece = { ...piece, jointWords: [] };
+    }
+    for (const word of [...piece.jointWords, ...piece.words]) line.words.push(word);
+    if (amount) addAmount(line, { ...piece, amount });
+    else addWords(line, piece);
+  });
+  return lines;
+}
+
+/** Applies a "per" said after the product: an area makes a rate, anything else a dose. */
+function applyPer(amount: Amount, product: Token[]): { amount?: Amount; product: Token[] } {
+  for (let at = 1; at < product.length && !is(product[at - 1], 'atRate'); at++) {
+    if (is(product[at - 1], 'unit')) continue;
+    const rate = perArea(product, at);
+    if (rate)
+      return {
+        amount: { ...amount, area: rate.value },
+        product: [...product.slice(0, at), ...product.slice(rate.end)],
+      };
+    if (amount.unit && read(perDose, product, at)) return { product };
+  }
+  return { amount, product };
+}
+
+function toRow(line: Line): SortedRow<'purchases'> {
+  const row = { section: 'purchases', source: spanOf(line.words) } as const;
+  const { amount, product = [] } = line.counted
+    ? applyPer(line.counted.amount, trim(line.product, 'of'))
+    : {};
+  if (!amount)
+    return { ...row, quantity: 1, unit: 'unit', product: textOf(line.words), doubts: ['noAmount'] };
+
+  const { unit, packSize = [], area } = amount;
+  const packIsProduct =
+    unit?.isPack &&
+    (!product.length ||
+      (!line.productFirst && !is(line.product[0], 'of') && is(product[0], 'preposition')));
+  const name = unit && !packIsProduct ? unit.name : 'unit';
+  const doubts: Doubt[] = amount.isRange ? ['amountRange'] : [];
+  return {
+    ...row,
+    quantity: Number(amount.quantity.toFixed(6)),
+    unit: area ? `${name}/${area}` : name,
+    product: textOf([...packSize, ...(packIsProduct ? unit.words : []), ...product]),
+    doubts,
+  };
+}
+
+export const readPurchases = (tokens: Token[]): SortedRow[] =>
+  readLines(readPieces(trim(tokens))).map(toRow);

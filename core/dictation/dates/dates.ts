@@ -1,0 +1,213 @@
+import { plusDays, type Day } from '@/core/days';
+import { smallNumber } from '../amounts/numbers';
+import { maybe, notFollowedBy, oneOf, sequence, where, type Rule } from '../grammar';
+import type { Edge } from '../vocabulary/terms';
+import { inWeekOf, plus, weekdayAfter } from './calendar';
+import { DAY, inDays, length, times, WEEK, YEAR, type SpokenLength } from './lengths';
+import { edge, monthDay, stepsAhead, type SpokenDate } from './monthDays';
+
+const SATURDAY = 5;
+/** A working week's Monday, Wednesday and Friday. */
+const WEEKDAY_AT: Record<Edge, number> = { start: 0, middle: 2, end: 4 };
+const DATE_AT: Record<Edge, string> = { start: '01-01', middle: '07-01', end: '12-31' };
+
+export const after = (wait: SpokenLength): SpokenDate => ({
+  find: (visit) => plus(visit, wait),
+  isGuess: wait.isGuess,
+});
+
+export const nextWeekday = (weekday: number): SpokenDate => ({
+  find: (visit) => weekdayAfter(visit, weekday),
+});
+
+const guess = (date: SpokenDate): SpokenDate => ({ ...date, isGuess: true });
+
+/** Another day, found from this date. */
+function moved(date: SpokenDate, move: (day: Day) => Day): SpokenDate {
+  return {
+    ...date,
+    find(visit) {
+      const day = date.find(visit);
+      return day && move(day);
+    },
+  };
+}
+
+function weekdayIn(weeksAhead: number, weekday: number): SpokenDate {
+  if (weeksAhead === 0) return nextWeekday(weekday);
+  return { find: (visit) => inWeekOf(plusDays(visit, 7 * weeksAhead), weekday) };
+}
+
+const weekday = oneOf(
+  'weekday',
+  sequence(['weekend'], () => SATURDAY),
+);
+const theWeekday = sequence(
+  [maybe(oneOf('the', 'this', 'coming')), maybe(DAY), weekday],
+  ([, , day]) => day,
+);
+const weeks = where(length, ({ days, months }) => months === 0 && days % 7 === 0);
+
+/** "Next week", "in two weeks". */
+const weeksAhead = oneOf(
+  stepsAhead(WEEK),
+  sequence(['in', weeks, maybe('fromNow')], ([, { days }]) => days / 7),
+);
+
+const dayOfWeek: Rule<SpokenDate> = oneOf(
+  sequence([theWeekday], ([day]) => nextWeekday(day)),
+  sequence(['next', maybe(DAY), weekday], ([, , day]) => weekdayIn(1, day)),
+  sequence([theWeekday, 'nextAfterNoun', notFollowedBy('period')], ([day]) => weekdayIn(1, day)),
+  sequence([theWeekday, 'afterNext', notFollowedBy('period')], ([day]) => weekdayIn(2, day)),
+  // "Friday of next week", "next week on Friday"
+  sequence([theWeekday, maybe(oneOf('of', 'inMonth')), weeksAhead], ([day, , count]) =>
+    weekdayIn(count, day),
+  ),
+  sequence([weeksAhead, maybe('on'), theWeekday], ([count, , day]) => weekdayIn(count, day)),
+  // "Two Fridays from now"
+  sequence(
+    [
+      maybe('in'),
+      where(smallNumber, (count) => count >= 1 && count <= 52),
+      oneOf('weekdays', 'weekday'),
+      'fromNow',
+    ],
+    ([, count, day]) =>
+      moved(nextWeekday(day), (first) => plusDays(first, 7 * (Math.floor(count) - 1))),
+  ),
+  sequence(
+    [
+      edge,
+      maybe('of'),
+      oneOf(
+        stepsAhead(WEEK),
+        sequence([maybe('the'), WEEK], () => 0),
+      ),
+    ],
+    ([part, , count]) => guess(weekdayIn(count, WEEKDAY_AT[part])),
+  ),
+  sequence([maybe('later'), where(stepsAhead(WEEK), (count) => count === 0)], () =>
+    guess(nextWeekday(WEEKDAY_AT.end)),
+  ),
+);
+
+const partOfYear = sequence(
+  [
+    edge,
+    maybe('of'),
+    oneOf(
+      stepsAhead(YEAR),
+      sequence([maybe('the'), YEAR], () => 0),
+    ),
+  ],
+  ([part, , count]): SpokenDate => ({
+    find: (visit) => `${Number(visit.slice(0, 4)) + count}-${DATE_AT[part]}`,
+    isGuess: part !== 'end',
+  }),
+);
+
+/** "Next month", "the week after next". */
+const nextPeriod = oneOf(
+  sequence([oneOf('next', 'coming'), 'period'], ([, period]) => after(period)),
+  sequence(
+    [maybe('the'), 'period', 'nextAfterNoun', notFollowedBy('period', 'weekday')],
+    ([, period]) => after(period),
+  ),
+  sequence(
+    [maybe('the'), 'period', 'afterNext', notFollowedBy('period', 'weekday')],
+    ([, period]) => after(times(2, period)),
+  ),
+);
+
+const nearDay = sequence(['nearDay', maybe(theWeekday)], ([count]) =>
+  after({ days: count, months: 0 }),
+);
+
+/** A date that others can be counted from. */
+const anchor: Rule<SpokenDate> = oneOf(nearDay, dayOfWeek, monthDay, nextPeriod, partOfYear);
+
+const direction = oneOf(
+  sequence(['after'], () => 1),
+  sequence(['before'], () => -1),
+);
+const wait: Rule<SpokenLength> = oneOf(
+  length,
+  sequence([maybe('the'), 'period'], ([, period]) => period),
+);
+
+const offset: Rule<SpokenDate> = oneOf(
+  // "3 days from tomorrow", "the day before March 3"
+  sequence([maybe('in'), wait, direction, anchor], ([, by, sign, date]) =>
+    moved(date, (day) => plus(day, by, sign)),
+  ),
+  // "A week on Friday", "a week today"
+  sequence([weeks, maybe('on'), oneOf(nearDay, dayOfWeek)], ([by, , date]) =>
+    moved(date, (day) => plus(day, by)),
+  ),
+  // "Friday week"
+  sequence(
+    [
+      oneOf(nearDay, dayOfWeek),
+      oneOf(
+        WEEK,
+        where('period', ({ days }) => days === 14),
+      ),
+    ],
+    ([date, by]) => moved(date, (day) => plus(day, by)),
+  ),
+  // "De hoy en ocho"
+  sequence(
+    [
+      maybe('from'),
+      oneOf(nearDay, dayOfWeek),
+      'daysOn',
+      where(smallNumber, (count) => count === 8 || count === 15),
+      oneOf(DAY, notFollowedBy('period', 'unit')),
+    ],
+    ([, date, , count]) => moved(date, (day) => plusDays(day, count)),
+  ),
+  sequence(['from', nearDay, 'daysOn', length], ([, date, , by]) =>
+    moved(date, (day) => plus(day, by)),
+  ),
+  // "The Monday after March 3"
+  sequence([theWeekday, direction, anchor], ([weekday, sign, date]) =>
+    moved(date, (day) => weekdayAfter(sign > 0 ? day : plusDays(day, -8), weekday)),
+  ),
+);
+
+/** "(30 days) after sowing", "(a los 30 días) de la siembra". */
+const fromEvent = sequence([oneOf('after', 'before', 'of'), maybe('determiner'), 'cropEvent']);
+const wholeDays = where(length, (value) => inDays(value) >= 1);
+
+const fromVisit: Rule<SpokenDate> = oneOf(
+  sequence(['in', wholeDays, maybe('fromNow'), notFollowedBy(fromEvent)], ([, value]) =>
+    after(value),
+  ),
+  sequence([maybe(oneOf('in', 'atAge')), wholeDays, 'fromNow'], ([, value]) => after(value)),
+  sequence(
+    [
+      'atAge',
+      where(wholeDays, ({ days, months }) => months > 0 || days > 1),
+      notFollowedBy('after', 'before', 'of', 'intervals'),
+    ],
+    ([, value]) => after(value),
+  ),
+);
+
+const single = oneOf(anchor, offset, fromVisit);
+
+const introduced: Rule<SpokenDate> = oneOf(
+  single,
+  sequence([oneOf('on', 'inMonth'), single], ([, date]) => date),
+  sequence(['roughlyOn', single], ([, date]) => guess(date)),
+);
+
+/** Any one-off date. Of "Monday or Tuesday" and other ranges it is the first named. */
+export const date: Rule<SpokenDate> = oneOf(
+  sequence([introduced, maybe(sequence(['upTo', introduced]))], ([first, other]) =>
+    other ? guess(first) : first,
+  ),
+  sequence([oneOf('between', 'from'), single, oneOf('and', 'upTo'), single], ([, first]) =>
+    guess(first),
+  ),
+);

@@ -1,0 +1,188 @@
+import type { Day } from '@/core/days';
+import type { Doubt } from '@/core/records/draft';
+import { advance } from '@/core/recurrence';
+import { endingLength, followedBy, maybe, oneOf, sequence, several } from '../grammar';
+import { correction, trim } from '../prose';
+import type { SortedRow } from '../rows';
+import { is, isApart, spanOf, textOf, type Token } from '../tokens';
+import { days } from '../vocabulary/terms';
+import { plus } from './calendar';
+import { inDays } from './lengths';
+import { findPhrases, type Phrase } from './phrases';
+import { recurrenceOf } from './timings';
+
+type Reminder = {
+  /** Everything that was said for it. */
+  words: Token[];
+  title: Token[];
+  /** The phrase that gives its first day, and the one that makes it repeat. */
+  dated?: Phrase;
+  repeated?: Phrase;
+};
+
+const DEFAULT_WAIT = days(7);
+const LAST_DAY = '2199-12-31';
+/** A longer title is a speech, and is not copied to a second date. */
+const LONGEST_SHARED_TITLE = 30;
+
+/** "(Remind him in a week) that he has to (spray)". */
+const titleLeadIn = oneOf(
+  'cueLink',
+  sequence([maybe('pronoun'), several('modal', 1, 3), followedBy('verb', 'verbOrNoun')]),
+);
+const titleOf = (tokens: Token[]): Token[] => trim(tokens, titleLeadIn);
+const hasTitle = (tokens: Token[]): boolean => titleOf(tokens).length > 0;
+
+const isVerb = (token?: Token): boolean => is(token, 'verb') || is(token, 'verbOrNoun');
+
+/** How surely a new task starts at this word. 0 when nothing says so. */
+function partingAt(words: Token[], at: number): number {
+  const [before, word, next] = [words[at - 1], words[at], words[at + 1]];
+  if (word?.gap === 'stop') return 6;
+  if (is(word, 'joiner'))
+    return isApart(word) || !is(word, 'and') || is(next, 'joiner')
+      ? 5
+      : isVerb(next) || is(next, 'cueLink')
+        ? 3
+        : 2;
+  if (word?.gap === 'comma') return 4;
+  const isBound = is(before, 'joiner') || is(before, 'determiner') || is(before, 'preposition');
+  return word?.gap === 'pause' || (is(word, 'verb') && !isBound) ? 1 : 0;
+}
+
+/** Where the words between two dates pass from one task to the next. Null if they do not. */
+function findParting(
+  current: Reminder,
+  between: Token[],
+  opening: Token | undefined,
+  nextHasWords: boolean,
+): number | null {
+  const isTitled = hasTitle(current.title);
+  const endsApart = isApart(opening) || is(between.at(-1), 'joiner');
+  let [best, surest] = [0, 0];
+  const first = isTitled
+    ? 0
+    : between.length - trim(between, 'cueLink').length > 0
+      ? between.indexOf(titleOf(between)[0] as Token) + 1
+      : 1;
+  for (let at = first; at < between.length; at++) {
+    const sureness = partingAt(between, at);
+    if (sureness > surest) [best, surest] = [at, sureness];
+  }
+  if (opening?.gap === 'stop' || (endsApart && (nextHasWords || !surest))) return between.length;
+  if (isTitled) return surest < 4 && (partingAt(between, 0) || isVerb(between[0])) ? 0 : best;
+  if (nextHasWords && surest < 4) return between.length;
+  return surest ? best : null;
+}
+
+/** Whether the phrase adds to the reminder's timing, as a start does to a repeat. */
+function completes(
+  { dated, repeated, title }: Reminder,
+  phrase: Phrase,
+  between: Token[],
+  nextHasWords: boolean,
+): boolean {
+  if (!dated && !repeated) return true;
+  if (phrase.isStart && repeated) return true;
+  if ((phrase.day && dated) || (phrase.period && repeated)) return false;
+  const isParted = between.some((_, at) => partingAt(between, at) > 1);
+  if (!hasTitle(between)) return !(nextHasWords && isParted && hasTitle(title));
+  return !isParted && !nextHasWords && !(hasTitle(title) && isVerb(between[0]));
+}
+
+function append(reminder: Reminder, words: Token[], isTitle = true): void {
+  for (const word of words) {
+    reminder.words.push(word);
+    if (isTitle) reminder.title.push(word);
+  }
+}
+
+function addPhrase(reminder: Reminder, phrase: Phrase, words: Token[]): void {
+  if (phrase.day) reminder.dated = phrase;
+  if (phrase.period) reminder.repeated = phrase;
+  append(reminder, words, !!phrase.isKept);
+}
+
+/** Shares the words out among the date phrases. Each title may stand before or after its date. */
+function group(tokens: Token[], phrases: Phrase[]): Reminder[] {
+  let current: Reminder = { words: [], title: [] };
+  const reminders = [current];
+  let readTo = 0;
+  phrases.forEach((phrase, index) => {
+    const between = tokens.slice(readTo, phrase.start);
+    const words = tokens.slice(phrase.start, phrase.end);
+    const following = tokens.slice(phrase.end, phrases[index + 1]?.start);
+    const nextHasWords =
+      hasTitle(following) &&
+      following[0]?.gap !== 'stop' &&
+      !is(following[0], 'joiner') &&
+      (!is(following[0], 'preposition') || is(following[0], 'cueLink'));
+    readTo = phrase.end;
+
+    const withdrawn = index > 0 ? endingLength(correction, between) : 0;
+    if (withdrawn || completes(current, phrase, between, nextHasWords)) {
+      const title = between.slice(0, between.length - withdrawn);
+      append(current, index === 0 || hasTitle(title) ? title : []);
+      return addPhrase(current, phrase, words);
+    }
+    const parting = findParting(current, between, words[0], nextHasWords);
+    if (parting === null) return append(current, [...between, ...words]);
+    append(current, between.slice(0, parting));
+    current = { words: [], title: [] };
+    reminders.push(current);
+    append(current, between.slice(parting));
+    addPhrase(current, phrase, words);
+  });
+  append(current, tokens.slice(readTo));
+  return reminders;
+}
+
+function dueDateOf({ dated, repeated }: Reminder, visitDate: Day): Day {
+  if (dated?.day) return dated.day;
+  const period = repeated?.period ?? DEFAULT_WAIT;
+  const recurrence = recurrenceOf(period);
+  const day =
+    recurrence === 'none'
+      ? plus(visitDate, inDays(period) < 1 ? days(1) : period)
+      : advance(visitDate, recurrence);
+  return day < LAST_DAY ? day : LAST_DAY;
+}
+
+function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
+  const { dated, repeated, words } = reminder;
+  const recurrence = repeated?.period ? recurrenceOf(repeated.period) : 'none';
+  const doubts: Doubt[] = [];
+  if (!dated && !repeated) doubts.push('defaultDate');
+  if (dated?.date?.isGuess || repeated?.period?.isGuess) doubts.push('dateGuess');
+  if (repeated && recurrence === 'none') doubts.push('oddRepeat');
+  const dueDate = dueDateOf(reminder, visitDate);
+  return {
+    section: 'reminders',
+    title: textOf(title),
+    dueDate,
+    recurrence,
+    doubts,
+    source: spanOf(trim(words)),
+  };
+}
+
+export function readReminders(tokens: Token[], visitDate: Day): SortedRow[] {
+  const words = titleOf(tokens);
+  if (!words.length) return [];
+  const reminders = group(words, findPhrases(words, visitDate));
+  const titles = reminders.map(({ title }) => titleOf(title));
+  // "Spray on Monday and on Friday" is one title for two dates.
+  let shared = titles.find((title) => title.length) ?? [];
+  return reminders.map((reminder, index) => {
+    const own = titles[index] ?? [];
+    if (own.length) shared = own;
+    return toRow(
+      reminder,
+      own.length || shared.length > LONGEST_SHARED_TITLE ? own : shared,
+      visitDate,
+    );
+  });
+}
+
+export const defaultDueDate = (visitDate: Day): Day =>
+  dueDateOf({ words: [], title: [] }, visitDate);

@@ -1,0 +1,26 @@
+import { endsWith, followedBy, notFollowedBy, oneOf, sequence, token } from './grammar';
+import { person, splitAt, trim } from './prose';
+import type { SortedRow } from './rows';
+import { spanOf, textOf, type Token } from './tokens';
+
+// The two sections that are plain text.
+
+function note(section: 'diagnosis' | 'recommendations', tokens: Token[]): SortedRow[] {
+  const words = trim(tokens);
+  return words.length ? [{ section, text: textOf(words), doubts: [], source: spanOf(words) }] : [];
+}
+
+export const readDiagnosis = (tokens: Token[]): SortedRow[] => note('diagnosis', tokens);
+
+/** Not "in addition to", nor an "also" that closes its sentence. */
+const also = sequence(['also', notFollowedBy('of', 'cueLink'), followedBy(token())]);
+const subjectAlso = sequence([oneOf('pronoun', person), oneOf(also, sequence(['modal', also]))]);
+const midClause = oneOf('pronoun', 'person', 'modal', 'linkingVerb');
+
+export function readRecommendations(tokens: Token[]): SortedRow[] {
+  const startsAnother = (at: number): boolean =>
+    tokens[at]?.gap === 'stop' ||
+    !!subjectAlso(tokens, at) ||
+    (!!also(tokens, at) && !endsWith(midClause, tokens.slice(Math.max(0, at - 3), at)));
+  return splitAt(tokens, startsAnother).flatMap((words) => note('recommendations', words));
+}

@@ -1,0 +1,67 @@
+import {
+  clauseEnd,
+  endingLength,
+  followedBy,
+  maybe,
+  oneOf,
+  read,
+  sequence,
+  several,
+  token,
+  type Part,
+} from './grammar';
+import { is, isApart, type Token } from './tokens';
+
+export const correction = oneOf('correction', 'looseCorrection');
+
+export const person = oneOf('person', sequence(['honorific', token()]));
+
+/** "I would", "you need to", "the owner should", "hay que". */
+export const subjectAndModal = oneOf(
+  sequence([maybe('pronoun'), several('modal', 0, 5)]),
+  sequence([person, several('modal', 1, 5)]),
+);
+
+const empty = oneOf('filler', 'joiner');
+
+/** "Well, …" and "well the maize…", but not "well water". */
+const looseOpening = sequence([
+  'looseFiller',
+  followedBy(clauseEnd, empty, 'pronoun', 'determiner'),
+]);
+const opening = oneOf(empty, looseOpening);
+
+/** How many of the tokens before `end` only close the sentence, or lead on to the next. */
+function closingLength(tokens: Token[], start: number, end: number): number {
+  const last = tokens.slice(Math.max(start, end - 6), end);
+  const joiner = endingLength('joiner', last);
+  const length = joiner || endingLength('filler', last) || endingLength('looseFiller', last);
+  const [before, first] = [tokens[end - length - 1], tokens[end - length]];
+  if (joiner || !length || isApart(first)) return length;
+  if (is(first, 'filler')) return is(before, 'linkingVerb') && length === 1 ? 0 : length;
+  return is(before, 'filler') || is(before, 'joiner') ? length : 0;
+}
+
+/** Without the fillers and joining words at either end, nor any `extra` at the start. */
+export function trim(tokens: Token[], extra: Part = opening): Token[] {
+  let start = 0;
+  for (;;) {
+    const next = (read(opening, tokens, start) ?? read(extra, tokens, start))?.end ?? start;
+    if (next === start) break;
+    start = next;
+  }
+  let end = tokens.length;
+  for (let length = 1; length > 0 && end > start; end -= length)
+    length = closingLength(tokens, start, end);
+  return tokens.slice(start, end);
+}
+
+/** Cuts the tokens before each one where `startsPart` holds. */
+export function splitAt(tokens: Token[], startsPart: (at: number) => boolean): Token[][] {
+  const parts: Token[][] = [];
+  tokens.forEach((token, at) => {
+    if (at === 0 || startsPart(at)) parts.push([]);
+    parts.at(-1)?.push(token);
+  });
+  return parts;
+}
