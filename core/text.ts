@@ -1,8 +1,9 @@
-/** The form in which text is compared and searched: no case, no accents, single spaces. */
+/** The form in which text is compared and searched: no case or accents, plain spaces and apostrophes. */
 export function fold(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();

@@ -12,7 +12,7 @@ type Props<Value> = {
   choices: readonly Choice<Value>[];
   /** An array lets several be chosen at once. */
   chosen: Value | readonly Value[];
-  onPress(value: Value): void;
+  onPress(value: NoInfer<Value>): void;
 };
 
 export function Chips<Value extends string | null>({

@@ -10,6 +10,7 @@ const MIGRATIONS = [
   CREATE TABLE farm (${RECORD}, ownerId TEXT, adviserId TEXT, name TEXT, lat REAL, lng REAL,
     crop TEXT, hectares REAL, contactName TEXT, contactPhone TEXT, createdAt TEXT, seal TEXT,
     searchText TEXT);
+  CREATE INDEX farmByName ON farm (searchText, id);
 
   CREATE TABLE plot (${RECORD}, farmId TEXT, name TEXT, hectares REAL, crop TEXT);
   CREATE INDEX plotByFarm ON plot (farmId);
@@ -35,6 +36,7 @@ const MIGRATIONS = [
     recurrence TEXT, status TEXT, reason TEXT, seriesId TEXT, previousId TEXT, dayOfMonth INTEGER);
   CREATE INDEX taskByStatus ON task (status, dueDate);
   CREATE INDEX taskByFarm ON task (farmId, dueDate);
+  CREATE INDEX taskByFarmStatus ON task (farmId, status, dueDate);
   CREATE INDEX taskByDay ON task (dueDate);
   CREATE INDEX taskByVisit ON task (visitId) WHERE visitId IS NOT NULL;
   CREATE INDEX taskByPlace ON task (placeId) WHERE placeId IS NOT NULL;

@@ -1,12 +1,28 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { ListScreen } from '@/components/ListScreen';
+import { SearchField } from '@/components/TextField';
+import { FarmRow } from '@/features/farms/components/FarmRow';
+import { NoFarms } from '@/features/farms/components/NoFarms';
+import { useFarmList, useHasFarms } from '@/features/farms/queries';
+import { useGatedOpen } from '@/features/saving/useGatedOpen';
 
-export default function Tab(): ReactElement {
+export default function Clients(): ReactElement {
   const { t } = useTranslation();
+  const open = useGatedOpen();
+  const hasFarms = useHasFarms() ?? true;
+  const [search, setSearch] = useState('');
   return (
-    <Screen root title={t('tabs.clients')} help="">
-      {null}
-    </Screen>
+    <ListScreen
+      root
+      title={t('tabs.clients')}
+      help={t('clients.help')}
+      query={useFarmList(search)}
+      renderItem={(farm) => <FarmRow farm={farm} onPress={() => router.push(`/farm/${farm.id}`)} />}
+      header={hasFarms && <SearchField label={t('clients.search')} value={search} onChange={setSearch} />}
+      empty={<NoFarms search={search} />}
+      add={hasFarms ? { label: t('clients.addFarm'), onPress: () => open('/farm/new') } : undefined}
+    />
   );
 }

@@ -1,12 +1,47 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Heading } from '@/components/Heading';
+import { Menu, MenuItem } from '@/components/Menu';
 import { Screen } from '@/components/Screen';
 
-export default function Tab(): ReactElement {
+export default function More(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen root title={t('tabs.more')} help="">
-      {null}
+    <Screen root title={t('tabs.more')} help={t('clients.moreHelp')}>
+      <Heading>{t('clients.work')}</Heading>
+      <Menu>
+        <MenuItem
+          icon="key"
+          tone="brand"
+          title={t('clients.myCode')}
+          detail={t('clients.myCodeDetail')}
+          onPress={() => router.push('/my-code')}
+        />
+        <MenuItem
+          icon="document-text"
+          tone="info"
+          title={t('report.title')}
+          detail={t('clients.reportDetail')}
+          onPress={() => router.push('/report')}
+        />
+      </Menu>
+      <Heading>{t('clients.account')}</Heading>
+      <Menu>
+        <MenuItem
+          icon="star"
+          tone="warn"
+          title={t('clients.plans')}
+          detail={t('clients.plansDetail')}
+          onPress={() => router.push('/plans')}
+        />
+        <MenuItem
+          icon="settings"
+          title={t('clients.settings')}
+          detail={t('clients.settingsDetail')}
+          onPress={() => router.push('/settings')}
+        />
+      </Menu>
     </Screen>
   );
 }

@@ -1,12 +1,76 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/Screen';
+import { Blank } from '@/components/Blank';
+import { Button, ButtonRow } from '@/components/Button';
+import { ListScreen } from '@/components/ListScreen';
+import { mondayOf, type Day } from '@/core/days';
+import { WaitingVisits } from '@/features/dictation/components/WaitingVisits';
+import { useOpenDictation } from '@/features/dictation/useOpenDictation';
+import { NoFarms } from '@/features/farms/components/NoFarms';
+import { useHasFarms } from '@/features/farms/queries';
+import { StopCard } from '@/features/route/components/StopCard';
+import { WeekMap } from '@/features/route/components/WeekMap';
+import { WeekSelector } from '@/features/route/components/WeekSelector';
+import { useWeek } from '@/features/route/queries';
+import { useGatedOpen } from '@/features/saving/useGatedOpen';
+import { AskForPhone } from '@/features/settings/components/AskForPhone';
+import { useToday } from '@/hooks/useToday';
+import { useFormat } from '@/locales/format';
 
-export default function Tab(): ReactElement {
+export default function Route(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const open = useGatedOpen();
+  const dictate = useOpenDictation();
+  const hasFarms = useHasFarms() ?? true;
+  // Null follows the calendar, so that an app left open moves on to the new week.
+  const [otherWeek, setOtherWeek] = useState<Day | null>(null);
+  const monday = otherWeek ?? mondayOf(today);
+  const week = useWeek(monday);
+
+  const dayTitle = (day: Day): string =>
+    day === today ? `${t('common.today')} · ${format.day(day, 'long')}` : format.day(day, 'long');
+
   return (
-    <Screen root title={t('tabs.route')} help="">
-      {null}
-    </Screen>
+    <ListScreen
+      root
+      title={t('tabs.route')}
+      help={t('route.help')}
+      query={week}
+      groupOf={({ scheduledFor }) => ({ id: scheduledFor, title: dayTitle(scheduledFor) })}
+      renderItem={(stop) => <StopCard stop={stop} today={today} onDictate={dictate} />}
+      header={
+        <>
+          <AskForPhone />
+          <WaitingVisits />
+          <WeekSelector
+            monday={monday}
+            onChange={(day) => setOtherWeek(day === mondayOf(today) ? null : day)}
+          />
+          <WeekMap stops={week.data ?? []} />
+        </>
+      }
+      empty={
+        hasFarms ? (
+          <Blank icon="map-outline" title={t('route.empty')} text={t('route.emptyHint')} />
+        ) : (
+          <NoFarms />
+        )
+      }
+      actions={
+        <ButtonRow>
+          {hasFarms && (
+            <Button
+              variant="outline"
+              icon="add"
+              label={t('route.newVisit')}
+              onPress={() => open(`/plan-visit?day=${otherWeek ?? today}`)}
+            />
+          )}
+          <Button grow icon="mic" label={t('route.dictate')} onPress={() => dictate()} />
+        </ButtonRow>
+      }
+    />
   );
 }

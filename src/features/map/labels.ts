@@ -1,3 +1,4 @@
+import { shorten } from '@/core/text';
 import type { PlottedPin, Size } from './geometry';
 
 export const PIN = { width: 22, height: 28 };
@@ -25,9 +26,7 @@ export function placeLabels(pins: readonly PlottedPin[], frameWidth: number): La
     top: y - PIN.height,
   }));
   return pins.flatMap(({ id, title, x, y }) => {
-    const letters = [...title];
-    const text =
-      letters.length > MOST_LETTERS ? `${letters.slice(0, MOST_LETTERS - 1).join('')}…` : title;
+    const text = shorten(title, MOST_LETTERS);
     const width = text.length * LETTER_WIDTH;
     const left = Math.max(4, Math.min(x - width / 2, frameWidth - width - 4));
     const box = { left, top: y + 1, width, height: LABEL_SIZE + 2 };

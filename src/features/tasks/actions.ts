@@ -26,6 +26,23 @@ export async function editTask(
   });
 }
 
+/** A task's farm is fixed, so on another farm it is a new task, and its series ends on the old one. */
+export async function moveTask(
+  action: Action,
+  id: string,
+  fields: TaskFields & Pick<Task, 'farmId'>,
+): Promise<Task> {
+  const { dueDate, dayOfMonth } = await action.get('task', id);
+  await deleteTask(action, id);
+  return addTask(action, { ...fields, dayOfMonth: fields.dueDate === dueDate ? dayOfMonth : null });
+}
+
+/** Deleting an open task ends its series. An answered one is only history. */
+export async function deleteTask(action: Action, id: string): Promise<void> {
+  if ((await action.get('task', id)).status === 'open') await stopRepeating(action, id);
+  await action.remove('task', id);
+}
+
 /** Stops the later instances too: after an undone answer, one exists already. */
 export async function stopRepeating(action: Action, id: string): Promise<void> {
   const task = await action.find('task', id);

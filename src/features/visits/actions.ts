@@ -1,7 +1,11 @@
 import type { Day } from '@/core/days';
+import { extendDraft } from '@/core/dictation/draft';
 import { deriveId } from '@/core/ids';
+import type { Draft } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
+import { sameValue } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
+import { keepUnsavedWork } from '@/features/review/actions';
 
 type Plan = { farmId: string; scheduledFor: Day; placeId?: string | null };
 
@@ -10,22 +14,63 @@ export async function planVisit(action: Action, plan: Plan): Promise<Visit> {
   return action.create('visit', { ...plan, adviserId });
 }
 
-/** The original stays on record, and anything dictated for it moves on to its successor. */
+export const successorId = (visitId: string): string => deriveId(visitId, 'rescheduled');
+
+/** Null for a draft that is only what the sorter made, and so can be made again. */
+function editedDraft({ draft, ...visit }: Visit): Draft | null {
+  if (!draft) return null;
+  const transcript = visit.transcript.slice(0, draft.sortedLength);
+  return sameValue(draft, extendDraft(null, { ...visit, transcript })) ? null : draft;
+}
+
+/**
+ * The original stays on record, and anything dictated for it moves on to its successor. There it
+ * is sorted anew, so that reminders count from the new day, unless that would undo an edit.
+ */
 export async function rescheduleVisit(action: Action, id: string, day: Day): Promise<Visit> {
-  const { farmId, adviserId, placeId, transcript, language } = await action.get('visit', id);
+  await keepUnsavedWork(action, id);
+  const visit = await action.get('visit', id);
+  const { farmId, adviserId, placeId, transcript, language, structuring } = visit;
+  const draft = editedDraft(visit);
   await action.update('visit', id, { status: 'rescheduled', rescheduledTo: day });
   return action.create('visit', {
-    id: deriveId(id, 'rescheduled'),
+    id: successorId(id),
     farmId,
     adviserId,
     placeId,
     scheduledFor: day,
     transcript,
     language,
-    structuring: transcript ? 'pending' : null,
+    draft,
+    structuring: draft ? structuring : transcript ? 'pending' : null,
   });
 }
 
+/** Its words and edits stay in the record, and come back with `reinstateVisit`. */
 export async function cancelVisit(action: Action, id: string): Promise<void> {
+  await keepUnsavedWork(action, id);
   await action.update('visit', id, { status: 'cancelled' });
+}
+
+export async function reinstateVisit(action: Action, id: string): Promise<void> {
+  const { status } = await action.get('visit', id);
+  if (status === 'cancelled') await action.update('visit', id, { status: 'scheduled' });
+}
+
+/** Its tasks go with it, unless one was given a place of its own. */
+export async function placeVisit(
+  action: Action,
+  id: string,
+  placeId: string | null,
+): Promise<void> {
+  const before = await action.get('visit', id);
+  const tasks = await action.db
+    .selectFrom('task')
+    .select(['id', 'placeId'])
+    .where('visitId', '=', id)
+    .execute();
+  await action.update('visit', id, { placeId });
+  for (const task of tasks) {
+    if (task.placeId === before.placeId) await action.update('task', task.id, { placeId });
+  }
 }

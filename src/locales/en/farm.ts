@@ -23,12 +23,8 @@ export const farm = {
     unavailable: 'The phone could not find where it is. Turn location on and try again outdoors.',
   },
   savedWithout: 'The farm will be saved without a location, and will have no pin on the map.',
+  nextVisit: 'Next: {{day}}',
   history: 'History',
   visits: 'Visits',
   photos: 'Photos',
-  lastVisit: 'Last: {{day}}',
-  nextVisit: 'Next: {{day}}',
-  noneYet: 'None yet',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
 };

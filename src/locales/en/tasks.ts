@@ -30,7 +30,7 @@ export const tasks = {
   dueDate: 'Due date',
   repeat: 'Repeat',
   reason: 'Reason',
-  saved: 'Task saved for {{farm}}',
+  saved: 'Task saved',
   fromVisit: 'The visit it came from',
   noAccount: 'This client has no account, so you answer for them.',
   undoAnswer: 'Undo answer',

@@ -26,12 +26,8 @@ export const farm: typeof en = {
     unavailable: 'El teléfono no pudo ubicarse. Active la ubicación y reintente al aire libre.',
   },
   savedWithout: 'La finca se guardará sin ubicación y no aparecerá en el mapa.',
+  nextVisit: 'Próxima: {{day}}',
   history: 'Historial',
   visits: 'Visitas',
   photos: 'Fotos',
-  lastVisit: 'Última: {{day}}',
-  nextVisit: 'Próxima: {{day}}',
-  noneYet: 'Aún no hay',
-  photoCount_one: '{{count}} foto',
-  photoCount_other: '{{count}} fotos',
 };

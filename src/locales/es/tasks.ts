@@ -33,7 +33,7 @@ export const tasks: typeof en = {
   dueDate: 'Fecha límite',
   repeat: 'Repetir',
   reason: 'Motivo',
-  saved: 'Tarea guardada para {{farm}}',
+  saved: 'Tarea guardada',
   fromVisit: 'La visita de la que salió',
   noAccount: 'Este cliente no tiene cuenta, así que usted responde por él.',
   undoAnswer: 'Deshacer respuesta',

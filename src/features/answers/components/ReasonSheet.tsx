@@ -8,6 +8,7 @@ import { FormText } from '@/components/FormFields';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { LIMITS } from '@/core/limits';
+import type { Task } from '@/core/records/entities';
 import { trimmedText } from '@/core/records/fields';
 import { capitalize, shorten } from '@/core/text';
 import { MATTER_LENGTH } from '@/features/contact/components/WriteToAdviser';
@@ -15,13 +16,14 @@ import { useRecordForm } from '@/features/saving/useRecordForm';
 import { answerTask } from '@/features/tasks/actions';
 import { useToday } from '@/hooks/useToday';
 import { keepInPlace } from '../answeredToday';
-import type { MonthTask } from '../monthRows';
+
+type Props = { task: Pick<Task, 'id' | 'title'>; onClose(): void };
 
 const schema = z.object({ reason: trimmedText(LIMITS.note) });
 const USUAL = ['weather', 'supplies', 'workers', 'time'] as const;
 
 /** Asks why not. A usual reason takes one tap and no keyboard, and none at all will do. */
-export function ReasonSheet({ task, onClose }: { task: MonthTask; onClose(): void }): ReactElement {
+export function ReasonSheet({ task, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { control, setValue, submit } = useRecordForm({

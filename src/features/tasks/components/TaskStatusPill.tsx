@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, type PillLook } from '@/components/Pill';
+import type { Day } from '@/core/days';
 import type { Task } from '@/core/records/entities';
 
-/** An open task whose day has passed may be shown as overdue. */
 type Standing = Task['status'] | 'overdue';
+
+export const standingOf = (task: Pick<Task, 'status' | 'dueDate'>, today: Day): Standing =>
+  task.status === 'open' && task.dueDate < today ? 'overdue' : task.status;
 
 const LOOKS: Record<Standing, PillLook> = {
   open: { tone: 'info', icon: 'ellipse-outline' },

@@ -1,27 +1,86 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordScreen } from '@/components/RecordScreen';
+import { View } from 'react-native';
+import { Callout } from '@/components/Callout';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { Heading } from '@/components/Heading';
+import { Icon } from '@/components/Icon';
+import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { Text } from '@/components/Text';
+import { ContactCard } from '@/features/contact/components/ContactCard';
+import { VisitReport } from '@/features/history/components/VisitReport';
+import { PlaceField } from '@/features/places/components/PlaceField';
+import { useWrite } from '@/features/saving/useWrite';
+import { useFormat } from '@/locales/format';
+import { placeVisit } from '../actions';
+import { useVisit, type ShownVisit } from '../queries';
+import { VisitActions } from './VisitActions';
 import { VisitStatusPill } from './VisitStatusPill';
+
+function Summary({ visit }: { visit: ShownVisit }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Card onPress={() => router.navigate(`/farm/${visit.farmId}`)}>
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="heading">{visit.farmName}</Text>
+        <Icon name="chevron-forward" ink="quiet" />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text>{format.day(visit.scheduledFor, 'full')}</Text>
+        <VisitStatusPill status={visit.status} />
+      </View>
+      {visit.rescheduledTo && (
+        <Fact
+          icon="arrow-redo-outline"
+          text={t('route.movedTo', { day: format.day(visit.rescheduledTo, 'weekday') })}
+        />
+      )}
+    </Card>
+  );
+}
 
 export function AdviserVisit({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const frame = { title: t('route.visit'), help: t('route.visitHelp') };
-  const visit = useLocalQuery({
-    key: ['adviserVisit', id],
-    tables: ['visit'],
-    read: async (db) =>
-      (await db.selectFrom('visit').select('status').where('id', '=', id).executeTakeFirst()) ??
-      null,
-  });
+  const write = useWrite();
+  const query = useVisit(id);
   return (
-    <RecordScreen query={visit} {...frame}>
-      {({ status }) => (
-        <Screen {...frame}>
-          <VisitStatusPill status={status} />
-        </Screen>
-      )}
-    </RecordScreen>
+    <Screen
+      title={t('route.visit')}
+      help={t('route.visitHelp')}
+      actions={query.data && <VisitActions visit={query.data} />}
+    >
+      <Loaded query={query}>
+        {(visit) => (
+          <>
+            <Summary visit={visit} />
+            {visit.status === 'scheduled' && visit.structuring && (
+              <Callout tone="warn" text={t('route.toReview')} />
+            )}
+            {visit.status === 'done' && <VisitReport visitId={id} />}
+            <ContactCard farmId={visit.farmId} />
+            {visit.status !== 'rescheduled' && (
+              <PlaceField
+                farmId={visit.farmId}
+                value={visit.placeId}
+                onChange={(placeId) => write((action) => placeVisit(action, id, placeId))}
+              />
+            )}
+            {!!visit.transcript && (
+              <>
+                <Heading>{t('route.transcript')}</Heading>
+                <Card>
+                  <Text selectable>{visit.transcript}</Text>
+                  <Fact icon="lock-closed-outline" text={t('route.transcriptHint')} />
+                </Card>
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
   );
 }

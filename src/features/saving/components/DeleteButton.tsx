@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { IconButton } from '@/components/IconButton';
+import { goBack } from '@/components/ScreenFrame';
+import type { Action } from '@/db/action';
+import { useGate } from '../useGate';
+import { useWrite } from '../useWrite';
+
+type Props = {
+  label: string;
+  question: string;
+  text: string;
+  remove(action: Action): Promise<void>;
+};
+
+/** A tool that asks, deletes the screen's record, and leaves the screen. */
+export function DeleteButton({ label, question, text, remove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const mayWrite = useGate();
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  return (
+    <>
+      <IconButton icon="trash-outline" label={label} onPress={() => setAsking(mayWrite())} />
+      {asking && (
+        <ConfirmSheet
+          title={question}
+          text={text}
+          verb={t('common.delete')}
+          onClose={close}
+          onConfirm={() => write(remove, () => goBack()).then(close)}
+        />
+      )}
+    </>
+  );
+}

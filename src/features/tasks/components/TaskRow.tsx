@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import type { Day } from '@/core/days';
+import { capitalize } from '@/core/text';
+import { useFormat } from '@/locales/format';
+import type { ListedTask } from '../reads';
+import { repeatLabel } from '../repeats';
+import { standingOf, TaskStatusPill } from './TaskStatusPill';
+
+export function TaskRow({ task, today }: { task: ListedTask; today: Day }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const due = format.nearDay(task.dueDate, today);
+  return (
+    <Card onPress={() => router.push(`/task/${task.id}`)}>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={3}>
+            {capitalize(task.title)}
+          </Text>
+          <Text variant="detail" ink="quiet">
+            {task.recurrence === 'none' ? due : `${due} · ${repeatLabel(task.recurrence, t)}`}
+          </Text>
+        </View>
+        <TaskStatusPill status={standingOf(task, today)} />
+      </View>
+      {!!task.reason && (
+        <Text variant="detail" numberOfLines={3} className="rounded-field bg-quiet-tint px-3 py-2">
+          {task.reason}
+        </Text>
+      )}
+    </Card>
+  );
+}

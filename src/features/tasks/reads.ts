@@ -1,0 +1,61 @@
+import type { Task } from '@/core/records/entities';
+import type { Database } from '@/db/schema';
+import { farmMatches } from '@/features/farms/reads';
+
+const LISTED = ['task.id', 'farmId', 'title', 'dueDate', 'recurrence', 'status', 'reason'] as const;
+
+export type ListedTask = Pick<
+  Task,
+  'id' | 'farmId' | 'title' | 'dueDate' | 'recurrence' | 'status' | 'reason'
+>;
+
+export type FarmTask = ListedTask & { farmName: string };
+
+export type TaskFilter = { status: Task['status']; search: string };
+
+/** By farm. Within one, what is to do comes soonest first, and answers latest first. */
+export const readTasks = (
+  db: Database,
+  { status, search }: TaskFilter,
+  limit: number,
+): Promise<FarmTask[]> =>
+  db
+    .selectFrom('farm')
+    .leftJoin('user', 'user.id', 'farm.ownerId')
+    // SQLite keeps a cross join's order: it walks the farms by name and stops at the limit.
+    .crossJoin('task')
+    .select([...LISTED, 'farm.name as farmName'])
+    .whereRef('task.farmId', '=', 'farm.id')
+    .where('status', '=', status)
+    .where('task.deletedAt', 'is', null)
+    .where('farm.deletedAt', 'is', null)
+    .where(farmMatches(search))
+    .orderBy('farm.searchText')
+    .orderBy('farm.id')
+    .orderBy('dueDate', status === 'open' ? 'asc' : 'desc')
+    .limit(limit)
+    .execute();
+
+export const readTasksAt = (db: Database, placeId: string, limit: number): Promise<ListedTask[]> =>
+  db
+    .selectFrom('task')
+    .select(LISTED)
+    .where('placeId', '=', placeId)
+    .where('deletedAt', 'is', null)
+    .orderBy('dueDate', 'desc')
+    .limit(limit)
+    .execute();
+
+export type TaskInFull = Task & { farmName: string; ownerId: string | null };
+
+export async function readTask(db: Database, id: string): Promise<TaskInFull | null> {
+  const task = await db
+    .selectFrom('task')
+    .innerJoin('farm', 'farm.id', 'task.farmId')
+    .selectAll('task')
+    .select(['farm.name as farmName', 'farm.ownerId'])
+    .where('task.id', '=', id)
+    .where('task.deletedAt', 'is', null)
+    .executeTakeFirst();
+  return task ?? null;
+}
