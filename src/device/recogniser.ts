@@ -55,6 +55,9 @@ export const recogniser: Recogniser = {
       speech.addListener('volumechange', ({ value }) =>
         send({ type: 'level', level: Math.max(0, Math.min(1, value / 10)) }),
       ),
+      // A browser measures no volume, but it does tell speech from silence.
+      speech.addListener('speechstart', () => send({ type: 'level', level: 0.7 })),
+      speech.addListener('speechend', () => send({ type: 'level', level: 0 })),
       speech.addListener('error', ({ error }) => send({ type: 'error', error })),
       speech.addListener('end', () => {
         running = false;

@@ -54,6 +54,9 @@ export const review: typeof en = {
     failed:
       'Sus palabras están guardadas, pero el servidor no pudo ordenarlas. Toque Ordenar ahora.',
   },
+  tapToEdit: 'Toque una línea para cambiarla.',
+  guesses_one: '{{count}} línea tiene una duda. Tóquela para revisar.',
+  guesses_other: '{{count}} líneas tienen dudas. Tóquelas para revisar.',
   none: 'Nada',
   blank: '(vacío)',
   said: 'Usted dijo: «{{words}}»',

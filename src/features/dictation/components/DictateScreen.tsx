@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -14,7 +14,8 @@ import { OfflineDictation } from './OfflineDictation';
 import { RecordButton } from './RecordButton';
 import { RecordingStatus } from './RecordingStatus';
 import { Transcript } from './Transcript';
-import { VisitHeading } from './VisitHeading';
+import { TroubleNote } from './TroubleNote';
+import { VisitDay, VisitHeading } from './VisitHeading';
 import type { VisitProps } from './WithNotes';
 
 export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
@@ -44,18 +45,6 @@ export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
   const idleLabel = t(words ? 'dictate.resume' : 'dictate.record');
   const actions = (
     <>
-      {resting && trouble && (
-        <Callout tone="warn" text={t(`dictate.trouble.${trouble}`)}>
-          {trouble === 'denied' && Platform.OS !== 'web' && (
-            <Button
-              variant="outline"
-              label={t('dictate.openSettings')}
-              onPress={Linking.openSettings}
-            />
-          )}
-        </Callout>
-      )}
-      {resting && !trouble && !!words && <Callout tone="info" text={t('dictate.kept')} />}
       {resting && (
         <ButtonRow>
           <Button
@@ -90,17 +79,26 @@ export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
   return (
     <ScreenFrame title={t('dictate.title')} help={t('dictate.help')} actions={actions}>
       {() => (
-        <ScrollView
-          ref={scroller}
-          onContentSizeChange={() => words && scroller.current?.scrollToEnd()}
-          contentContainerClassName="gap-3 p-4"
-        >
-          <VisitHeading subject={subject} notes={notes} />
-          {words ? <Transcript words={words} language={language} /> : <CueGuide />}
-          {!!words && active && <CueWords />}
-          {resting && !words && <OfflineDictation />}
-          {resting && !!words && <DiscardButton what="dictate.discard" onDiscard={notes.discard} />}
-        </ScrollView>
+        <>
+          <View className="px-4 pb-2 pt-3">
+            <VisitHeading subject={subject} notes={notes} />
+          </View>
+          <ScrollView
+            ref={scroller}
+            onContentSizeChange={() => words && scroller.current?.scrollToEnd()}
+            contentContainerClassName="gap-3 px-4 pb-3 pt-1"
+          >
+            <VisitDay subject={subject} notes={notes} />
+            {!!words && <Transcript words={words} language={language} />}
+            {resting && trouble && <TroubleNote trouble={trouble} />}
+            {resting && !trouble && !!words && <Callout tone="info" text={t('dictate.kept')} />}
+            {words ? active && <CueWords /> : <CueGuide />}
+            {resting && !words && trouble !== 'absent' && <OfflineDictation />}
+            {resting && !!words && (
+              <DiscardButton what="dictate.discard" onDiscard={notes.discard} />
+            )}
+          </ScrollView>
+        </>
       )}
     </ScreenFrame>
   );

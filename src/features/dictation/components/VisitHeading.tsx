@@ -10,11 +10,23 @@ import { useFormat } from '@/locales/format';
 import { isUntouched } from '../actions';
 import type { VisitProps } from './WithNotes';
 
+export function VisitHeading({ subject: { farm, visit }, notes }: VisitProps): ReactElement {
+  const day = visit && !isUntouched(visit) ? visit.scheduledFor : notes.day;
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Text variant="heading">{farm.name}</Text>
+      <Text variant="detail" ink="quiet">
+        {useFormat().day(day, 'weekday')}
+      </Text>
+    </View>
+  );
+}
+
 /**
- * Names the farm and the day. A visit planned for another day is taken to happen on the day it is
+ * A visit planned for another day is taken to happen on the day it is
  * dictated, so that "tomorrow" means tomorrow. One that is only written up late can keep its day.
  */
-export function VisitHeading({ subject: { farm, visit }, notes }: VisitProps): ReactElement {
+export function VisitDay({ subject: { visit }, notes }: VisitProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -24,12 +36,6 @@ export function VisitHeading({ subject: { farm, visit }, notes }: VisitProps): R
   const label = t('dictate.day.label');
   return (
     <>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="heading">{farm.name}</Text>
-        <Text variant="detail" ink="quiet">
-          {format.day(settled ? planned : notes.day, 'weekday')}
-        </Text>
-      </View>
       {!settled && planned > today && (
         <Callout
           tone="info"

@@ -1,23 +1,24 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { TextField } from '@/components/TextField';
+import { Text } from '@/components/Text';
 import { isUntouched } from '@/features/dictation/actions';
-import { VisitHeading } from '@/features/dictation/components/VisitHeading';
+import { VisitDay, VisitHeading } from '@/features/dictation/components/VisitHeading';
 import type { VisitProps } from '@/features/dictation/components/WithNotes';
 import { dictateHref } from '@/features/dictation/useOpenDictation';
 import { useGate } from '@/features/saving/useGate';
 import { useWrite } from '@/features/saving/useWrite';
-import { problemText } from '@/locales/problemText';
 import { sortNow } from '../actions';
 import { useReview } from '../useReview';
 import { ConfirmButton } from './ConfirmButton';
 import { ReviewFooter } from './ReviewFooter';
 import { RowEditor } from './RowEditor';
 import { SectionList, type SectionListRef } from './SectionList';
+import { TypedNotes } from './TypedNotes';
 import { Unsorted } from './Unsorted';
 
 export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
@@ -42,28 +43,20 @@ export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
     list.current?.showTop();
   }
 
-  const label = t('dictate.typed.label');
-  const tooLong = notes.words.length > notes.room;
+  const guesses = sorted?.rows.filter(({ doubts }) => doubts.length > 0).length ?? 0;
   const header = (
     <>
-      <VisitHeading subject={subject} notes={notes} />
+      <View>
+        <VisitHeading subject={subject} notes={notes} />
+        {sorted && (
+          <Text variant="detail" ink={guesses ? 'warn' : 'quiet'}>
+            {guesses ? t('review.guesses', { count: guesses }) : t('review.tapToEdit')}
+          </Text>
+        )}
+      </View>
+      <VisitDay subject={subject} notes={notes} />
       {visit?.status === 'done' && <Callout tone="info" text={t('review.correcting')} />}
-      {typing && (
-        <TextField
-          multiline
-          numberOfLines={8}
-          autoFocus={askedToType}
-          label={label}
-          placeholder={t('dictate.typed.example')}
-          hint={t('dictate.typed.hint')}
-          error={
-            tooLong ? problemText({ code: 'tooLong', field: label, limit: notes.room }) : undefined
-          }
-          readOnly={notes.saving}
-          value={notes.words}
-          onChangeText={notes.setWords}
-        />
-      )}
+      {typing && <TypedNotes notes={notes} autoFocus={askedToType} />}
       {visit && unsorted && !notes.saving && <Unsorted visit={visit} />}
     </>
   );
@@ -74,7 +67,7 @@ export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
         <Button
           grow
           label={t('dictate.typed.save')}
-          disabled={tooLong || !notes.words.trim()}
+          disabled={notes.words.length > notes.room || !notes.words.trim()}
           onPress={() => notes.save(() => setAskedToType(false))}
         />
       );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
+import { capitalize } from '@/core/text';
 import { amountText } from '@/features/purchases/amountText';
 import { TaskStatusPill } from '@/features/tasks/components/TaskStatusPill';
 import { repeatLabel } from '@/features/tasks/repeats';
@@ -46,7 +47,7 @@ export function RowLine({ row, review, onOpen }: Props): ReactElement {
           className="min-h-12 flex-1 justify-center gap-1 py-3 pl-3 active:bg-quiet-tint"
         >
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <Text>{words}</Text>
+            <Text>{capitalize(words)}</Text>
             {!!figures() && <Text variant="tag">{figures()}</Text>}
           </View>
           {row.doubts.map((doubt) => (
