@@ -51,7 +51,7 @@ export async function saveNotes(action: Action, visitId: string, notes: Notes): 
 async function beginCorrection({ db }: Action, visitId: string): Promise<void> {
   await db
     .insertInto('scratch')
-    .values({ key: editsKey(visitId), value: NO_EDITS })
+    .values({ key: editsKey(visitId), value: { ...NO_EDITS, dictatedMore: true } })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -17,7 +17,13 @@ export type RowChange = Partial<
  * What the adviser has done in Review, as a layer over the visit's rows. Rows can arrive or
  * change beneath it, from more dictation or from a sync, and no edit is touched.
  */
-export type Edits = { added: Row[]; changed: Record<string, RowChange>; removed: string[] };
+export type Edits = {
+  added: Row[];
+  changed: Record<string, RowChange>;
+  removed: string[];
+  /** More was dictated into a confirmed visit, which is a correction even with no other edit. */
+  dictatedMore?: boolean;
+};
 
 export const NO_EDITS: Edits = { added: [], changed: {}, removed: [] };
 
@@ -60,10 +66,11 @@ export const restoreRow = (edits: Edits, id: string): Edits => ({
 
 /** Takes back rows that were added, leaving no trace of them. */
 export const withdrawRows = (edits: Edits, ids: string[]): Edits => ({
+  ...edits,
   added: edits.added.filter(({ id }) => !ids.includes(id)),
   changed: Object.fromEntries(Object.entries(edits.changed).filter(([id]) => !ids.includes(id))),
   removed: edits.removed.filter((id) => !ids.includes(id)),
 });
 
-export const hasEdits = ({ added, changed, removed }: Edits): boolean =>
-  added.length + removed.length + Object.keys(changed).length > 0;
+export const hasEdits = ({ added, changed, removed, dictatedMore = false }: Edits): boolean =>
+  dictatedMore || added.length + removed.length + Object.keys(changed).length > 0;

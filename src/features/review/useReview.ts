@@ -86,7 +86,7 @@ export function useReview({ id: visitId, farm }: Subject): Review | null {
     areas: [place, farm].flatMap((land) =>
       land?.hectares ? { name: land.name, hectares: land.hectares } : [],
     ),
-    edited: edits !== edit.NO_EDITS && (edit.hasEdits(edits) || visit.status === 'done'),
+    edited: edit.hasEdits(edits),
     saidFor,
     discard: scratch.clear,
     change: (id, change) => update((now) => edit.changeRow(now, id, change)),

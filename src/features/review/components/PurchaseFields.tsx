@@ -33,7 +33,12 @@ function Strip(chips: StripProps): ReactElement {
   );
 }
 
-export function PurchaseFields({ row, about, change }: FieldsProps<'purchases'>): ReactElement {
+export function PurchaseFields({
+  row,
+  long,
+  about,
+  change,
+}: FieldsProps<'purchases'>): ReactElement {
   const { t } = useTranslation();
   const { language, typed } = useFormat();
   const quantity = quantityOf(row) ?? 0;
@@ -57,6 +62,7 @@ export function PurchaseFields({ row, about, change }: FieldsProps<'purchases'>)
     <>
       <TextField
         {...about('product')}
+        multiline={long}
         value={row.product}
         onChangeText={(product) => change({ product })}
       />

@@ -10,7 +10,7 @@ import type { FieldsProps } from './fieldProps';
 
 type Props = FieldsProps<'reminders'> & { visitDay: Day };
 
-export function ReminderFields({ row, about, change, visitDay }: Props): ReactElement {
+export function ReminderFields({ row, long, about, change, visitDay }: Props): ReactElement {
   const { t } = useTranslation();
   const { autoFocus, ...repeat } = about('recurrence');
   const usualDays = [
@@ -24,6 +24,7 @@ export function ReminderFields({ row, about, change, visitDay }: Props): ReactEl
     <>
       <TextField
         {...about('title')}
+        multiline={long}
         value={row.title}
         onChangeText={(title) => change({ title })}
       />

@@ -15,6 +15,9 @@ import type { FieldsProps } from './fieldProps';
 import { PurchaseFields } from './PurchaseFields';
 import { ReminderFields } from './ReminderFields';
 
+/** About as many characters as a field shows on a small phone. */
+const ONE_LINE = 36;
+
 /** The field that needs the adviser: the first that is wrong, or else the first in doubt. */
 function fieldToOpen(row: Row): Field | undefined {
   const [doubt] = row.doubts;
@@ -43,9 +46,9 @@ export function RowEditor({ row, review, onClose }: Props): ReactElement {
     };
   };
 
-  function change(fields: RowChange): void {
-    const doubts = row.doubts.filter((doubt) => !(DOUBTED_FIELDS[doubt] in fields));
-    review.change(row.id, { ...fields, doubts });
+  function change(values: RowChange): void {
+    const doubts = row.doubts.filter((doubt) => !(DOUBTED_FIELDS[doubt] in values));
+    review.change(row.id, { ...values, doubts });
   }
 
   function close(): void {
@@ -64,20 +67,16 @@ export function RowEditor({ row, review, onClose }: Props): ReactElement {
     onClose();
   }
 
+  const fields = { about, change, long: wordsOf(opened).length > ONE_LINE };
   return (
     <Sheet title={t(`review.rows.${row.section}`)} onClose={close}>
       {!!said && (
         <Callout tone="quiet" icon="mic-outline" text={t('review.said', { words: said })} />
       )}
       {review.bought.includes(row.id) && <Callout tone="warn" text={t('review.bought')} />}
-      {row.section === 'purchases' && <PurchaseFields row={row} about={about} change={change} />}
+      {row.section === 'purchases' && <PurchaseFields row={row} {...fields} />}
       {row.section === 'reminders' && (
-        <ReminderFields
-          row={row}
-          about={about}
-          change={change}
-          visitDay={review.visit.scheduledFor}
-        />
+        <ReminderFields row={row} {...fields} visitDay={review.visit.scheduledFor} />
       )}
       {'text' in row && (
         <TextField

@@ -54,9 +54,7 @@ export function RowLine({ row, review, onOpen }: Props): ReactElement {
             <Pill key={doubt} tone="warn" icon="help-circle" label={t(`review.doubts.${doubt}`)} />
           ))}
           {[...problems].map(([field, problem]) => (
-            <View key={field} role="alert">
-              <Pill tone="brand" icon="alert-circle" label={problem} />
-            </View>
+            <Pill key={field} tone="brand" icon="alert-circle" label={problem} />
           ))}
           {answer && <TaskStatusPill status={answer} />}
           {answer && (
