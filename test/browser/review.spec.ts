@@ -82,7 +82,8 @@ test('rows are added, removed and moved, and edits outlive more dictation with n
   await tap(page, 'Stop');
   await expect(shown(page, /Sorting waits for signal/)).toBeVisible();
   await page.reload();
-  await tap(page, 'Sort now');
+  // The second tap lands where Confirm appears, and must not confirm.
+  await page.getByRole('button', { name: 'Sort now' }).dblclick({ delay: 60 });
   await expect(rowsIn(page, 'purchases')).toContainText([/Urea.*4 bags/, /Fungicide.*2 liters/]);
   await expect(rowsIn(page, 'purchases')).toHaveCount(2);
   await expect(rowsIn(page, 'recommendations')).toContainText(['Drain the lower plot']);

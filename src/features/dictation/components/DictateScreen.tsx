@@ -92,8 +92,8 @@ export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
             {!!words && <Transcript words={words} language={language} />}
             {resting && trouble && <TroubleNote trouble={trouble} />}
             {resting && !trouble && !!words && <Callout tone="info" text={t('dictate.kept')} />}
-            {words ? active && <CueWords /> : <CueGuide />}
             {resting && !words && trouble !== 'absent' && <OfflineDictation />}
+            {words ? active && <CueWords /> : <CueGuide />}
             {resting && !!words && (
               <DiscardButton what="dictate.discard" onDiscard={notes.discard} />
             )}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { goBack } from '@/components/ScreenFrame';
@@ -10,12 +10,21 @@ import type { Review } from '../useReview';
 
 type Props = { review: Review; onInvalid(rowId: string): void };
 
+/** Confirm appears where Stop or Sort now just was, and a second tap on those must not land on it. */
+const ARMING_MS = 400;
+
 export function ConfirmButton({ review, onInvalid }: Props): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
   // The screen can still be tapped while it slides away.
   const confirmed = useRef(false);
   const { id, draft, status } = review.visit;
+
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setArmed, ARMING_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
 
   // An Undo must not outlive the rows that it acts on.
   useEffect(() => () => void (confirmed.current || hideToast()), []);
@@ -41,6 +50,13 @@ export function ConfirmButton({ review, onInvalid }: Props): ReactElement {
   }
 
   return (
-    <Button grow variant="good" icon="checkmark" label={t('review.confirm')} onPress={confirm} />
+    <Button
+      grow
+      variant="good"
+      icon="checkmark"
+      label={t('review.confirm')}
+      disabled={!armed}
+      onPress={confirm}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chips, type Choice } from '@/components/Chips';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
-import { commonUnits, readUnit, unitLabel } from '@/core/dictation/units';
+import { commonUnits, rateOf, readUnit, unitLabel } from '@/core/dictation/units';
 import { fold } from '@/core/text';
 import { usePastProducts } from '@/features/dictation/queries';
 import { useFormat } from '@/locales/format';
@@ -42,6 +42,7 @@ export function PurchaseFields({
   const { t } = useTranslation();
   const { language, typed } = useFormat();
   const quantity = quantityOf(row) ?? 0;
+  const rate = rateOf(row.unit);
   /** Shown while it is being typed, so that "l" does not turn into "liters" under the finger. */
   const [typedUnit, setTypedUnit] = useState<string>();
   const products = usePastProducts(row.product, SUGGESTIONS).filter(
@@ -107,8 +108,8 @@ export function PurchaseFields({
           value,
           label: unitLabel(value, 1, language),
         }))}
-        chosen={row.unit}
-        onPress={setUnit}
+        chosen={rate?.unit ?? row.unit}
+        onPress={(unit) => setUnit(rate ? `${unit}/${rate.area}` : unit)}
       />
     </>
   );
