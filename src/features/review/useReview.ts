@@ -56,9 +56,17 @@ export function useReview({ id: visitId, farm }: Subject): Review | null {
     },
   });
   const standing = useMemo(() => data?.rows.map((row) => toRow(row, typed)), [data, typed]);
+  const place = data?.place;
+  const areas = useMemo(
+    () =>
+      [place, farm].flatMap((land) =>
+        land?.hectares ? { name: land.name, hectares: land.hectares } : [],
+      ),
+    [place, farm],
+  );
   if (!scratch || !data || !standing) return null;
 
-  const { visit, place, answers, bought } = data;
+  const { visit, answers, bought } = data;
   const { value: edits, update } = scratch;
 
   const saidFor = ({ source }: Row): string =>
@@ -83,9 +91,7 @@ export function useReview({ id: visitId, farm }: Subject): Review | null {
     rows,
     answers,
     bought,
-    areas: [place, farm].flatMap((land) =>
-      land?.hectares ? { name: land.name, hectares: land.hectares } : [],
-    ),
+    areas,
     edited: edit.hasEdits(edits),
     saidFor,
     discard: scratch.clear,

@@ -18,6 +18,9 @@ import { TroubleNote } from './TroubleNote';
 import { VisitDay, VisitHeading } from './VisitHeading';
 import type { VisitProps } from './WithNotes';
 
+/** Several screenfuls. The whole hour would be redrawn at every word. */
+const LIVE_PARTS = 40;
+
 export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
@@ -85,11 +88,18 @@ export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
           </View>
           <ScrollView
             ref={scroller}
+            tabIndex={0}
             onContentSizeChange={() => words && scroller.current?.scrollToEnd()}
             contentContainerClassName="gap-3 px-4 pb-3 pt-1"
           >
             <VisitDay subject={subject} notes={notes} />
-            {!!words && <Transcript words={words} language={language} />}
+            {!!words && (
+              <Transcript
+                words={words}
+                language={language}
+                limit={active || saving ? LIVE_PARTS : undefined}
+              />
+            )}
             {resting && trouble && <TroubleNote trouble={trouble} />}
             {resting && !trouble && !!words && <Callout tone="info" text={t('dictate.kept')} />}
             {resting && !words && trouble !== 'absent' && <OfflineDictation />}

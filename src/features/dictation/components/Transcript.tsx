@@ -21,16 +21,17 @@ const Part = memo(function Part({ section, opens, text }: PartProps) {
   );
 });
 
-/** Dictated words, each part under the section that it goes to. */
-export function Transcript({
-  words,
-  language,
-}: {
+type Props = {
   words: string;
   language: Language;
-}): ReactElement {
+  /** Draws only so many parts, the newest. */
+  limit?: number;
+};
+
+/** Dictated words, each part under the section that it goes to. */
+export function Transcript({ words, language, limit = Infinity }: Props): ReactElement {
   const follow = useMemo(() => followSections(language), [language]);
-  const parts = useMemo(() => follow(words), [follow, words]);
+  const parts = useMemo(() => follow(words).slice(-limit), [follow, words, limit]);
   return (
     <Card>
       {parts.map(({ section, start, end }, index) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
@@ -18,8 +18,7 @@ import { RateTotals } from './RateTotals';
 
 type Props = { row: Row; review: Review; onOpen(id: string): void };
 
-/** One row at a glance, with its doubts and problems. A tap opens it. */
-export function RowLine({ row, review, onOpen }: Props): ReactElement {
+function Line({ row, review, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -78,3 +77,12 @@ export function RowLine({ row, review, onOpen }: Props): ReactElement {
     </View>
   );
 }
+
+/** One row at a glance, with its doubts and problems. Typing in one row redraws no other. */
+export const RowLine = memo(
+  Line,
+  (before, after) =>
+    before.row === after.row &&
+    before.review.answers === after.review.answers &&
+    before.review.areas === after.review.areas,
+);
