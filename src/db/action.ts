@@ -34,10 +34,9 @@ type Write = { entity: Entity; before: Copy | undefined; payload: Copy };
 const asRecord = <E extends Entity>(entity: E, copy: Copy): RecordOf<E> =>
   pick(copy, FIELDS[entity]) as RecordOf<E>;
 
-async function enqueue(writer: Writer, writes: Write[], newId: () => string): Promise<void> {
-  const actionId = newId();
-  const changes = writes.map(({ entity, before, payload }) => ({
-    id: newId(),
+async function enqueue(writer: Writer, writes: Write[], actionId: string): Promise<void> {
+  const changes = writes.map(({ entity, before, payload }, index) => ({
+    id: `${actionId}.${index}`,
     actionId,
     entity,
     recordId: payload.id,
@@ -118,6 +117,7 @@ export async function runAction<T>(
     remove: (entity, id) => update(entity, id, { deletedAt: now }),
     dropScratch: (key) => dropKey(writer, 'scratch', key),
   });
-  await enqueue(writer, writes, newId);
+  // Ids that start with the time lie side by side in the server's index of applied changes.
+  await enqueue(writer, writes, `${Date.parse(now).toString(36)}-${newId()}`);
   return result;
 }

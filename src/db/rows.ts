@@ -36,8 +36,10 @@ async function insertValues(
   onConflict: string,
 ): Promise<void> {
   if (values.length === 0) return;
-  const statement = `INSERT INTO ${table} (${columns})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+  // Materialized as JSONB, each row is parsed once instead of once for every column.
+  const statement = `WITH sent AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+    INSERT INTO ${table} (${columns})
+    SELECT ${columns.map((_, index) => `cells ->> ${index}`)} FROM sent WHERE true
     ON CONFLICT ${onConflict} RETURNING 1`;
   const { rows } = await db.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(values)]));
   if (rows.length > 0) changed.add(table);

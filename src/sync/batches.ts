@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/client';
 
 /** Small enough to get through on a weak signal. */
-const BATCH = { items: 500, characters: 250_000 };
+const BATCH = { items: 1_000, characters: 250_000 };
 
 /** Splits units, in order, into batches of a fair size. A unit is never split. */
 export function inBatches<Unit>(units: Unit[], itemsOf: (unit: Unit) => unknown[]): Unit[][] {

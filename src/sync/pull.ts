@@ -23,27 +23,37 @@ async function saveRecords(writer: Writer, records: Page['records']): Promise<vo
   if (records.photo?.length) await finishUploads(writer, records.photo);
 }
 
+async function fetchPage({ logbook, calls, account }: Round, { cursor, mark }: Progress): Promise<Page> {
+  const page = await calls.pull(cursor, mark);
+  // Another account's records must never reach this one's database.
+  if (page.me.id !== account.id) throw new ApiError('sessionEnded', { code: 'signInNeeded' });
+  await logbook.correctClock(Date.parse(page.serverTime));
+  return page;
+}
+
+/** Lets a request leave, and the screen draw, before a long write. */
+const breathe = (): Promise<void> => new Promise((resume) => setTimeout(resume));
+
 /** Takes every page past the cursor. Gives whether there was anything new. */
 export async function pull(
-  { logbook, calls, account }: Round,
+  round: Round,
   onPage: (page: Page, progress: Progress) => void,
 ): Promise<boolean> {
+  const { logbook } = round;
   let progress = await readProgress(logbook.db);
   let hasNews = false;
-  for (let more = true; more;) {
-    const page = await calls.pull(progress.cursor, progress.mark);
-    // Another account's records must never reach this one's database.
-    if (page.me.id !== account.id) throw new ApiError('sessionEnded', { code: 'signInNeeded' });
-    await logbook.correctClock(Date.parse(page.serverTime));
-
+  for (let next: Promise<Page> | null = fetchPage(round, progress); next; ) {
+    const page: Page = await next;
     const count = Object.values(page.records).reduce((sum, { length }) => sum + length, 0);
-    more = page.more;
     progress = {
       cursor: page.cursor,
-      mark: more ? progress.mark : '',
-      lastSyncedAt: more ? progress.lastSyncedAt : page.serverTime,
+      mark: page.more ? progress.mark : '',
+      lastSyncedAt: page.more ? progress.lastSyncedAt : page.serverTime,
       received: progress.received + (progress.lastSyncedAt ? 0 : count),
     };
+    // The next page travels while this one is saved. Its failure is met when it is awaited.
+    next = page.more ? fetchPage(round, progress) : null;
+    if (next) await Promise.race([next.catch(() => {}), breathe()]);
     await logbook.write(async (writer) => {
       if (count > 0) await saveRecords(writer, page.records);
       await saveProgress(writer, progress);

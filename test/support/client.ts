@@ -13,7 +13,7 @@ export type Call = (
   url: string,
   as?: { token: string },
   body?: object,
-) => Promise<{ status: number; body }>;
+) => Promise<{ status: number; body: any }>;
 
 /** Calls a server that listens at `address`. */
 export const overHttp =
@@ -77,7 +77,7 @@ export function clientOf(call: Call) {
     },
     /** All that a fresh install would hold, as lists by entity. */
     async pullAll(as: Member) {
-      const all = {};
+      const all: Record<string, any[]> = {};
       for (let page = { cursor: '', more: true, records: {} }; page.more;) {
         page = await succeed('GET', `/sync?since=${encodeURIComponent(page.cursor)}`, as);
         for (const [entity, records] of Object.entries(page.records)) {

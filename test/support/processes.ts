@@ -16,7 +16,13 @@ export async function install(settings: Record<string, string> = {}) {
   if (!isBuilt) execFileSync(process.execPath, [join(ROOT, 'scripts/build.mjs'), 'server']);
   isBuilt = true;
   const storage = await emptyStorage();
-  const env = { PATH: process.env.PATH, PORT: '0', ...storage.env, ...settings };
+  const env: NodeJS.ProcessEnv = {
+    NODE_ENV: 'production',
+    PATH: process.env.PATH,
+    PORT: '0',
+    ...storage.env,
+    ...settings,
+  };
   const children: ChildProcess[] = [];
 
   async function end(child: ChildProcess, signal: NodeJS.Signals) {
@@ -45,13 +51,14 @@ export async function install(settings: Record<string, string> = {}) {
         child.stderr.on('data', (chunk) => (output += chunk));
         child.stdout.on('data', (chunk) => {
           const found = /running at (\S+)\n/.exec((output += chunk));
-          if (found) resolve(found[1]);
+          if (found) resolve(found[1]!);
         });
         child.on('close', () => reject(new Error(`The server did not start: ${output}`)));
       });
       return {
         ...clientOf(overHttp(address)),
         address,
+        pid: child.pid,
         output: () => output,
         /** Gives the exit status. */
         stop: (signal: NodeJS.Signals = 'SIGTERM') => end(child, signal),
