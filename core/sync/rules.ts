@@ -73,6 +73,9 @@ const TABLE: { [E in Entity]: Rule<keyof RecordOf<E> & string> } = {
 /** Who may write and see what, for every entity. */
 export const RULES: Record<Entity, Rule> = TABLE;
 
+/** The fields of a payload that name a record which it needs. */
+export const REFERENCES = ['id', 'farmId', 'visitId', 'placeId', 'previousId'];
+
 export const FIELDS = Object.fromEntries(
   ENTITIES.map((entity) => [entity, Object.keys(SCHEMAS[entity].shape)]),
 ) as Record<Entity, string[]>;

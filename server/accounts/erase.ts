@@ -3,16 +3,12 @@ import type { Instant } from '@/core/days';
 import type { Db } from '@/server/db/tables';
 import type { PhotoKey } from '@/server/photos/photos';
 import { load, type Writer } from '@/server/sync/store';
+import { PARTY_COLUMNS } from '@/server/sync/tables';
 import type { Caller } from './sessions';
-
-const COLUMNS = {
-  adviser: { own: 'adviserId', other: 'ownerId' },
-  owner: { own: 'ownerId', other: 'adviserId' },
-} as const;
 
 /** Erases the farms that have no other party left. Gives their photos. */
 async function eraseUnseenFarms(db: Db, { id, role }: Caller): Promise<PhotoKey[]> {
-  const { own, other } = COLUMNS[role];
+  const { own, other } = PARTY_COLUMNS[role];
   const erased = await db
     .deleteFrom('records')
     .where(own, '=', id)

@@ -3,13 +3,13 @@ import { ProblemError } from '@/core/problems';
 import { ENTITIES, type Entity } from '@/core/records/entities';
 import type { Actor } from '@/core/sync/permissions';
 import type { Copy, Fields } from '@/core/sync/protocol';
+import { REFERENCES } from '@/core/sync/rules';
 import { toCopy } from './pull';
 import { loadMany, type Stored, type Writer } from './store';
 
 /** A record with its stamps, and the farm and people that it belongs to. */
 export type Held = Omit<Stored, 'record' | 'stamps'> & { copy: Copy };
 
-const REFERENCES = ['id', 'farmId', 'visitId', 'placeId', 'previousId'];
 const UUID = /^[0-9a-f-]{36}$/;
 
 /** An item of a request, of which nothing is known yet. */

@@ -5,15 +5,10 @@ import type { Copy, Page } from '@/core/sync/protocol';
 import type { Db } from '@/server/db/tables';
 import { cursorAt, readCursor, readHead, sealOf } from './history';
 import { toStored, type Head, type Stored } from './store';
-import type { RecordRow } from './tables';
+import { PARTY_COLUMNS, type RecordRow } from './tables';
 
 /** A page ends at the first end of a transaction past either bound, so no action is split. */
 const PAGE = { records: 2_000, bytes: 1_500_000 };
-
-const COLUMNS = {
-  adviser: { own: 'adviserId', other: 'ownerId' },
-  owner: { own: 'ownerId', other: 'adviserId' },
-} as const;
 
 export function toCopy({ record, stamps }: Stored): Copy {
   return stamps.created ? { ...record, stamps } : record;
@@ -26,13 +21,13 @@ export function sendable(head: Head, actor: Actor, entity: Entity, copy: Copy): 
 }
 
 const own = ({ id, role }: Actor): Expression<SqlBool> =>
-  sql`${sql.ref(COLUMNS[role].own)} = ${id}`;
+  sql`${sql.ref(PARTY_COLUMNS[role].own)} = ${id}`;
 
 /** The people who share a farm with the actor. Literals let SQLite use the partial indexes. */
 const counterparts = ({ id, role }: Actor): Expression<SqlBool> =>
   sql`entity = 'user' and exists (select 1 from records as farm where farm.entity = 'farm'
-    and ${sql.ref(`farm.${COLUMNS[role].own}`)} = ${id}
-    and ${sql.ref(`farm.${COLUMNS[role].other}`)} = records.id)`;
+    and ${sql.ref(`farm.${PARTY_COLUMNS[role].own}`)} = ${id}
+    and ${sql.ref(`farm.${PARTY_COLUMNS[role].other}`)} = records.id)`;
 
 /** Where a page must end, or null if all the rest fits. */
 async function pageEnd(db: Db, actor: Actor, since: number): Promise<number | null> {

@@ -15,6 +15,9 @@ import { edit, newRecord } from './writes';
 
 type SentChange = z.infer<typeof pushInput>['changes'][number];
 
+/** Bounds the records in one answer: many small changes can each name one very long visit. */
+const ANSWER_CHARACTERS = 2_000_000;
+
 async function create(desk: Desk, entity: Entity, sent: Copy): Promise<void> {
   const isSuccessor = entity === 'task' && sent.previousId;
   if (!isSuccessor && !RULES[entity].createdBy.includes(desk.actor.role)) {
@@ -56,11 +59,6 @@ async function apply(desk: Desk, change: SentChange): Promise<boolean> {
   return Object.keys(payload).every((field) => sameValue(payload[field], after.copy[field]));
 }
 
-async function standing(desk: Desk, { entity, payload }: SentChange): Promise<Copy | undefined> {
-  const held = await desk.findOwn((payload as Fields)?.id, entity as Entity);
-  return held && sendable(desk.writer.head, desk.actor, held.entity, held.copy);
-}
-
 function groupByAction(changes: SentChange[]): SentChange[][] {
   const actions = new Map<unknown, SentChange[]>();
   for (const change of changes) {
@@ -93,13 +91,23 @@ export async function applyChanges(desk: Desk, changes: SentChange[]): Promise<C
   const applied = await alreadyApplied(desk, changes);
   const appliedNow = new Set<string>();
   const results = new Map<SentChange, ChangeResult>();
+  let room = ANSWER_CHARACTERS;
+
+  async function standing({ entity, payload }: SentChange): Promise<Copy | undefined> {
+    const held = await desk.findOwn((payload as Fields)?.id, entity as Entity);
+    if (!held) return undefined;
+    // Saved again, a record that finds no room here comes with the next pull.
+    if (room <= 0) return void desk.put(held);
+    room -= JSON.stringify(held.copy).length;
+    return sendable(desk.writer.head, desk.actor, held.entity, held.copy);
+  }
 
   for (const action of groupByAction(changes)) {
     const refusal = await desk.attempt(async () => {
       for (const change of action) {
         const { id } = change;
         const isAsSent = !applied.has(id) && !appliedNow.has(id) && (await apply(desk, change));
-        const record = isAsSent ? undefined : await standing(desk, change);
+        const record = isAsSent ? undefined : await standing(change);
         results.set(change, { id, status: 200, record });
       }
     });
@@ -107,7 +115,7 @@ export async function applyChanges(desk: Desk, changes: SentChange[]): Promise<C
       const { id } = change;
       if (refusal) {
         const { message, problem } = refusal;
-        const record = await standing(desk, change);
+        const record = room > 0 ? await standing(change) : undefined;
         results.set(change, { id, status: statusOf(problem), message, problem, record });
       } else if (!applied.has(id)) appliedNow.add(id);
     }

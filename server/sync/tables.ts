@@ -18,6 +18,12 @@ export type RecordRow = {
   stamps: string;
 };
 
+/** For each role, the column that holds its own id and the one that holds the other party's. */
+export const PARTY_COLUMNS = {
+  adviser: { own: 'adviserId', other: 'ownerId' },
+  owner: { own: 'ownerId', other: 'adviserId' },
+} as const;
+
 export type SyncTables = {
   records: RecordRow;
   /** One row. `secret` signs the seals of joined farms. */

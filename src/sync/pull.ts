@@ -23,7 +23,10 @@ async function saveRecords(writer: Writer, records: Page['records']): Promise<vo
   if (records.photo?.length) await finishUploads(writer, records.photo);
 }
 
-async function fetchPage({ logbook, calls, account }: Round, { cursor, mark }: Progress): Promise<Page> {
+async function fetchPage(
+  { logbook, calls, account }: Round,
+  { cursor, mark }: Progress,
+): Promise<Page> {
   const page = await calls.pull(cursor, mark);
   // Another account's records must never reach this one's database.
   if (page.me.id !== account.id) throw new ApiError('sessionEnded', { code: 'signInNeeded' });
@@ -42,7 +45,7 @@ export async function pull(
   const { logbook } = round;
   let progress = await readProgress(logbook.db);
   let hasNews = false;
-  for (let next: Promise<Page> | null = fetchPage(round, progress); next; ) {
+  for (let next: Promise<Page> | null = fetchPage(round, progress); next;) {
     const page: Page = await next;
     const count = Object.values(page.records).reduce((sum, { length }) => sum + length, 0);
     progress = {

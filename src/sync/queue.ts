@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Problem } from '@/core/problems';
 import type { Entity } from '@/core/records/entities';
 import type { Copy } from '@/core/sync/protocol';
+import { REFERENCES } from '@/core/sync/rules';
 import type { Logbook } from '@/db/logbook';
 import { readCopies } from '@/db/rows';
 import type { Database, Queued, TableName } from '@/db/schema';
@@ -21,8 +22,6 @@ export type FailedItem = {
   /** How many later actions need a record that this one makes. They are discarded with it. */
   waiting: number;
 };
-
-const REFERENCES = ['id', 'farmId', 'visitId', 'placeId', 'previousId'];
 
 export async function readActions(db: Database): Promise<QueuedAction[]> {
   const changes = await db.selectFrom('pendingChange').selectAll().orderBy('position').execute();

@@ -101,11 +101,10 @@ function checkTasks({ ledger }: World, truth: Truth) {
   for (const { id, status, recurrence, deletedAt } of tasks) {
     const successors = tasks.filter(({ previousId }) => previousId === id).length;
     const isOwed = status !== 'open' && recurrence !== 'none' && !deletedAt;
-    const wasEverStopped = ledger.restarted.size > 0;
     assert(successors <= 1, `A task has several next instances: ${id}`);
-    assert(successors === 1 || !isOwed || wasEverStopped, `A series broke off: ${id}`);
+    assert(successors === 1 || !isOwed || ledger.hasRestartedSeries, `A series broke off: ${id}`);
   }
-  for (const id of ledger.restarted.size > 0 ? [] : ledger.stopped) {
+  for (const id of ledger.hasRestartedSeries ? [] : ledger.stopped) {
     if (truth.get(id)!.deletedAt) continue;
     for (let task = truth.get(id); task; task = truth.get(nextInstanceId(task.id))) {
       assert(task.deletedAt || task.recurrence === 'none', `A stopped series goes on: ${id}`);

@@ -37,6 +37,8 @@ export class Ledger {
   readonly made = new Set<string>();
   readonly deleted = new Set<string>();
   readonly stopped = new Set<string>();
+  /** Correcting a visit can start a stopped series again, which leaves its end undecided. */
+  hasRestartedSeries = false;
   readonly photos = new Set<string>();
   readonly dictated: { visitId: string; word: string; author: number }[] = [];
 
@@ -69,20 +71,14 @@ export class Ledger {
         await action.update(entity, id, fields);
         const after = await action.get(entity, id);
         note(entity, before, after);
-        if (before['recurrence'] !== after['recurrence'])
-          this.noteRecurrence(id, after['recurrence']);
+        if (before['recurrence'] === after['recurrence']) return;
+        if (after['recurrence'] === 'none') this.stopped.add(id);
+        else this.hasRestartedSeries = true;
       },
       remove: async (entity, id) => {
         await action.remove(entity, id);
         this.deleted.add(id);
       },
     };
-  }
-
-  /** Correcting a visit can start a stopped series again. */
-  readonly restarted = new Set<string>();
-
-  private noteRecurrence(id: string, recurrence: string) {
-    (recurrence === 'none' ? this.stopped : this.restarted).add(id);
   }
 }

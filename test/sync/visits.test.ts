@@ -83,3 +83,21 @@ test("a person's edit beats the server's sorting, even from a slow clock", async
 
   expect(await other.get('visit', id)).toMatchObject({ draft, structuring: 'ready' });
 });
+
+test('many changes that each lose on one long visit get a bounded answer', async () => {
+  const { server, adviser, newPhone, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId, 'leaf '.repeat(10_000));
+  await adviser.sync();
+  const behind = await newPhone('adviser');
+  for (let count = 0; count < 200; count++) {
+    await behind.act((action) => action.update('visit', id, { diagnosis: `Guess ${count}` }));
+  }
+  server.clock.advance(MINUTE);
+  await adviser.act((action) => action.update('visit', id, { diagnosis: 'Rust' }));
+  await adviser.sync();
+  const sizes = [];
+  await behind.syncOver((_, deliver) => deliver().then((a) => (sizes.push(a.data.length), a)));
+
+  expect(Math.max(...sizes)).toBeLessThan(2_500_000);
+  expect(behind.contents()).toEqual(adviser.contents());
+});
