@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormChips, FormText } from '@/components/FormFields';
+import { FormChips } from '@/components/FormFields';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { ROLES } from '@/core/accounts';
 import { signUp } from '@/features/auth/calls';
-import { EmailField, PasswordField, PhoneField } from '@/features/auth/components/AuthFields';
+import {
+  EmailField,
+  NameField,
+  PasswordField,
+  PhoneField,
+} from '@/features/auth/components/AuthFields';
 import { signUpForm } from '@/features/auth/signUpForm';
 import { ServerFormButton } from '@/features/saving/components/ServerFormButton';
 import { useServerForm } from '@/features/saving/useServerForm';
@@ -19,13 +24,7 @@ export default function SignUp(): ReactElement {
   return (
     <Screen title={t('auth.signUp')} help={t('auth.signUpHelp')}>
       <Text ink="quiet">{t('auth.trial')}</Text>
-      <FormText
-        control={control}
-        name="name"
-        label={t('auth.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField control={control} name="name" />
       <PhoneField control={control} name="phone" />
       <EmailField control={control} name="email" />
       <PasswordField isNew control={control} name="password" />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { NoticeTaps } from '@/features/notices/components/NoticeTaps';
 import { RoleGate } from '@/features/shell/components/RoleGate';
 import { Screens } from '@/features/shell/components/Screens';
 
@@ -6,6 +7,7 @@ export default function OwnerLayout(): ReactElement {
   return (
     <RoleGate admits={['owner']}>
       <Screens />
+      <NoticeTaps />
     </RoleGate>
   );
 }

@@ -2,12 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { createApi } from '@/api/client';
 import type { Account, SignedIn } from '@/core/accounts';
 import { openLogbook } from '@/db/logbook';
+import { reportError } from '@/device/crashReports';
 import { eraseDatabase, openDatabase } from '@/device/database';
 import { photoFilesOf } from '@/device/photoFiles';
 import { serverAddress } from '@/device/serverAddress';
 import { dropToken, keepToken, readToken } from '@/device/tokenVault';
 import { onWakeUp } from '@/device/wakeUps';
-import { loadPreferences } from '@/stores/preferences';
+import { loadPreferences, usePreferences } from '@/stores/preferences';
 import { createSyncEngine } from '@/sync/engine';
 import { watchPhotoFiles } from '@/sync/photoFiles';
 import { hasUnsentWork } from '@/sync/queue';
@@ -52,7 +53,7 @@ async function openSession(account: Account): Promise<Session> {
     api,
     account,
     onAccount: updateAccount,
-    onFault: console.warn,
+    onFault: (error) => reportError(error, 'sync'),
     readPhoto: photoFiles.formPart,
   });
   logbook.onChange(refreshReadsOf);
@@ -86,9 +87,12 @@ export async function enter({ token: granted, user }: SignedIn): Promise<Session
   if (!isRenewal) await closeSession();
   token = granted;
   await Promise.all([keepToken(granted), keepAccount(user)]);
-  if (!isRenewal) return openSession(user);
-  void previous.engine.sync();
-  return previous;
+  if (isRenewal) {
+    void previous.engine.sync();
+    return previous;
+  }
+  usePreferences.setState({ voiceAssistant: user.voiceAssistant });
+  return openSession(user);
 }
 
 /** Closes the account's database and leaves all that is stored as it is. */
@@ -103,16 +107,20 @@ export async function closeSession(): Promise<void> {
   queryClient.clear();
 }
 
-/** Unsent work stays on the phone for its account. Without any, the local copy is erased. */
-export async function signOut(): Promise<void> {
+async function leave(keepsCopy: (session: Session) => Promise<boolean>): Promise<void> {
   const session = currentSession();
   if (!session) return;
-  const keepsWork = await hasUnsentWork(session.logbook.db);
+  const isKept = await keepsCopy(session);
   const headers = { Authorization: `Bearer ${token}` };
   await Promise.all([dropAccount(), dropToken()]);
   await closeSession();
   // With no signal the server cannot be told, but the token is gone from the phone either way.
   api.http.post('/auth/logout', {}, { headers }).catch(() => {});
-  if (!keepsWork)
-    await Promise.all([eraseDatabase(session.account.id), session.photoFiles.erase()]);
+  if (!isKept) await Promise.all([eraseDatabase(session.account.id), session.photoFiles.erase()]);
 }
+
+/** Unsent work stays on the phone for its account. Without any, the local copy is erased. */
+export const signOut = (): Promise<void> => leave(({ logbook }) => hasUnsentWork(logbook.db));
+
+/** For a deleted account, whose unsent work has nowhere to go. */
+export const signOutAndErase = (): Promise<void> => leave(async () => false);

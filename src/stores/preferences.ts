@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Language } from '@/core/languages';
+import { describePage } from '@/device/page';
 import { phoneLanguage } from '@/device/region';
 import { i18n } from '@/locales/i18n';
 
@@ -23,6 +24,7 @@ export const usePreferences = create<Preferences>()(
 function applyLanguage({ language }: Preferences): void {
   const wanted = language ?? phoneLanguage();
   if (wanted !== i18n.language) void i18n.changeLanguage(wanted);
+  describePage(i18n.t('common.appName'), wanted);
 }
 
 usePreferences.subscribe(applyLanguage);

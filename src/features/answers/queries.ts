@@ -3,8 +3,8 @@ import { readContacts } from '@/features/contact/queries';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { useAnsweredToday } from './answeredToday';
-import { monthRows, type MonthRow } from './monthRows';
-import { readMonthTasks } from './reads';
+import { monthRows, type MonthRow, type TaskRow } from './monthRows';
+import { readMonthTasks, readTask } from './reads';
 
 export function useMonth(): UseQueryResult<MonthRow[]> {
   const today = useToday();
@@ -17,3 +17,14 @@ export function useMonth(): UseQueryResult<MonthRow[]> {
       monthRows(await readContacts(db, 'owner'), await readMonthTasks(db, today, kept), today),
   });
 }
+
+export const useTaskRow = (id: string): UseQueryResult<TaskRow | null> =>
+  useLocalQuery({
+    key: ['taskRow', id],
+    tables: ['task', 'farm', 'user'],
+    async read(db) {
+      const task = await readTask(db, id);
+      const [farm] = task ? await readContacts(db, 'owner', task.farmId) : [];
+      return task && farm ? { kind: 'task', task, farm, namesFarm: true } : null;
+    },
+  });

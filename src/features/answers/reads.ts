@@ -3,12 +3,20 @@ import { anyOf } from '@/db/rows';
 import type { Db } from '@/hooks/useLocalQuery';
 import type { MonthTask } from './monthRows';
 
-/** The tasks of this calendar month, and earlier ones that are open or `kept`, by due date. */
-export async function readMonthTasks(db: Db, today: Day, kept: string[]): Promise<MonthTask[]> {
-  const tasks = await db
+const allTasks = (db: Db) =>
+  db
     .selectFrom('task')
     .select(['id', 'farmId', 'title', 'dueDate', 'recurrence', 'status', 'reason'])
-    .where('deletedAt', 'is', null)
+    .where('deletedAt', 'is', null);
+
+export async function readTask(db: Db, id: string): Promise<MonthTask | undefined> {
+  const task = await allTasks(db).where('id', '=', id).executeTakeFirst();
+  return task && { ...task, isCurrent: true };
+}
+
+/** The tasks of this calendar month, and earlier ones that are open or `kept`, by due date. */
+export async function readMonthTasks(db: Db, today: Day, kept: string[]): Promise<MonthTask[]> {
+  const tasks = await allTasks(db)
     .where('dueDate', '<=', lastOfMonth(today))
     .where((row) =>
       row('dueDate', '>=', firstOfMonth(today))

@@ -2,13 +2,15 @@ import type { FieldValues } from 'react-hook-form';
 import { goBack } from '@/components/ScreenFrame';
 import type { Action } from '@/db/action';
 import { keptFormKey, useKeptForm, type KeptForm, type KeptFormOptions } from './useKeptForm';
-import { useWrite } from './useWrite';
+import { useUngatedWrite, useWrite } from './useWrite';
 
 type Options<Typed extends FieldValues, Output, Result> = KeptFormOptions<Typed, Output> & {
   /** An edit saves only `changed`, so that it cannot undo someone else's edit to another field. */
   save(action: Action, all: Output, changed: Partial<Output>): Promise<Result>;
   /** By default the screen closes. */
   onSaved?(result: Result): void;
+  /** For settings. Any other form opens Plans after the trial. */
+  outlivesTrial?: boolean;
 };
 
 export type RecordForm<Typed extends FieldValues, Output> = KeptForm<Typed, Output> & {
@@ -22,9 +24,11 @@ const pick = <Values extends object>(values: Values, names: object): Partial<Val
 export function useRecordForm<Typed extends FieldValues, Output extends object, Result>({
   save,
   onSaved = () => goBack(),
+  outlivesTrial = false,
   ...options
 }: Options<Typed, Output, Result>): RecordForm<Typed, Output> {
-  const write = useWrite();
+  const [gated, ungated] = [useWrite(), useUngatedWrite()];
+  const write = outlivesTrial ? ungated : gated;
   const form = useKeptForm(options);
   const { dirtyFields } = form.formState;
 

@@ -17,4 +17,9 @@ export const account = {
       'Your name, phone and email are erased, with all that is on this phone, sent or not. Your adviser keeps the history of the farm.',
   },
   deleted: 'Your account was deleted',
+  signOutQuestion: 'Sign out?',
+  signOutText: 'Everything has been sent. You will need signal and your password to come back in.',
+  signOutUnsent:
+    'Some of your work has not been sent yet. It stays on this phone for {{email}}, and is sent when you sign in here again.',
+  signOutVerb: 'Yes, sign out',
 };

@@ -19,4 +19,9 @@ export const account: typeof en = {
       'Se borran su nombre, teléfono y correo, y todo lo que hay en este teléfono, enviado o no. Su asesor conserva el historial de la finca.',
   },
   deleted: 'Su cuenta fue eliminada',
+  signOutQuestion: '¿Cerrar sesión?',
+  signOutText: 'Ya se envió todo. Para volver a entrar necesitará señal y su contraseña.',
+  signOutUnsent:
+    'Parte de su trabajo aún no se ha enviado. Queda en este teléfono para {{email}} y se envía cuando vuelva a entrar aquí.',
+  signOutVerb: 'Sí, cerrar sesión',
 };

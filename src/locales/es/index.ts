@@ -9,6 +9,7 @@ import { dictate } from './dictate';
 import { farm } from './farm';
 import { myFarm } from './myFarm';
 import { notices } from './notices';
+import { outbox } from './outbox';
 import { photos } from './photos';
 import { places } from './places';
 import { plans } from './plans';
@@ -35,6 +36,7 @@ export const es = {
   farm,
   myFarm,
   notices,
+  outbox,
   photos,
   places,
   plans,

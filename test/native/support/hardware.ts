@@ -53,3 +53,5 @@ jest.mock('react-native-maps', () => require('./maps'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 jest.mock('expo-file-system', () => require('./files'));
+
+jest.mock('expo-notifications', () => require('./notifications'));

@@ -8,6 +8,13 @@ type Props<Values extends FieldValues, Output> = Omit<Binding<Values, Output>, '
   onSubmitEditing?(): void;
 };
 
+export function NameField<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  return <FormText label={t('auth.name')} autoComplete="name" autoCapitalize="words" {...props} />;
+}
+
 export function EmailField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {

@@ -7,13 +7,16 @@ import { queryClient } from '@/auth/queryClient';
 import { resumeSession, syncNow } from '@/auth/session';
 import { useSessionState } from '@/auth/store';
 import { ScreenExtras } from '@/components/ScreenFrame';
+import { watchUncaughtErrors } from '@/device/crashReports';
+import { useNotices } from '@/features/notices/useNotices';
 import { PictureRecovery } from '@/features/photos/components/PictureRecovery';
+import { ExplainButton } from '@/features/voice/components/ExplainButton';
 import { LARGE, REGULAR, ScaleContext } from '@/theme/scale';
 import { ConnectionStrip } from './ConnectionStrip';
 import { useRole } from './RoleGate';
 import { Trouble } from './Trouble';
 
-const EXTRAS = { refresh: syncNow };
+const EXTRAS = { refresh: syncNow, HelpButton: ExplainButton };
 
 /** What stands around every screen: the session, the reader's scale and the connection strip. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
@@ -21,7 +24,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const role = useRole();
   const { top, left, right } = useSafeAreaInsets();
 
+  useEffect(() => watchUncaughtErrors(), []);
   useEffect(() => void resumeSession(), []);
+  useNotices();
 
   if (kind === 'starting') return null;
   if (kind === 'unreadable') return <Trouble kind="openFailed" retry={resumeSession} />;

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@/auth/store';
+import { MenuItem } from '@/components/Menu';
+import { useProfile } from '../queries';
+
+export function ProfileRow(): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useSession();
+  const { name, phone } = useProfile().data ?? account;
+  return (
+    <MenuItem
+      icon="person"
+      tone="brand"
+      title={name}
+      detail={phone || t('settings.noPhone')}
+      onPress={() => router.navigate('/profile')}
+    />
+  );
+}

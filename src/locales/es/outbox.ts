@@ -1,0 +1,33 @@
+import type { outbox as en } from '../en/outbox';
+
+export const outbox: typeof en = {
+  title: 'Estado del envío',
+  help: 'Aquí ve cuántos cambios faltan por enviar. Si alguno no fue aceptado, puede leerlo y tocar Reintentar o Descartar.',
+  allSent: 'Todo está enviado',
+  pending_one: '{{count}} cambio pendiente',
+  pending_other: '{{count}} cambios pendientes',
+  failed_one: '{{count}} con error',
+  failed_other: '{{count}} con error',
+  lastSynced: 'Última conexión',
+  never: 'Todavía no',
+  syncNow: 'Enviar y recibir',
+  retry: 'Reintentar',
+  discardQuestion: '¿Descartar este cambio?',
+  discardVerb: 'Sí, descartar',
+  discardText: 'No se ha enviado, así que se perderá.',
+  discardAlso_one: '{{count}} cambio posterior depende de este y también se descarta.',
+  discardAlso_other: '{{count}} cambios posteriores dependen de este y también se descartan.',
+  uploadFailed: 'No se pudo enviar la foto',
+  openPhoto: 'Abrir foto',
+  kinds: { created: 'registro nuevo', changed: 'cambio', deleted: 'eliminación' },
+  entities: {
+    user: 'Perfil',
+    farm: 'Finca',
+    plot: 'Lote',
+    storehouse: 'Bodega',
+    visit: 'Visita',
+    purchaseItem: 'Compra',
+    task: 'Tarea',
+    photo: 'Foto',
+  },
+};
