@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useScale } from '@/theme/scale';
 import { SHADOW } from '@/theme/tokens';
 
 type Props = {
@@ -11,13 +12,14 @@ type Props = {
 const SURFACE = 'gap-3 rounded-tile border border-line bg-paper p-4';
 
 export function Card({ children, onPress }: Props): ReactElement {
+  const { target } = useScale();
   return onPress ? (
     <Pressable
       testID="card"
       role="button"
       onPress={onPress}
       style={SHADOW}
-      className={`${SURFACE} active:bg-quiet-tint`}
+      className={`${SURFACE} ${target} active:bg-quiet-tint`}
     >
       {children}
     </Pressable>

@@ -14,7 +14,7 @@ export function Text({
   const scale = useScale();
   return (
     <NativeText
-      className={`shrink ${scale.text[variant]} ${className}`}
+      className={`min-w-0 shrink ${scale.text[variant]} ${className}`}
       style={[{ color: scale.ink[ink] }, style]}
       {...rest}
     />

@@ -21,7 +21,7 @@ export function PhotoTile({ photo, today }: { photo: ListedPhoto; today: Day }):
       <Pressable
         role="button"
         onPress={() => router.push(`/photo/${id}`)}
-        className="gap-1 active:opacity-70"
+        className="min-h-16 min-w-16 gap-1 active:opacity-70"
       >
         <Picture key={id} uri={picture.data} fit="cover" />
         <View>

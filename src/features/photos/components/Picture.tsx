@@ -24,7 +24,7 @@ export function Picture({ uri, label = '', fit }: Props): ReactElement {
       {!!uri && (
         <Image
           source={{ uri }}
-          alt={label}
+          accessibilityLabel={label ?? ''}
           accessible={!!label}
           // The file is on the phone already; a disk cache would keep a copy after sign-out.
           cachePolicy="memory"
