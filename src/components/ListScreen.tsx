@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AddButton } from './AddButton';
 import { Heading } from './Heading';
@@ -8,7 +8,10 @@ import { ScreenFrame, usePullToRefresh, type FrameProps } from './ScreenFrame';
 
 type Props<Item> = FrameProps & {
   query: Reading<readonly Item[]> & { loadMore?(): void };
-  /** Cells are recycled, so keep a row's state outside it or key it by the item's id. */
+  /**
+   * Cells are recycled, so keep a row's state outside it or key it by the item's id. While this
+   * stays the same function, only the rows that changed are redrawn.
+   */
   renderItem(item: Item): ReactElement;
   /** The heading that an item stands under. Items of one group must be adjacent. */
   groupOf?(item: Item): { id: string; title: string };
@@ -18,6 +21,17 @@ type Props<Item> = FrameProps & {
   add?: { label: string; onPress(): void };
   columns?: number;
 };
+
+type CellProps = { item: unknown; heading: string | null; renderItem(item: unknown): ReactElement };
+
+const Cell = memo(function Cell({ item, heading, renderItem }: CellProps) {
+  return (
+    <View className="gap-2 px-1 pb-3">
+      {heading !== null && <Heading>{heading}</Heading>}
+      {renderItem(item)}
+    </View>
+  );
+});
 
 /** A screen that is one long list, with its loading, failed and empty states. */
 export function ListScreen<Item extends { id: string }>({
@@ -38,12 +52,7 @@ export function ListScreen<Item extends { id: string }>({
     const group = groupOf?.(item);
     const before = items[index - 1];
     const opensGroup = group && (!before || groupOf?.(before).id !== group.id);
-    return (
-      <View className="gap-2 px-1 pb-3">
-        {opensGroup && <Heading>{group.title}</Heading>}
-        {renderItem(item)}
-      </View>
-    );
+    return <Cell item={item} heading={opensGroup ? group.title : null} renderItem={renderItem} />;
   }
 
   return (

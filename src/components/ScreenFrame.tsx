@@ -1,4 +1,4 @@
-import { router, useIsFocused, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import {
   createContext,
   useContext,
@@ -64,7 +64,6 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const { large } = useScale();
   const { HelpButton } = useContext(ScreenExtras);
-  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
 
   const heading = (
@@ -105,7 +104,7 @@ export function ScreenFrame({
         </View>
       )}
       <View className="flex-1">{children(large && (root ? rootTitle : heading))}</View>
-      {focused && <Toast />}
+      <Toast />
       {!!actions && <View className="gap-2 border-t border-line bg-paper p-3">{actions}</View>}
     </View>
   );

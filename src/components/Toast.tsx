@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
@@ -23,7 +24,9 @@ export function showToast(message: Message): void {
 /** Takes room in the layout, so that it never covers a control. */
 export function Toast(): ReactElement | null {
   const { t } = useTranslation();
-  const { message } = useMessage();
+  // Asked here, so that coming and going redraws only this and not the whole screen.
+  const isFocused = useIsFocused();
+  const message = useMessage((state) => (isFocused ? state.message : null));
 
   useEffect(() => {
     if (!message || message.failure) return;

@@ -1,7 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+
+type Row = Record<string, unknown>;
 
 type Database = {
-  all(sql: string, params: (string | number | null)[]): Promise<Record<string, unknown>[]>;
+  all(sql: string, params: (string | number | null)[]): Promise<Row[]>;
   exec(sql: string): Promise<void>;
   close(): Promise<void>;
 };
@@ -11,10 +13,27 @@ const fileOf = (accountId: string): string => `${accountId}.db`;
 /** Each account has a file of its own, so that the next one to sign in sees nothing of it. */
 export async function openDatabase(accountId: string): Promise<Database> {
   const sqlite = await openDatabaseAsync(fileOf(accountId));
+  // Preparing and finalizing are each a trip to another thread. The app has few distinct
+  // statements and runs one at a time, so all are kept.
+  const statements = new Map<string, SQLiteStatement>();
   return {
-    all: (sql, params) => sqlite.getAllAsync(sql, params),
+    async all(sql, params) {
+      const statement = statements.get(sql) ?? (await sqlite.prepareAsync(sql));
+      statements.set(sql, statement);
+      try {
+        return await (await statement.executeAsync<Row>(params)).getAllAsync();
+      } catch (error) {
+        // A statement that failed gives the same error again when it is reset or finalized.
+        statements.delete(sql);
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      }
+    },
     exec: (sql) => sqlite.execAsync(sql),
-    close: () => sqlite.closeAsync(),
+    async close() {
+      await Promise.all([...statements.values()].map((statement) => statement.finalizeAsync()));
+      await sqlite.closeAsync();
+    },
   };
 }
 

@@ -17,6 +17,9 @@ type Read<Data> = {
   keepPrevious?: boolean;
 };
 
+/** Only through `select` does a new key's result reuse the last one's unchanged rows. */
+const sharingRows = <Data>(data: Data): Data => data;
+
 /** Every read that a screen makes. It goes to SQLite, and stays up to date. */
 export function useLocalQuery<Data>({
   key,
@@ -30,6 +33,7 @@ export function useLocalQuery<Data>({
     queryFn: () => read(logbook.db),
     meta: { tables },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    select: keepPrevious ? sharingRows : undefined,
   });
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/Blank';
 import { Chips } from '@/components/Chips';
@@ -9,6 +9,7 @@ import { useHasFarms } from '@/features/farms/queries';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { TaskRow } from '@/features/tasks/components/TaskRow';
 import { useTaskList } from '@/features/tasks/queries';
+import type { FarmTask } from '@/features/tasks/reads';
 import { useToday } from '@/hooks/useToday';
 
 const STATUSES = ['open', 'done', 'could_not'] as const;
@@ -21,6 +22,10 @@ export default function Tasks(): ReactElement {
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');
   const [search, setSearch] = useState('');
   const choices = STATUSES.map((value) => ({ value, label: t(`tasks.status.${value}`) }));
+  const renderTask = useCallback(
+    (task: FarmTask) => <TaskRow task={task} today={today} />,
+    [today],
+  );
   return (
     <ListScreen
       root
@@ -28,7 +33,7 @@ export default function Tasks(): ReactElement {
       help={t('tasks.help')}
       query={useTaskList({ status, search })}
       groupOf={(task) => ({ id: task.farmId, title: task.farmName })}
-      renderItem={(task) => <TaskRow task={task} today={today} />}
+      renderItem={renderTask}
       add={hasFarms ? { label: t('tasks.add'), onPress: () => open('/task/new') } : undefined}
       header={
         hasFarms && (
@@ -40,7 +45,11 @@ export default function Tasks(): ReactElement {
       }
       empty={
         hasFarms ? (
-          <Blank icon="checkbox-outline" title={t(`tasks.empty.${status}`)} text={t(search ? 'clients.noMatchHint' : 'tasks.emptyHint')} />
+          <Blank
+            icon="checkbox-outline"
+            title={t(`tasks.empty.${status}`)}
+            text={t(search ? 'clients.noMatchHint' : 'tasks.emptyHint')}
+          />
         ) : (
           <NoFarms />
         )

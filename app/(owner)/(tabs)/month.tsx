@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/ListScreen';
 import { MonthItem } from '@/features/answers/components/MonthItem';
 import { ReasonSheet } from '@/features/answers/components/ReasonSheet';
-import type { MonthTask } from '@/features/answers/monthRows';
+import type { MonthRow, MonthTask } from '@/features/answers/monthRows';
 import { useMonth } from '@/features/answers/queries';
 import { useGate } from '@/features/saving/useGate';
 
@@ -11,6 +11,12 @@ export default function ThisMonth(): ReactElement {
   const { t } = useTranslation();
   const mayWrite = useGate();
   const [excused, setExcused] = useState<MonthTask>();
+  const renderRow = useCallback(
+    (row: MonthRow) => (
+      <MonthItem row={row} onCouldNot={(task) => mayWrite() && setExcused(task)} />
+    ),
+    [mayWrite],
+  );
   return (
     <>
       <ListScreen
@@ -18,9 +24,7 @@ export default function ThisMonth(): ReactElement {
         title={t('tabs.month')}
         help={t('answers.help')}
         query={useMonth()}
-        renderItem={(row) => (
-          <MonthItem row={row} onCouldNot={(task) => mayWrite() && setExcused(task)} />
-        )}
+        renderItem={renderRow}
         empty={null}
       />
       {excused && <ReasonSheet task={excused} onClose={() => setExcused(undefined)} />}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/Blank';
 import { Callout } from '@/components/Callout';
@@ -9,14 +9,30 @@ import { AskedBy } from '@/features/purchases/components/AskedBy';
 import { ListSummary } from '@/features/purchases/components/ListSummary';
 import { PurchaseCard } from '@/features/purchases/components/PurchaseCard';
 import { useShoppingList } from '@/features/purchases/queries';
-import { FRESH_DAYS } from '@/features/purchases/shoppingList';
+import { FRESH_DAYS, type Line } from '@/features/purchases/shoppingList';
 
 export default function ToBuy(): ReactElement {
   const { t } = useTranslation();
   const list = useShoppingList();
-  const farms = useOwnFarms().data ?? [];
+  const farms = useOwnFarms().data;
   const lines = list.data ?? [];
-  const firstOld = lines.find(({ isOld }) => isOld);
+  const firstOldId = lines.find(({ isOld }) => isOld)?.id;
+  const renderLine = useCallback(
+    (line: Line) => (
+      <>
+        {line.id === firstOldId && (
+          <>
+            <Heading>{t('buying.old', { days: FRESH_DAYS })}</Heading>
+            <Callout tone="warn" text={t('buying.oldHint')} />
+          </>
+        )}
+        <PurchaseCard key={line.id} line={line} farms={farms ?? []}>
+          <AskedBy line={line} farms={farms ?? []} />
+        </PurchaseCard>
+      </>
+    ),
+    [farms, firstOldId, t],
+  );
   return (
     <ListScreen
       root
@@ -24,19 +40,7 @@ export default function ToBuy(): ReactElement {
       help={t('buying.help')}
       query={list}
       header={<ListSummary lines={lines} />}
-      renderItem={(line) => (
-        <>
-          {line === firstOld && (
-            <>
-              <Heading>{t('buying.old', { days: FRESH_DAYS })}</Heading>
-              <Callout tone="warn" text={t('buying.oldHint')} />
-            </>
-          )}
-          <PurchaseCard key={line.id} line={line} farms={farms}>
-            <AskedBy line={line} farms={farms} />
-          </PurchaseCard>
-        </>
-      )}
+      renderItem={renderLine}
       empty={<Blank icon="cart-outline" title={t('buying.empty')} text={t('buying.emptyHint')} />}
     />
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 import { useSession } from '@/auth/store';
 import { accessOf } from '@/core/access';
 
@@ -8,9 +9,9 @@ import { accessOf } from '@/core/access';
  */
 export function useGate(): () => boolean {
   const { account, logbook } = useSession();
-  return () => {
+  return useCallback(() => {
     const allowed = accessOf(account, logbook.now()).kind !== 'readOnly';
     if (!allowed) router.navigate('/plans');
     return allowed;
-  };
+  }, [account, logbook]);
 }

@@ -31,7 +31,11 @@ jest.mock('expo-sqlite', () => {
   return {
     async openDatabaseAsync(name: string) {
       const { all, exec, close } = globalThis.outside.sqliteConnection(`${mockPhone.disk}/${name}`);
-      return { getAllAsync: all, execAsync: exec, closeAsync: close };
+      const prepareAsync = async (sql: string) => ({
+        executeAsync: async (params: []) => ({ getAllAsync: () => all(sql, params) }),
+        async finalizeAsync() {},
+      });
+      return { prepareAsync, execAsync: exec, closeAsync: close };
     },
     deleteDatabaseAsync: (name: string) => rm(`${mockPhone.disk}/${name}`),
   };

@@ -11,8 +11,11 @@ import { firstOfMonth } from '@/core/days';
 import { useContact } from '@/features/contact/queries';
 import { VisitCard } from '@/features/history/components/VisitCard';
 import { useNextVisit, useVisitHistory } from '@/features/history/queries';
+import type { PastVisit } from '@/features/history/reads';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
+
+const renderVisit = (visit: PastVisit): ReactElement => <VisitCard visit={visit} />;
 
 export default function Visits(): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +50,7 @@ export default function Visits(): ReactElement {
         id: firstOfMonth(scheduledFor),
         title: format.day(scheduledFor, 'month'),
       })}
-      renderItem={(visit) => <VisitCard visit={visit} />}
+      renderItem={renderVisit}
       empty={
         search.trim() ? (
           <Blank
