@@ -12,7 +12,7 @@ export type MapProps = { pins: readonly Pin[]; height: number };
 const TEARDROP = 'M0 0C-3-6-11-10-11-17a11 11 0 0 1 22 0C11-10 3-6 0 0Z';
 
 const LETTERING = {
-  fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+  fontFamily: Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' }),
   fontSize: LABEL_SIZE,
   fontWeight: '600',
   fill: COLORS.quiet.deep,

@@ -17,22 +17,17 @@ export function StopCard({ stop, today, onDictate }: Props): ReactElement {
   const format = useFormat();
   const { id, farmName, clientName, status, scheduledFor, rescheduledTo } = stop;
   const moved = rescheduledTo && t('route.movedTo', { day: format.day(rescheduledTo, 'weekday') });
-  const detail = moved ?? clientName;
   const isDue = status === 'scheduled' && scheduledFor === today;
   return (
     <View className="justify-center">
       <Card onPress={() => router.push(`/visit/${id}`)}>
-        <View className={`flex-row items-center gap-2 ${isDue ? 'pr-12' : ''}`}>
-          <View className="flex-1">
-            <Text variant="strong">{farmName}</Text>
-            {!!detail && (
-              <Text variant="detail" ink="quiet">
-                {detail}
-              </Text>
-            )}
-          </View>
-          <View>
+        <View className={`gap-1 ${isDue ? 'pr-12' : ''}`}>
+          <Text variant="strong">{farmName}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <VisitStatusPill status={status} />
+            <Text variant="detail" ink="quiet">
+              {moved ?? clientName}
+            </Text>
           </View>
         </View>
       </Card>

@@ -15,5 +15,5 @@ export function WeekMap({ stops }: { stops: readonly RouteStop[] }): ReactElemen
       pins.set(id, { id, title, lat, lng, tone: VISIT_LOOKS[status].tone });
     }
   }
-  return <PinMap height={160} pins={[...pins.values()]} />;
+  return <PinMap height={184} pins={[...pins.values()]} />;
 }
