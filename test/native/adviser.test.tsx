@@ -7,6 +7,12 @@ import { findPosition } from '@/device/position';
 import { planVisit } from '@/features/visits/actions';
 import { fill, launchApp, tap, world } from './support/app';
 
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { ...actual.default.expoConfig };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
 jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(),
@@ -21,10 +27,7 @@ const allowLocation = (granted: boolean) =>
 test.each([true, false])(
   'the route’s map, in a build whose hasMapsKey is %s',
   async (hasMapsKey) => {
-    Object.defineProperty(Constants, 'expoConfig', {
-      configurable: true,
-      value: { ...Constants.expoConfig, extra: { hasMapsKey } },
-    });
+    Constants.expoConfig!.extra = { hasMapsKey };
     const { adviser, farm } = await world.pair();
     await adviser.act(async (action) => {
       await action.update('farm', farm.id, { lat: 4.8, lng: -75.7 });

@@ -1,7 +1,7 @@
 import type { Day } from '@/core/days';
 import { extendDraft } from '@/core/dictation/draft';
 import { deriveId } from '@/core/ids';
-import type { Draft } from '@/core/records/draft';
+import { draft as storedDraft, type Draft } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import { sameValue } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
@@ -20,7 +20,9 @@ export const successorId = (visitId: string): string => deriveId(visitId, 'resch
 function editedDraft({ draft, ...visit }: Visit): Draft | null {
   if (!draft) return null;
   const transcript = visit.transcript.slice(0, draft.sortedLength);
-  return sameValue(draft, extendDraft(null, { ...visit, transcript })) ? null : draft;
+  // The schema puts its keys in the stored order, on which the comparison depends.
+  const sorted = storedDraft.safeParse(extendDraft(null, { ...visit, transcript })).data;
+  return sameValue(draft, sorted) ? null : draft;
 }
 
 /**
