@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Heading } from '@/components/Heading';
 import { Menu, MenuItem } from '@/components/Menu';
 import { Screen } from '@/components/Screen';
+import { PlanRow } from '@/features/plans/components/PlanRow';
 
 export default function More(): ReactElement {
   const { t } = useTranslation();
@@ -28,16 +29,10 @@ export default function More(): ReactElement {
       </Menu>
       <Heading>{t('clients.account')}</Heading>
       <Menu>
-        <MenuItem
-          icon="star"
-          tone="warn"
-          title={t('clients.plans')}
-          detail={t('clients.plansDetail')}
-          onPress={() => router.push('/plans')}
-        />
+        <PlanRow />
         <MenuItem
           icon="settings"
-          title={t('clients.settings')}
+          title={t('settings.title')}
           detail={t('clients.settingsDetail')}
           onPress={() => router.push('/settings')}
         />

@@ -27,9 +27,6 @@ export const clients = {
     'From here you reach your code for owners, the weekly report, the plans and the settings.',
   work: 'Your work',
   account: 'Your account',
-  plans: 'Plans',
-  settings: 'Settings',
   reportDetail: 'PDF or Word, ready to share',
-  plansDetail: 'Trial, premium and gift codes',
   settingsDetail: 'Profile, language and sync',
 };

@@ -30,9 +30,6 @@ export const clients: typeof en = {
     'Desde aquí llega a su código para propietarios, al informe semanal, a los planes y a los ajustes.',
   work: 'Su trabajo',
   account: 'Su cuenta',
-  plans: 'Planes',
-  settings: 'Ajustes',
   reportDetail: 'PDF o Word, listo para compartir',
-  plansDetail: 'Prueba, premium y códigos de regalo',
   settingsDetail: 'Perfil, idioma y sincronización',
 };
