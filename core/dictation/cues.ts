@@ -16,7 +16,9 @@ import {
   token,
   type Part,
 } from './grammar';
+import type { Term } from './lexicon';
 import { person, subjectAndModal } from './prose';
+import { hasTerm } from './shortcuts';
 import { is, isApart, type Token } from './tokens';
 
 /** Where a section opens. Its cue and lead-in run from `start` to `body`. */
@@ -34,7 +36,19 @@ const nounLeadIn = sequence([
   maybe(oneOf('my', 'determiner')),
   several('cueAdjective', 0, 2),
 ]);
-const announcement = sequence([maybe('cueFor'), 'cueIs']);
+const connective = oneOf('joiner', 'filler');
+const announcement = close(sequence([maybe('cueFor'), 'cueIs']));
+const headingEnd = sequence([close('cueFor'), followedBy(token(isApart))]);
+const pastEnding = close('afterOrdinary');
+const ordinaryEnding = oneOf(pastEnding, close('cueIs'));
+const beforeOrdinary = oneOf(
+  'pronoun',
+  'determiner',
+  'negation',
+  'preposition',
+  'beforeOrdinaryVerb',
+);
+const beforeProduct = oneOf('preposition', 'determiner', 'qualifier', amount);
 
 const addressee = oneOf('addressee', person);
 const advised = sequence([
@@ -57,7 +71,7 @@ const dropLast = (tokens: Token[], count: number): Token[] =>
 /** Whether nothing but joining words comes before a lead-in of this length in its clause. */
 function opensClause({ tokens, at, before }: Spot, leadIn: number): boolean {
   const rest = dropLast(before, leadIn);
-  return !rest.length || isApart(tokens[at - leadIn]) || endsWith(oneOf('joiner', 'filler'), rest);
+  return !rest.length || isApart(tokens[at - leadIn]) || endsWith(connective, rest);
 }
 
 /** Whether the part comes right before a lead-in of this length, with no punctuation between. */
@@ -76,9 +90,9 @@ const advice = (start: number): Cue => ({ section: 'recommendations', start, bod
 function verbCue(spot: Spot): Cue | null {
   const { tokens, at, before } = spot;
   const match = read('cueVerb', tokens, at);
-  if (!match || close(oneOf('afterOrdinary', 'cueIs'))(tokens, match.end)) return null;
+  if (!match || ordinaryEnding(tokens, match.end)) return null;
   const leadIn = endingLength(verbLeadIn, before);
-  if (isAfter('beforeOrdinaryVerb', spot, leadIn)) return null;
+  if ([0, leadIn].some((length) => isAfter('beforeOrdinaryVerb', spot, length))) return null;
 
   const negated = isApart(tokens[at]) ? 0 : endingLength(negatedLeadIn, before);
   if (negated > leadIn) {
@@ -103,15 +117,14 @@ function nounCue(spot: Spot): Cue | null {
   if (!match) return null;
   const leadIn = isApart(tokens[at]) ? 0 : endingLength(nounLeadIn, before);
   const lead = tokens.slice(at - leadIn, at);
-  const announced = close(announcement)(tokens, match.end);
-  const end =
-    announced?.end ??
-    sequence([close('cueFor'), followedBy(token(isApart))])(tokens, match.end)?.end ??
-    match.end;
+  const announced = announcement(tokens, match.end);
+  const end = announced?.end ?? headingEnd(tokens, match.end)?.end ?? match.end;
   const cue = open(match.value, spot, leadIn, end);
   if (tokens[end]?.spacing.includes(':')) return cue;
 
-  if (close('afterOrdinary')(tokens, match.end)) return null;
+  if (pastEnding(tokens, match.end)) return null;
+  // Unlike the other nouns, a bare "reminder" is hardly ever talked about.
+  if (match.value === 'reminders' && !leadIn) return cue;
   if (isAfter('beforeOrdinaryNoun', spot, leadIn) || endsWith('beforeOrdinaryNoun', lead))
     return null;
   const isMentioned = is(lead[0], 'determiner') && !announced && !opensClause(spot, leadIn);
@@ -122,12 +135,7 @@ function looseCue(spot: Spot): Cue | null {
   const { tokens, at, before, current } = spot;
   const match = read('looseCue', tokens, at);
   if (match) {
-    const isCounted =
-      amount(tokens, match.end) &&
-      !endsWith(
-        oneOf('pronoun', 'determiner', 'negation', 'preposition', 'beforeOrdinaryVerb'),
-        before,
-      );
+    const isCounted = amount(tokens, match.end) && !endsWith(beforeOrdinary, before);
     return opensClause(spot, 0) || isCounted ? open(match.value, spot, 0, match.end) : null;
   }
   const buying = read('buying', tokens, at);
@@ -185,9 +193,7 @@ function instructionCue(spot: Spot): Cue | null {
       ? advice(at - leadIn)
       : null;
   // "To spray the beans" and "2 bags of mix" are still about the product.
-  const isBound =
-    endsWith(oneOf('preposition', 'determiner', 'qualifier', amount), before) &&
-    !is(before.at(-1), 'unit');
+  const isBound = endsWith(beforeProduct, before) && !is(before.at(-1), 'unit');
   return !isBound && plainInstruction(tokens, at) ? advice(at) : null;
 }
 
@@ -214,20 +220,17 @@ function opensTitle({ tokens, current }: Spot, cue: Cue): boolean {
   return (!isApart(first) && endsWith(anotherDate, said)) || is(first, 'cueLink');
 }
 
-const CUE_TERMS = new Set([
-  'cueVerb',
-  'cueNoun',
-  'looseCue',
-  'buying',
-  'misheardBuy',
-  'verb',
-  'verbOrNoun',
-]);
+const CUE_TERMS = new Set<Term>(['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy']);
+const PURCHASE_ENDERS = new Set<Term>([...CUE_TERMS, 'verb', 'verbOrNoun']);
 
 /** The cue whose own word is at `at`, if that word is a cue here. */
 export function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
   const word = tokens[at];
-  if (!word?.senses.some(({ term }) => CUE_TERMS.has(term)) || word.gap === 'glued') return null;
+  if (
+    word?.gap === 'glued' ||
+    !hasTerm(word, current.section === 'purchases' ? PURCHASE_ENDERS : CUE_TERMS)
+  )
+    return null;
   const recent = tokens.slice(Math.max(current.body, at - LOOK_BACK), at + 1);
   const before = recent.slice(
     Math.max(

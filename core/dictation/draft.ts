@@ -3,12 +3,23 @@ import { LIMITS } from '@/core/limits';
 import type { Draft, Section } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import { defaultDueDate } from './dates/reminders';
-import type { RowContent, Setting } from './rows';
+import type { RowContent, Setting, Span } from './rows';
 import { findPassages } from './sections';
 import { READERS, sortRows } from './sort';
 import { tokenize } from './tokens';
 
 type DictatedVisit = Pick<Visit, 'id' | 'transcript' | 'scheduledFor' | 'language'>;
+
+/**
+ * A row's place is counted in repeats of its own words, not in characters, so it keeps its id when
+ * another phone's dictation lands before it.
+ */
+function rowId({ id, transcript }: DictatedVisit, { start, end }: Span): string {
+  const words = transcript.slice(start, end);
+  const place = transcript.slice(0, end).split(words).length;
+  // The hash takes only well-formed text, which JSON makes even of half an emoji.
+  return deriveId(id, `${place}:${JSON.stringify(words)}`);
+}
 
 /** Adds rows for what was dictated since the draft was made. Earlier rows stay as they are. */
 export function extendDraft(draft: Draft | null, visit: DictatedVisit): Draft {
@@ -21,9 +32,7 @@ export function extendDraft(draft: Draft | null, visit: DictatedVisit): Draft {
   const dictation = { transcript, visitDate: visit.scheduledFor, language: visit.language };
   const added = sortRows(dictation, room).map((row) => {
     const source = { start: row.source.start + sortedLength, end: row.source.end + sortedLength };
-    // The id's hash takes only well-formed text, which JSON makes of a broken emoji.
-    const words = JSON.stringify(visit.transcript.slice(source.start, source.end));
-    return { ...row, source, id: deriveId(visit.id, `${source.start}:${words}`) };
+    return { ...row, source, id: rowId(visit, source) };
   });
   return { rows: [...rows, ...added], sortedLength: visit.transcript.length };
 }

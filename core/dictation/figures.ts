@@ -3,6 +3,7 @@ import type { Vocabulary } from './vocabulary/terms';
 
 // What a run of digits and marks can mean. "10-30-10" means none of these, and so stays a name.
 
+const LONGEST_FIGURE = 30;
 const DECIMAL = /^\d*[.,]?\d+$/;
 const ONE_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPS = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
@@ -47,6 +48,7 @@ function readDate(figure: string, { monthFirst }: Vocabulary): Meanings['digitDa
 }
 
 export function sensesOfFigure(figure: string, vocabulary: Vocabulary): Sense[] {
+  if (figure.length > LONGEST_FIGURE) return [];
   const digits = readDecimal(figure, vocabulary);
   if (digits !== null) return [{ term: 'digits', value: digits, length: 1 }];
   const readings: [Term, unknown][] = [

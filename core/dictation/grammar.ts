@@ -1,4 +1,12 @@
 import type { Meanings, Term } from './lexicon';
+import {
+  chooser,
+  opening,
+  openingOf,
+  openingOfAny,
+  openingOfSequence,
+  withShortcuts,
+} from './shortcuts';
 import { isApart, type Token } from './tokens';
 
 // The few ways in which rules are put together. No rule calls itself and every repetition has a
@@ -15,7 +23,11 @@ export type Part = Term | Rule<unknown>;
 type ValueOf<P> = P extends Rule<infer Value> ? Value : P extends Term ? Meanings[P] : never;
 type ValuesOf<Parts> = { [Index in keyof Parts]: ValueOf<Parts[Index]> };
 
-const NOTHING: Token[] = [];
+const NO_TOKENS: Token[] = [];
+const nothing = opening({ terms: [], isOptional: true }, (_, at) => ({
+  value: undefined,
+  end: at,
+}));
 
 export function read<P extends Part>(
   part: P,
@@ -36,39 +48,47 @@ export function sequence<const Parts extends Part[], Value = true>(
   parts: Parts,
   build?: (values: ValuesOf<Parts>) => Value | null,
 ): Rule<Value> {
-  return (tokens, start) => {
+  return withShortcuts(openingOfSequence(parts), (tokens, start) => {
     let values: unknown[] | undefined;
     let end = start;
     for (const part of parts) {
-      const match = read(part, end > start && tokens[end]?.gap === 'stop' ? NOTHING : tokens, end);
+      const match = read(
+        part,
+        end > start && tokens[end]?.gap === 'stop' ? NO_TOKENS : tokens,
+        end,
+      );
       if (!match) return null;
       (values ??= []).push(match.value);
       end = match.end;
     }
     const value = build ? build(values as ValuesOf<Parts>) : (true as Value);
     return value === null ? null : { value, end };
-  };
+  });
 }
 
 /** The part that reads furthest. Of equals, the first. */
 export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf<Parts[number]>> {
-  return (tokens, at) => {
+  const partsOpenedBy = chooser(parts);
+  return withShortcuts(openingOfAny(parts), (tokens, at) => {
     let best: Match<ValueOf<Parts[number]>> | null = null;
-    for (const part of parts) {
+    for (const part of partsOpenedBy(tokens[at])) {
       const match = read<Parts[number]>(part, tokens, at);
       if (match && (!best || match.end > best.end)) best = match;
     }
     return best;
-  };
+  });
 }
 
 export function maybe<P extends Part>(part: P): Rule<ValueOf<P> | undefined> {
-  return (tokens, at) => read(part, tokens, at) ?? { value: undefined, end: at };
+  return opening(
+    openingOfAny([part, nothing]),
+    (tokens, at) => read(part, tokens, at) ?? nothing(tokens, at),
+  );
 }
 
 /** The part from `least` to `most` times. */
 export function several<P extends Part>(part: P, least: number, most: number): Rule<ValueOf<P>[]> {
-  return (tokens, start) => {
+  return opening(openingOfAny(least ? [part] : [part, nothing]), (tokens, start) => {
     const value: ValueOf<P>[] = [];
     let end = start;
     while (value.length < most && (end === start || tokens[end]?.gap !== 'stop')) {
@@ -78,7 +98,7 @@ export function several<P extends Part>(part: P, least: number, most: number): R
       end = match.end;
     }
     return value.length < least ? null : { value, end };
-  };
+  });
 }
 
 /** The part, when its value passes the test. */
@@ -86,26 +106,34 @@ export function where<P extends Part>(
   part: P,
   test: (value: ValueOf<P>) => boolean,
 ): Rule<ValueOf<P>> {
-  return (tokens, at) => {
+  return opening(openingOf(part), (tokens, at) => {
     const match = read(part, tokens, at);
     return match && test(match.value) ? match : null;
-  };
+  });
 }
 
 /** The part, with no punctuation before it. */
 export function close<P extends Part>(part: P): Rule<ValueOf<P>> {
-  return (tokens, at) => (isApart(tokens[at]) ? null : read(part, tokens, at));
+  return opening(openingOf(part), (tokens, at) =>
+    isApart(tokens[at]) ? null : read(part, tokens, at),
+  );
 }
 
 /** The part, written on to the token before it. */
 export function glued<P extends Part>(part: P): Rule<ValueOf<P>> {
-  return (tokens, at) => (tokens[at]?.gap === 'glued' ? read(part, tokens, at) : null);
+  return opening(openingOf(part), (tokens, at) =>
+    tokens[at]?.gap === 'glued' ? read(part, tokens, at) : null,
+  );
 }
 
 /** Reads nothing, but only where one of the parts comes next. */
 export function followedBy(...parts: Part[]): Rule<true> {
-  return (tokens, at) =>
-    parts.some((part) => read(part, tokens, at)) ? { value: true, end: at } : null;
+  const wanted = oneOf(...parts);
+  const known = openingOf(wanted);
+  return opening(
+    known?.isOptional ? undefined : known,
+    (tokens, at) => wanted(tokens, at) && { value: true, end: at },
+  );
 }
 
 /** Reads nothing, but only where none of the parts comes next in the same clause. */
@@ -116,12 +144,12 @@ export function notFollowedBy(...parts: Part[]): Rule<true> {
 
 /** The part's value, and the tokens that it was read from. */
 export function withWords<P extends Part>(part: P): Rule<{ value: ValueOf<P>; words: Token[] }> {
-  return (tokens, at) => {
+  return opening(openingOf(part), (tokens, at) => {
     const match = read(part, tokens, at);
     return (
       match && { value: { value: match.value, words: tokens.slice(at, match.end) }, end: match.end }
     );
-  };
+  });
 }
 
 /** Any one token that passes the test. */

@@ -2,7 +2,6 @@ import {
   clauseEnd,
   endingLength,
   followedBy,
-  maybe,
   oneOf,
   read,
   sequence,
@@ -18,7 +17,8 @@ export const person = oneOf('person', sequence(['honorific', token()]));
 
 /** "I would", "you need to", "the owner should", "hay que". */
 export const subjectAndModal = oneOf(
-  sequence([maybe('pronoun'), several('modal', 0, 5)]),
+  several('modal', 0, 5),
+  sequence(['pronoun', several('modal', 0, 5)]),
   sequence([person, several('modal', 1, 5)]),
 );
 

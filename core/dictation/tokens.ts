@@ -26,6 +26,7 @@ const FIGURE = String.raw`\d+(?:[.,:/–-]\d+)*|\B\.\d+|[½⅓⅔¼¾]`;
 const SIGNS = '/%&#$@×~°ºª+';
 const WORD = String.raw`[^\s\0\d.,;:!?¿¡…()[\]"“”«»*•–—½⅓⅔¼¾${SIGNS}-]+`;
 const TOKEN = new RegExp(`[(["“«¿]?(?:(${FIGURE})|(${WORD}|[${SIGNS}]))[)\\]"”»?]{0,3}`, 'g');
+const NO_SENSES: Sense[] = [];
 const PLAIN = /^[a-z]+$/;
 
 export const is = (token: Token | undefined, term: Term): boolean =>
@@ -45,10 +46,11 @@ export const spanOf = (tokens: Token[]): Span => ({
   end: tokens.at(-1)?.end ?? 0,
 });
 
-function keyOf(word: string, { accented }: Vocabulary): string {
+function keyOf(word: string, { lookalikes }: Vocabulary): string {
   const lower = word.toLowerCase();
-  if (PLAIN.test(lower) || accented.includes(lower.normalize())) return lower;
-  return fold(lower).replace(/['’‘]/g, '');
+  if (PLAIN.test(lower)) return lower;
+  const marked = lower.normalize().replace(/[’‘]/g, "'");
+  return lookalikes.includes(marked) ? marked : fold(marked).replaceAll("'", '');
 }
 
 function gapOf(between: string, previous: Token | undefined, text: string): Gap {
@@ -67,9 +69,9 @@ function gapOf(between: string, previous: Token | undefined, text: string): Gap 
 function findPhrases(tokens: Token[], lexicon: Lexicon): void {
   tokens.forEach((token, at) => {
     let node = lexicon.next?.get(token.word);
-    const own = token.senses;
+    const own = is(token, 'digits') ? token.senses : undefined;
     while (node) {
-      token.senses = is(token, 'digits') ? [...node.senses, ...own] : node.senses;
+      token.senses = own ? [...node.senses, ...own] : node.senses;
       const next = tokens[++at];
       node = next && next.gap !== 'stop' ? node.next?.get(next.word) : undefined;
     }
@@ -97,7 +99,9 @@ export function tokenize(transcript: string, language: Language): Token[] {
       gap: gapOf(between, tokens.at(-1), text),
       word,
       isPlural: vocabulary.plural.test(word),
-      senses: figure ? sensesOfFigure(figure, vocabulary) : (lexicon.next?.get(word)?.senses ?? []),
+      senses: figure
+        ? sensesOfFigure(figure, vocabulary)
+        : (lexicon.next?.get(word)?.senses ?? NO_SENSES),
     };
     // In capitals it is a name: "EM", "ER".
     const isHesitation =

@@ -74,13 +74,8 @@ export const andFraction = sequence(
   ([, part]) => part,
 );
 
-const remainder = close(
-  oneOf(
-    decimals,
-    'digitFraction',
-    sequence(['and', fraction], ([, part]) => part),
-  ),
-);
+const plusFraction = sequence(['and', fraction], ([, part]) => part);
+const remainder = close(oneOf(decimals, 'digitFraction', plusFraction));
 
 const plain = oneOf(
   sequence([whole, maybe(remainder)], ([count, part = 0]) => count + part),
@@ -97,11 +92,11 @@ const multiplier = sequence(
 /** Any number: "2,5", "two point five", "two and a half", "half a dozen", "docena y media". */
 export const number = oneOf(
   sequence(
-    [plain, maybe(close(sequence([multiplier, maybe(andFraction)], (values) => values)))],
+    [plain, maybe(close(sequence([multiplier, maybe(plusFraction)], (values) => values)))],
     ([count, [size, part = 0] = [1]]) => (count + part) * size,
   ),
   sequence(
-    [maybe('article'), oneOf('dozen', 'million'), maybe(andFraction)],
+    [maybe('article'), oneOf('dozen', 'million'), maybe(plusFraction)],
     ([, size, part = 0]) => (1 + part) * size,
   ),
 );

@@ -66,7 +66,8 @@ function readJoint(tokens: Token[], at: number): Match<Joint> {
 function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Amount> | null {
   const [before, first] = [tokens[at - 1], tokens[at]];
   // "B12", "for 20 cows", "or 2 liters of neem"
-  const isBound = first?.gap === 'glued' || is(before, 'preposition') || is(before, 'or');
+  const governor = is(before, 'determiner') && at > 1 ? tokens[at - 2] : before;
+  const isBound = first?.gap === 'glued' || is(governor, 'preposition') || is(before, 'or');
   if (!opensClause && isBound) return null;
   const match =
     amount(tokens, at) ??
@@ -88,7 +89,7 @@ function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Am
     : null;
 }
 
-const keptWhole = oneOf(numberedName, dose, perDose, sequence(['some', notFollowedBy(number)]));
+const keptWhole = oneOf(numberedName, dose, sequence(['some', notFollowedBy(number)]));
 
 export function readPieces(tokens: Token[]): Piece[] {
   const pieces: Piece[] = [];

@@ -52,7 +52,7 @@ function amountStartsLine(line: Line, { piece, next, closing }: Place): boolean 
     if (qualifier(line.product, 0)) return false;
     return isTight(piece) ? !closing.has(piece) : hasProduct || piece.joint === 'and';
   }
-  if (!trim(line.product, 'of').length && piece.joint !== 'break') return false;
+  if (line.product.every((word) => is(word, 'of')) && piece.joint !== 'break') return false;
   if (hasProduct || piece.joint === 'and' || piece.joint === 'break') return true;
   // "3 buckets" is a line, while "500 ml" is the size of the product before it.
   return !!piece.amount?.unit?.isPack && !line.productFirst;
@@ -126,18 +126,27 @@ function applyPer(amount: Amount, product: Token[]): { amount?: Amount; product:
         amount: { ...amount, area: rate.value },
         product: [...product.slice(0, at), ...product.slice(rate.end)],
       };
-    if (amount.unit && read(perDose, product, at)) return { product };
+    if (amount.unit && !is(product[at - 1], 'preposition') && read(perDose, product, at))
+      return { product };
   }
   return { amount, product };
 }
 
 function toRow(line: Line): SortedRow<'purchases'> {
-  const row = { section: 'purchases', source: spanOf(line.words) } as const;
+  const section = 'purchases';
+  const source = spanOf(line.words);
   const { amount, product = [] } = line.counted
     ? applyPer(line.counted.amount, trim(line.product, 'of'))
     : {};
   if (!amount)
-    return { ...row, quantity: 1, unit: 'unit', product: textOf(line.words), doubts: ['noAmount'] };
+    return {
+      section,
+      source,
+      quantity: 1,
+      unit: 'unit',
+      product: textOf(line.words),
+      doubts: ['noAmount'],
+    };
 
   const { unit, packSize = [], area } = amount;
   const packIsProduct =
@@ -147,7 +156,8 @@ function toRow(line: Line): SortedRow<'purchases'> {
   const name = unit && !packIsProduct ? unit.name : 'unit';
   const doubts: Doubt[] = amount.isRange ? ['amountRange'] : [];
   return {
-    ...row,
+    section,
+    source,
     quantity: Number(amount.quantity.toFixed(6)),
     unit: area ? `${name}/${area}` : name,
     product: textOf([...packSize, ...(packIsProduct ? unit.words : []), ...product]),

@@ -63,6 +63,7 @@ const dayOfWeek: Rule<SpokenDate> = oneOf(
   sequence([theWeekday, maybe(oneOf('of', 'inMonth')), weeksAhead], ([day, , count]) =>
     weekdayIn(count, day),
   ),
+  sequence([theWeekday, weeksAhead], ([day, count]) => weekdayIn(count, day)),
   sequence([weeksAhead, maybe('on'), theWeekday], ([count, , day]) => weekdayIn(count, day)),
   // "Two Fridays from now"
   sequence(

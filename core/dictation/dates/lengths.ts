@@ -1,5 +1,6 @@
 import { andFraction, extent } from '../amounts/numbers';
 import { maybe, oneOf, sequence, several, where, type Rule } from '../grammar';
+import { correction } from '../prose';
 import type { Length } from '../vocabulary/terms';
 
 export type SpokenLength = Length & { isGuess?: boolean };
@@ -53,6 +54,12 @@ export const length = where(
     counted,
     sequence([counted, several(smallerPart, 1, 2)], ([large, rest]) =>
       rest.every((small) => inDays(small) < inDays(large)) ? rest.reduce(add, large) : null,
+    ),
+    // "10 no sorry 12 days", "10 days I mean 12"
+    sequence([oneOf(counted, extent), correction, maybe('in'), counted], ([, , , meant]) => meant),
+    sequence(
+      [extent, 'period', 'correction', maybe('in'), extent],
+      ([, period, , , { low }]): SpokenLength => times(low, period),
     ),
     sequence([counted, farEnd], ([near]): SpokenLength => ({ ...near, isGuess: true })),
   ),

@@ -12,6 +12,7 @@ import {
   where,
   type Rule,
 } from '../grammar';
+import { correction } from '../prose';
 import {
   anyMonth,
   edgeOfMonth,
@@ -97,8 +98,16 @@ const month = oneOf(monthByName, monthFromNow);
 
 const isDayNumber = (value: number): boolean =>
   Number.isInteger(value) && value >= 1 && value <= 31;
-const ordinalDay = where(ordinal, isDayNumber);
-const cardinalDay = where(smallNumber, isDayNumber);
+
+/** A day's number as the speaker left it: "3rd no sorry the 4th". */
+function dayBy(number: Rule<number>): Rule<number> {
+  const restated = sequence([correction, maybe('the'), number], ([, , meant]) => meant);
+  const day = sequence([number, maybe(restated)], ([said, meant]) => meant ?? said);
+  return where(day, isDayNumber);
+}
+
+const ordinalDay = dayBy(ordinal);
+const cardinalDay = dayBy(smallNumber);
 const dayNumber = oneOf(ordinalDay, cardinalDay);
 
 /** "The 3rd", "el día 3", and the earlier end of "3 to 5". */
@@ -194,6 +203,8 @@ const dayAndMonth: Rule<SpokenDate> = oneOf(
   ),
 );
 
+const monthEnd = sequence([maybe('the'), MONTH, where('edge', (value) => value === 'end')]);
+
 const endOfDate = followedBy(clauseEnd, 'joiner', 'verb', 'cueLink', 'pronoun', 'correction');
 const standsAlone = sequence([notAnAmount, notFollowedBy('counted', 'month')]);
 
@@ -236,6 +247,7 @@ export const monthDay: Rule<SpokenDate> = oneOf(
   sequence([maybe(oneOf('the', 'this', 'next', 'coming')), weekdayAndDay], ([, { weekday, day }]) =>
     dateIn(anyMonth, { dayOf: onWeekday(weekday, numbered(day)) }),
   ),
+  sequence([monthEnd], () => ({ find: lastOfMonth })),
   sequence([dayAlone], ([day]) => dateIn(anyMonth, { dayOf: numbered(day) })),
   sequence(
     [followedBy('between', 'from'), where(numberedDay, ({ isGuess }) => !!isGuess), endOfDate],

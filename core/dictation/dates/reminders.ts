@@ -2,7 +2,7 @@ import type { Day } from '@/core/days';
 import type { Doubt } from '@/core/records/draft';
 import { advance } from '@/core/recurrence';
 import { endingLength, followedBy, maybe, oneOf, sequence, several } from '../grammar';
-import { correction, trim } from '../prose';
+import { correction, splitAt, trim } from '../prose';
 import type { SortedRow } from '../rows';
 import { is, isApart, spanOf, textOf, type Token } from '../tokens';
 import { days } from '../vocabulary/terms';
@@ -57,14 +57,11 @@ function findParting(
   opening: Token | undefined,
   nextHasWords: boolean,
 ): number | null {
-  const isTitled = hasTitle(current.title);
+  const isTitled = hasTitle(current.title.slice(0, LONGEST_SHARED_TITLE));
   const endsApart = isApart(opening) || is(between.at(-1), 'joiner');
+  const [titleStart] = titleOf(between);
   let [best, surest] = [0, 0];
-  const first = isTitled
-    ? 0
-    : between.length - trim(between, 'cueLink').length > 0
-      ? between.indexOf(titleOf(between)[0] as Token) + 1
-      : 1;
+  const first = isTitled ? 0 : between.findIndex((word) => word === titleStart) + 1;
   for (let at = first; at < between.length; at++) {
     const sureness = partingAt(between, at);
     if (sureness > surest) [best, surest] = [at, sureness];
@@ -85,9 +82,10 @@ function completes(
   if (!dated && !repeated) return true;
   if (phrase.isStart && repeated) return true;
   if ((phrase.day && dated) || (phrase.period && repeated)) return false;
+  const isTitled = hasTitle(title.slice(0, LONGEST_SHARED_TITLE));
   const isParted = between.some((_, at) => partingAt(between, at) > 1);
-  if (!hasTitle(between)) return !(nextHasWords && isParted && hasTitle(title));
-  return !isParted && !nextHasWords && !(hasTitle(title) && isVerb(between[0]));
+  if (!hasTitle(between)) return !(nextHasWords && isParted && isTitled);
+  return !isParted && !nextHasWords && !(isTitled && isVerb(between[0]));
 }
 
 function append(reminder: Reminder, words: Token[], isTitle = true): void {
@@ -166,7 +164,7 @@ function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
   };
 }
 
-export function readReminders(tokens: Token[], visitDate: Day): SortedRow[] {
+function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
   const words = titleOf(tokens);
   if (!words.length) return [];
   const reminders = group(words, findPhrases(words, visitDate));
@@ -176,12 +174,28 @@ export function readReminders(tokens: Token[], visitDate: Day): SortedRow[] {
   return reminders.map((reminder, index) => {
     const own = titles[index] ?? [];
     if (own.length) shared = own;
+    // "Every Monday and Thursday" repeats on both days.
+    const { dated, repeated } = reminders[index - 1] ?? {};
+    if (!own.length && dated === repeated) reminder.repeated ??= repeated;
     return toRow(
       reminder,
       own.length || shared.length > LONGEST_SHARED_TITLE ? own : shared,
       visitDate,
     );
   });
+}
+
+/** A sentence that gives a new order after a whole one is a task of its own, dated or not. */
+export function readReminders(tokens: Token[], visitDate: Day): SortedRow[] {
+  let hasOrder = false;
+  const parts = splitAt(tokens, (at) => {
+    hasOrder ||= isVerb(tokens[at - 1]);
+    if (tokens[at]?.gap !== 'stop') return false;
+    const startsAnother = hasOrder && isVerb(titleOf(tokens.slice(at, at + 6))[0]);
+    hasOrder = false;
+    return startsAnother;
+  });
+  return parts.flatMap((part) => readTasks(part, visitDate));
 }
 
 export const defaultDueDate = (visitDate: Day): Day =>

@@ -3,7 +3,7 @@ import { counting, days, months, type Vocabulary } from './terms';
 const IT = '[lo|la|los|las|le|les|se|selo|sela]';
 const ADVISE = '(recomiendo|sugiero|aconsejo|recomendamos|sugerimos|aconsejamos)';
 const PERSON = `(dueñ(o|a)|productor[a]|agricultor[a]|ganadero|cliente|encargad(o|a)|mayordomo|
-  administrador|propietari(o|a)|capataz|finquero|caficultor)`;
+  administrador|propietari(o|a)|capataz|finquero|vaquero|pastor|ordeñador|operario|caficultor)`;
 
 /** A regular verb as an instruction, by its stem: "podar", "podarlo", "pode", "pódelo". */
 const instructions = (stems: string, infinitive: string, command: string): string =>
@@ -41,10 +41,10 @@ export const es: Vocabulary = {
     pronoun: 'yo, usted[es], él, ella, ellos, nosotros, tú',
     person: `(el|la|al|a la) ${PERSON}, (el|al) señor, [a] la señora, [a] los trabajadores`,
     honorific: '[a] (don|doña)',
-    modal: `(hay|habrá|habría|tiene[s|n]|tenemos|tengo|tendrá|tendría|va a tener) que, toca[ría],
+    modal: `(hay|habrá|habría|tiene[s|n]|tenemos|tengo|tendrá|tendría[n]|tendrán|tener) que, toca[r|rá|ría], necesitar,
       debe[s|n|mos|ría|rían|rá] [de], necesita[s|n|mos], necesito, (va|vas|van|vamos|voy) a, puede[s|n],
       (es|será|sería) (necesario|importante|mejor|bueno|conveniente), hace falta, conviene, quiero,
-      se, le, les, te, me, también, [por] favor [de], mejor, (vaya|ir|vuelva|volver|mandar) a,
+      se, le, les, te, me, os, también, [por] favor [de], mejor, (vaya|ir|vuelva|volver|mandar) a,
       no (olvide[s]|olvidar|se olvide de|se le olvide)`,
     negation:
       'no, ya no, nunca, tampoco, ni, no (hay necesidad de|vale la pena), evit(e|ar), dej(e|ar) de',
@@ -332,7 +332,7 @@ export const es: Vocabulary = {
     'recuérdale',
     'recordatorio',
   ],
-  accented: ['compré', 'diagnosticó', 'recordé', 'uña', 'dé'],
+  lookalikes: ['compré', 'diagnosticó', 'recordé', 'uña', 'dé'],
   plural: /([^siuo]|[^fh]o)s$/,
   decimalMark: ',',
   monthFirst: false,

@@ -2,7 +2,8 @@ import type { Section } from '@/core/records/draft';
 
 /**
  * Ways to say one thing, parted by commas. `(a|b)` is a choice and `[a|b]` an optional choice,
- * of words or of letters: `box[es], (a|one) dozen`. Case, accents and apostrophes do not count.
+ * of words or of letters: `box[es], (a|one) dozen`. Case and accents do not count.
+ * Apostrophes are left out, except in `lookalikes`.
  */
 export type Phrases = string;
 
@@ -167,8 +168,8 @@ export type Vocabulary = {
   commonUnits: string[];
   /** The cues to prime a recogniser with, spelled as it should write them. */
   spokenCues: string[];
-  /** Words that would pass for another without their accent. */
-  accented: string[];
+  /** Words that would pass for another without their accent or apostrophe. */
+  lookalikes: string[];
   plural: RegExp;
   decimalMark: '.' | ',';
   /** Whether 3/4 is in March. */
