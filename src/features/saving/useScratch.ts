@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSession } from '@/auth/store';
 import { showFailure } from './failureText';
 
@@ -26,12 +26,12 @@ export function useScratch<Value>(
   // Changes can come faster than renders.
   const latest = useRef<Value>(undefined);
 
-  function show(kept?: Value): void {
+  const show = useCallback((kept?: Value): void => {
     latest.current = kept;
     setLoaded({ kept });
-  }
+  }, []);
 
-  useEffect(() => void scratch.get<Value>(key).then(show, showFailure), [scratch, key]);
+  useEffect(() => void scratch.get<Value>(key).then(show, showFailure), [scratch, key, show]);
 
   function keep(value?: Value): void {
     show(value);
