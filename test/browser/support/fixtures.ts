@@ -2,6 +2,7 @@ import { test as base, type BrowserContextOptions, type Page } from '@playwright
 import { resolve } from 'node:path';
 import type { SignedIn } from '@/core/accounts';
 import { startWorld, type World } from '@/test/support/world';
+import { signedInStorage } from './storage';
 
 export { expect } from '@playwright/test';
 
@@ -29,13 +30,7 @@ export const test = base.extend<Fixtures>({
     const pages: Page[] = [];
     const uncaught: Error[] = [];
     await provide(async (as, { path = '/', prepare, ...options } = {}) => {
-      const localStorage = as
-        ? [
-            { name: 'sessionToken', value: as.token },
-            { name: 'account', value: JSON.stringify(as.user) },
-          ]
-        : [];
-      const storageState = { cookies: [], origins: [{ origin: world.url, localStorage }] };
+      const storageState = as ? signedInStorage(world.url, as) : undefined;
       const page = await browser.newPage({ baseURL: world.url, storageState, ...options });
       pages.push(page);
       page.on('pageerror', (error) => uncaught.push(error));
