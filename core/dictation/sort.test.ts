@@ -143,6 +143,21 @@ test('rows past the limit are kept in the last one', () => {
   expect(rows.at(-1).text.match(/urea|goodbye/g)).toHaveLength(202);
 });
 
+test('a repeat covers each weekday named', () => {
+  expect(sort('remind every monday and thursday check traps').reminders).toEqual([
+    { title: 'check traps', dueDate: '2027-01-11', recurrence: 'weekly' },
+    { title: 'check traps', dueDate: '2027-01-07', recurrence: 'weekly' },
+  ]);
+});
+
+test.each([
+  ['liter/ha', 2, 'es', 'litros por hectárea'],
+  ['box', 2, 'en', 'boxes'],
+  ['bag', 1, 'es', 'bolsa'],
+])('%s after %d reads in %s as %s', (unit, quantity, language, label) => {
+  expect(unitLabel(unit, quantity, language)).toBe(label);
+});
+
 test('more dictation only adds rows', () => {
   const first = extendDraft(null, visit('rust'));
   const { rows } = extendDraft(first, visit('rust\nbuy 3 bags urea'));

@@ -176,7 +176,8 @@ function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
     if (own.length) shared = own;
     // "Every Monday and Thursday" repeats on both days.
     const { dated, repeated } = reminders[index - 1] ?? {};
-    if (!own.length && dated === repeated) reminder.repeated ??= repeated;
+    const sharesTitle = !own.length || !titles[index - 1]?.length;
+    if (sharesTitle && dated === repeated) reminder.repeated ??= repeated;
     return toRow(
       reminder,
       own.length || shared.length > LONGEST_SHARED_TITLE ? own : shared,

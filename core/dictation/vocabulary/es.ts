@@ -110,7 +110,7 @@ export const es: Vocabulary = {
     packSize: '',
     some: 'un poco, un poquito, algo de, algun(os|as), vari(os|as), unos, unas, bastante, más',
     need: 'necesita[s|n|mos], (consiga|conseguir|traer|traiga|pedir|pida), hace[n] falta, junto con',
-    per: 'por [cada], /, x, (para|en|a) cada, cada, a la, al, la',
+    per: 'por, por cada, /, x, (para|en|a) cada, cada, a la, al, la',
     atRate: 'a, a razón de, (en|a) dosis de, a una dosis de',
     doseBasis: `planta, árbol, mata, palma, palo, hoyo, sitio, animal, cabeza, vaca, terner(o|a), novilla,
       cerd(o|a), oveja, cabra, caballo, ave, gallina, colmena, bomba[da], tanque, mochila, metro cuadrado`,
