@@ -1,6 +1,7 @@
 // The simulation is worth something only if it can fail. Each case swaps one rule for a mistake.
 
-const MAX_SEEDS = 60;
+const MAX_SEEDS = 200;
+jest.setTimeout(300_000);
 
 const BREAKS = [
   {

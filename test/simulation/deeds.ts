@@ -231,3 +231,17 @@ export async function doSomething(world: World, phone: Phone) {
     return world.log(`phone ${world.phones.indexOf(phone)}: ${name}`);
   }
 }
+
+/** A repeating task and a dictated visit that several phones hold, so that conflicts come early. */
+export async function shareFirstWork(world: World) {
+  const [phone] = world.phones;
+  await phone.sync();
+  const [{ id: farmId }] = await phone.all('farm');
+  await world.act(phone, async (action) => {
+    const dueDate = '2027-01-31';
+    await addTask(action, { farmId, dueDate, title: world.word(), recurrence: 'monthly' });
+    const visit = await planVisit(action, { farmId, scheduledFor: day(world) });
+    await dictate(action, visit.id, world, phone);
+  });
+  for (const each of world.phones) await each.sync();
+}
