@@ -80,10 +80,10 @@ async function takeBack(desk: Desk, item: Sent): Promise<void> {
   if (writable.length > 0) desk.revise(held, backdate(held.copy, created));
 
   for (const field of writable) {
-    if (!stamps?.[field] || (copy as Fields)[field] === undefined) continue;
     const standing = await current();
-    const isNewer = stampFor(field) > (standing.copy.stamps?.[field] ?? '');
-    if (isNewer || field === 'deletedAt') {
+    const isNewer = stamps?.[field] && stampFor(field) > (standing.copy.stamps?.[field] ?? '');
+    // A dropped next instance was made as deleted, so its deletion has no stamp.
+    if (field === 'deletedAt' ? copy.deletedAt : isNewer) {
       await edit(desk, standing, pick(copy, [field]), stampFor(field));
     }
   }
