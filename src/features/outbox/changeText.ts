@@ -13,15 +13,27 @@ import type { FailedItem } from '@/sync/queue';
 
 type Change = FailedItem['changes'][number];
 type Written = Partial<
-  Person & Farm & Storehouse & PurchaseItem & Photo & Omit<Task & Visit, 'status'>
+  Person & Farm & Storehouse & PurchaseItem & Photo & Omit<Task, 'status'> & Omit<Visit, 'status'>
 >;
+
+function statusText(
+  { entity, payload: { status, boughtAt } }: Change,
+  t: TFunction,
+): string | undefined {
+  if (boughtAt) return t('buying.bought');
+  if (!status) return undefined;
+  return entity === 'task'
+    ? t(`tasks.status.${status as Task['status']}`)
+    : t(`route.status.${status as Visit['status']}`);
+}
 
 /** A queued change as its author would recognise it: which record, then what was written. */
 export function changeText(
-  { entity, isCreate, payload, record }: Change,
+  change: Change,
   t: TFunction,
   format: Format,
 ): { heading: string; lines: string[] } {
+  const { entity, isCreate, payload, record } = change;
   const whole: Written = { ...record, ...payload };
   const written: Written = payload;
   const kind = isCreate ? 'created' : written.deletedAt ? 'deleted' : 'changed';
@@ -30,6 +42,7 @@ export function changeText(
     whole.name ?? whole.title ?? whole.product,
     whole.quantity && `${format.number(whole.quantity)} ${whole.unit}`,
     day && format.day(day, 'full'),
+    statusText(change, t),
     written.hectares && `${format.number(written.hectares)} ha`,
     ...[written.phone, written.crop, written.contactName, written.contactPhone],
     ...[written.reason, written.note, written.notes],

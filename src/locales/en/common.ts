@@ -4,7 +4,6 @@ export const common = {
   close: 'Close',
   clear: 'Clear',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
   notNow: 'Not now',

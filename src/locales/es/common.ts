@@ -6,7 +6,6 @@ export const common: typeof en = {
   close: 'Cerrar',
   clear: 'Borrar',
   save: 'Guardar',
-  edit: 'Editar',
   delete: 'Eliminar',
   undo: 'Deshacer',
   notNow: 'Ahora no',

@@ -2,18 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { showToast } from '@/components/Toast';
-import { failureText } from '@/features/saving/failureText';
+import { showFailure } from '@/features/saving/failureText';
 import { regenerateCode } from '../calls';
 
 export function RegenerateButton({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
-  const regenerate = (): Promise<void> =>
-    regenerateCode()
-      .catch((error) => showToast({ text: failureText(error), failure: true }))
-      .then(close);
+  const regenerate = (): Promise<void> => regenerateCode().catch(showFailure).then(close);
   return (
     <>
       <Button

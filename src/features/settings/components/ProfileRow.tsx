@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/auth/store';
 import { MenuItem } from '@/components/Menu';
+import { phoneText } from '@/features/contact/links';
 import { useProfile } from '../queries';
 
 export function ProfileRow(): ReactElement {
@@ -14,7 +15,7 @@ export function ProfileRow(): ReactElement {
       icon="person"
       tone="brand"
       title={name}
-      detail={phone || t('settings.noPhone')}
+      detail={phone ? phoneText(phone) : t('settings.noPhone')}
       onPress={() => router.navigate('/profile')}
     />
   );

@@ -1,0 +1,90 @@
+import { readFileSync } from 'node:fs';
+import { DAY_MS } from '@/core/days';
+import { PASSWORD } from '@/test/support/server';
+import { expect, fill, setSignal, shown, tap, test } from './support/fixtures';
+import { signIn } from './support/signIn';
+
+test('sign-in and sign-up say what is wrong, and keep what was typed', async ({ world, open }) => {
+  const { user } = await world.person('owner');
+  const page = await open();
+  await signIn(page, user.email, 'not the one');
+  await expect(shown(page, 'Wrong email or password')).toBeVisible();
+
+  await tap(page, 'Create account');
+  await fill(page, 'Password', 'short');
+  await tap(page, 'Create account');
+  for (const error of ['Name is missing', 'Role is missing', /^Password is too short/]) {
+    await expect(shown(page, error)).toBeVisible();
+  }
+  await fill(page, 'Name', 'Tom Hale');
+  await fill(page, 'Email', user.email);
+  await fill(page, 'Password', PASSWORD);
+  await tap(page, 'Farm owner', 'radio');
+  await setSignal(page, false);
+  await tap(page, 'Create account');
+  await expect(shown(page, /^This needs a connection/)).toBeVisible();
+  await setSignal(page, true);
+  await tap(page, 'Create account');
+  await expect(shown(page, 'This email already has an account')).toBeVisible();
+});
+
+test('after the trial the profile still saves offline, and a plan ends read-only', async ({
+  world,
+  open,
+}) => {
+  const { adviser, owner } = await world.pair();
+  world.server.clock.advance(8 * DAY_MS);
+  const page = await open(owner, { path: '/settings' });
+  await expect(shown(page, 'Your free trial has ended')).toBeVisible();
+
+  await setSignal(page, false);
+  await tap(page, /^Tom Hale/);
+  await fill(page, 'Name', 'Thomas Hale');
+  await fill(page, 'Phone', '(202) 555-0199');
+  await tap(page, 'Save');
+  await expect(shown(page, 'Thomas Hale')).toBeVisible();
+  await expect(shown(page, '1 change pending')).toBeVisible();
+  await setSignal(page, true);
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
+  const seen = await (await adviser.db()).selectFrom('user').select(['name', 'phone']).execute();
+  expect(seen).toContainEqual({ name: 'Thomas Hale', phone: '+12025550199' });
+
+  await tap(page, /^Plans/);
+  await tap(page, 'Restore');
+  await expect(shown(page, 'This account has no plan to restore')).toBeVisible();
+  await tap(page, /^Yearly/);
+  await expect(page.getByRole('button', { name: /^Plans\s*Active until/ })).toBeVisible();
+
+  await tap(page, /^Language/);
+  await tap(page, 'Español', 'radio');
+  await expect(shown(page, 'Ajustes')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+  await expect(page).toHaveTitle('Bitácora de Finca');
+});
+
+test('an account changes its password, downloads its data and is deleted', async ({
+  world,
+  open,
+}) => {
+  const { owner } = await world.pair();
+  const page = await open(owner, { path: '/settings' });
+  await tap(page, 'Change password');
+  await fill(page, 'Current password', PASSWORD);
+  await fill(page, 'New password', 'another horse');
+  await tap(page, 'Change password');
+  await expect(shown(page, 'Password changed')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await tap(page, 'Download my data');
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain('Hill Farm');
+
+  await tap(page, 'Delete my account');
+  await fill(page, 'Password', PASSWORD);
+  await tap(page, 'Delete my account');
+  await expect(shown(page, 'Wrong password')).toBeVisible();
+  await fill(page, 'Password', 'another horse');
+  await tap(page, 'Delete my account');
+  await expect(shown(page, 'Your account was deleted')).toBeVisible();
+  await signIn(page, owner.user.email, 'another horse');
+  await expect(shown(page, 'Wrong email or password')).toBeVisible();
+});
