@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useScale, type Tone } from '@/theme/scale';
 import { SHADOW } from '@/theme/tokens';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -39,32 +39,39 @@ export function MenuItem({
 }: ItemProps): ReactElement {
   const scale = useScale();
   const { press } = usePress(onPress);
+  const { fontScale } = useWindowDimensions();
   const isSwitch = checked !== undefined;
   return (
     <Pressable
       role={isSwitch ? 'switch' : 'button'}
       aria-checked={checked}
       onPress={press}
-      className={`flex-row items-center gap-3 p-3 active:bg-quiet-tint ${scale.target}`}
+      className={`flex-row flex-wrap items-center gap-3 p-3 active:bg-quiet-tint ${scale.target}`}
     >
       <IconTile name={icon} tone={tone} />
-      <View className="flex-1">
-        <Text variant={scale.large ? 'tag' : 'strong'}>{title}</Text>
-        {!!detail && (
-          <Text variant="detail" ink="quiet">
-            {detail}
-          </Text>
+      {/* Enlarged text moves under the tile. A rem grows with it only in a browser. */}
+      <View
+        className="shrink grow basis-[10rem] flex-row items-center gap-3"
+        style={fontScale > 1 && { flexBasis: 160 * fontScale }}
+      >
+        <View className="flex-1">
+          <Text variant={scale.large ? 'tag' : 'strong'}>{title}</Text>
+          {!!detail && (
+            <Text variant="detail" ink="quiet">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {isSwitch ? (
+          <Icon
+            name={checked ? 'checkbox' : 'square-outline'}
+            ink={checked ? 'good' : 'quiet'}
+            size={scale.icon + 8}
+          />
+        ) : (
+          <Icon name="chevron-forward" ink="quiet" />
         )}
       </View>
-      {isSwitch ? (
-        <Icon
-          name={checked ? 'checkbox' : 'square-outline'}
-          ink={checked ? 'good' : 'quiet'}
-          size={scale.icon + 8}
-        />
-      ) : (
-        <Icon name="chevron-forward" ink="quiet" />
-      )}
     </Pressable>
   );
 }

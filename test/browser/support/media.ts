@@ -5,8 +5,8 @@ import { picture } from '@/test/support/photos';
 import { tap } from './fixtures';
 
 /** Answers the browser's file dialog, on Add photo. */
-export async function chooseFromGallery(page: Page, file?: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Gallery')]);
+export async function chooseFromGallery(page: Page, file?: Buffer, button = 'Gallery') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
   const buffer = file ?? (await picture(640, 480).jpeg().toBuffer());
   await chooser.setFiles({ name: 'leaf.jpg', mimeType: 'image/jpeg', buffer });
 }

@@ -22,7 +22,8 @@ export default function Visits(): ReactElement {
   const format = useFormat();
   const today = useToday();
   const { id: farmId } = useLocalSearchParams<{ id: string }>();
-  const [search, setSearch] = useState('');
+  const [typed, setSearch] = useState<string>();
+  const search = typed ?? '';
   const visits = useVisitHistory({ farmId }, search);
   const next = useNextVisit(farmId);
   const farmName = useContact(farmId).data?.farmName;
@@ -43,7 +44,9 @@ export default function Visits(): ReactElement {
               text={t('visits.next', { day: format.nearDay(next, today) })}
             />
           )}
-          <SearchField label={t('visits.search')} value={search} onChange={setSearch} />
+          {(typed !== undefined || !!visits.data?.length) && (
+            <SearchField label={t('visits.search')} value={search} onChange={setSearch} />
+          )}
         </>
       }
       groupOf={({ scheduledFor }) => ({

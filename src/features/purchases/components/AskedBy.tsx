@@ -9,6 +9,7 @@ import { amountText } from '../amountText';
 import { totalOf, type Line } from '../shoppingList';
 
 const SHOWN = 4;
+const NO_BREAK = '\u00a0';
 
 /** The visits that asked for a line, and how much each one asked for. */
 export function AskedBy({ line, farms }: { line: Line; farms: readonly Contact[] }): ReactElement {
@@ -26,7 +27,7 @@ export function AskedBy({ line, farms }: { line: Line; farms: readonly Contact[]
         const amount = visits.length > 1 && amountText({ quantity: totalOf(parts), unit }, format);
         return (
           <Text key={visitId} variant="detail" ink="quiet">
-            {`${visit}${farm ? `, ${farm}` : ''}${amount ? `: ${amount}` : ''}`}
+            {`${visit}${farm ? `, ${farm}` : ''}${amount ? `: ${amount.replace(' ', NO_BREAK)}` : ''}`}
           </Text>
         );
       })}
