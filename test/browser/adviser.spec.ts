@@ -222,3 +222,20 @@ for (const [timezoneId, offset] of [
     await expect(shown(page, 'Mon, Mar 1, 2021')).toBeVisible();
   });
 }
+
+test('a list keeps its rows and its place while another screen covers it', async ({
+  world,
+  open,
+}) => {
+  const { adviser } = await world.pair();
+  for (let number = 10; number < 40; number++) await addFarm(adviser, `Farm ${number}`);
+  const page = await open(adviser, { path: '/clients' });
+  const row = page.getByText('Farm 19', { exact: true });
+  await page.getByText('Farm 10', { exact: true }).hover();
+  await page.mouse.wheel(0, 600);
+  await row.click();
+  await expect(page.getByRole('heading', { name: 'Farm 19' })).toBeVisible();
+  expect((await row.first().boundingBox())?.height).toBeGreaterThan(0);
+  await tap(page, 'Back');
+  await expect(row).toBeInViewport();
+});
