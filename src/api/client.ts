@@ -23,12 +23,12 @@ export type Api = {
   syncCalls(signal: AbortSignal): SyncCalls;
 };
 
-type Options = { baseUrl: string; token: () => string | null };
+type Options = { baseUrl: string; token(): string | null | Promise<string | null> };
 
 export function createApi({ baseUrl, token }: Options): Api {
   const http = axios.create({ baseURL: baseUrl, timeout: TIMEOUT_MS });
-  http.interceptors.request.use((request) => {
-    const bearer = token();
+  http.interceptors.request.use(async (request) => {
+    const bearer = await token();
     if (bearer) request.headers.set('Authorization', `Bearer ${bearer}`, false);
     return request;
   });

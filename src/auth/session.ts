@@ -19,21 +19,20 @@ import { dropAccount, keepAccount, readAccount } from './storedAccount';
 let token: string | null = null;
 let stopWakeUps: (() => void) | undefined;
 
-export const api = createApi({ baseUrl: serverAddress(), token: () => token });
+/** A locked keychain fails the request as no signal would, and so is no sign-out. */
+async function recallToken(): Promise<string | null> {
+  const stored = token ?? (await readToken());
+  return (token ??= stored);
+}
+
+export const api = createApi({ baseUrl: serverAddress(), token: recallToken });
 
 function currentSession(): Session | undefined {
   const state = useSessionState.getState();
   return state.kind === 'open' ? state : undefined;
 }
 
-/** A locked keychain is no sign-out: the token is looked for again at the next sync. */
-async function recallToken(): Promise<void> {
-  const stored = token ?? (await readToken().catch(() => null));
-  token ??= stored;
-}
-
 export async function syncNow(): Promise<void> {
-  await recallToken();
   await currentSession()?.engine.sync();
 }
 
@@ -68,11 +67,10 @@ async function openSession(account: Account): Promise<Session> {
 /** Opens the stored session, if there is one. It never waits for the network. */
 export async function resumeSession(): Promise<void> {
   try {
-    const [account] = await Promise.all([readAccount(), recallToken(), loadPreferences()]);
+    const [account] = await Promise.all([readAccount(), loadPreferences()]);
     if (currentSession()) return;
     if (account) return void (await openSession(account));
     // The iOS keychain outlives a reinstall.
-    token = null;
     setSessionState({ kind: 'signedOut' });
     await dropToken();
   } catch {

@@ -37,6 +37,7 @@ describe('the session', () => {
     expect(await heading('This Month')).toBeOnTheScreen();
     await act(syncNow);
     expect(phone.keychain.size).toBe(1);
+    expect(screen.queryByText(/^Sign in again/)).toBeNull();
     phone.locked = false;
     await act(syncNow);
     expect(screen.queryByText(/^(Sign in again|Offline)/)).toBeNull();

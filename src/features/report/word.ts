@@ -19,7 +19,7 @@ import type { Block, Table as TableBlock, WeeklyReport } from './model';
 /** Word measures lengths in twentieths of a point, and type in halves. */
 const twips = (points: number): number => Math.round(points * 20);
 
-const ACCENT = COLORS.brand.pressed;
+const HEADING_COLOR = COLORS.brand.pressed;
 const NO_LINE = { style: 'none' } as const;
 const LINE = { style: 'single', size: 6, color: COLORS.line } as const;
 
@@ -29,7 +29,7 @@ const stylesIn = (language: string): IStylesOptions => ({
       run: { font: 'Arial', size: 21, color: COLORS.night, language: { value: language } },
     },
     title: {
-      run: { size: 44, bold: true, color: ACCENT },
+      run: { size: 44, bold: true, color: HEADING_COLOR },
       paragraph: { spacing: { after: twips(4) } },
     },
     heading1: {
@@ -38,11 +38,11 @@ const stylesIn = (language: string): IStylesOptions => ({
         keepNext: true,
         outlineLevel: 0,
         spacing: { before: twips(22), after: twips(2) },
-        border: { top: { ...LINE, size: 12, color: ACCENT, space: 10 } },
+        border: { top: { ...LINE, size: 12, color: HEADING_COLOR, space: 10 } },
       },
     },
     heading2: {
-      run: { bold: true, color: ACCENT },
+      run: { bold: true, color: HEADING_COLOR },
       paragraph: {
         keepNext: true,
         outlineLevel: 1,
