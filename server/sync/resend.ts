@@ -10,7 +10,7 @@ import { RULES } from '@/core/sync/rules';
 import { parseOrRefuse, validCopy, validRecord } from '@/core/sync/validate';
 import { readSent, type Desk, type Held, type Sent } from './desk';
 import { sealOf } from './history';
-import { successor } from './series';
+import { stopSuccessors, successor } from './series';
 import { edit, newRecord } from './writes';
 
 const proofs = z.object({
@@ -86,6 +86,12 @@ async function takeBack(desk: Desk, item: Sent): Promise<void> {
     if (field === 'deletedAt' ? copy.deletedAt : isNewer) {
       await edit(desk, standing, pick(copy, [field]), stampFor(field));
     }
+  }
+
+  // The stop of its series may have come back first, from another phone.
+  const previous = (await desk.findOwn(held.copy.previousId, 'task'))?.copy;
+  if (previous?.recurrence === 'none') {
+    await stopSuccessors(desk, previous.id, stampOf(previous, 'recurrence'));
   }
 }
 

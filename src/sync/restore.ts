@@ -49,7 +49,8 @@ export async function resend({ logbook, calls }: Round): Promise<void> {
   const owed = await logbook.db
     .selectFrom('owedCopy')
     .selectAll()
-    .where('isWaiting', '=', false)
+    // A copy goes ahead of any edit to its record, or the edit might lose to a remade one.
+    .where(sql<boolean>`not isWaiting or recordId in (select recordId from pendingChange)`)
     .orderBy('position')
     .execute();
   type Owed = (typeof owed)[number];

@@ -14,11 +14,12 @@ import type { World } from './world';
 type Truth = Map<string, Record<string, any>>;
 
 /** Checked on every answer that a server gives, so a leak cannot hide by being overwritten. */
-export function checkAnswer({ id, role }: Account, body: string) {
+export function checkAnswer({ ledger }: World, { id, role }: Account, body: string) {
   const { records = {}, results = [] } = JSON.parse(body);
   const sent = [...Object.values(records).flat(), ...results.flatMap(({ record }) => record ?? [])];
   assert(!JSON.stringify(sent).includes(REFUSED), 'Half of a refused action was applied');
   for (const record of sent) {
+    if (record.previousId && record.deletedAt && !record.stamps) ledger.dropped.add(record.id);
     if ('ownerId' in record) assert.equal(record[`${role}Id`], id, "Somebody got another's farm");
     if (record.voiceAssistant) assert.equal(record.id, id, "Somebody got another's settings");
     if (role !== 'owner' || !('transcript' in record)) continue;
@@ -74,6 +75,8 @@ function checkValues(world: World, truth: Truth) {
   for (const { id, fields, writes } of histories.values()) {
     const record = truth.get(id)!;
     const allowed = contenders(world, writes).map(({ value }) => value);
+    // Edits to a dropped instance were ignored, and after a restore it can be made anew.
+    if (world.hasRestore && world.ledger.dropped.has(id)) continue;
     if (record.deletedAt || allowed.length === 0) continue;
     const story = `${fields} of ${id} is ${valueOf(record, fields)}: ${JSON.stringify(writes)}`;
     assert(allowed.includes(valueOf(record, fields)), `The wrong write won. The ${story}`);

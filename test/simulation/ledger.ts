@@ -36,6 +36,8 @@ export class Ledger {
   readonly histories = new Map<string, History>();
   readonly made = new Set<string>();
   readonly deleted = new Set<string>();
+  /** Next instances that the server dropped, because their series had ended. */
+  readonly dropped = new Set<string>();
   readonly stopped = new Set<string>();
   /** Correcting a visit can start a stopped series again, which leaves its end undecided. */
   hasRestartedSeries = false;

@@ -17,7 +17,7 @@ function connect(world: World, index: number, pickFault: () => Network) {
       const answer = await deliver();
       try {
         if (answer.status >= 500) throw new Error(`The server failed on ${request.url}`);
-        checkAnswer(world.members[index].user, answer.data);
+        checkAnswer(world, world.members[index].user, answer.data);
       } catch (alarm) {
         world.alarms.push(alarm);
       }

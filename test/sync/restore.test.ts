@@ -6,12 +6,13 @@ import { OFFLINE, openPhone, syncAll, type Phone } from '@/test/support/phone';
 import { install, type Installation } from '@/test/support/processes';
 import { confirm, dictate, openFarm } from './farm';
 
-let site: Installation;
-afterEach(() => site?.remove());
+const sites: Installation[] = [];
+afterEach(() => sites.pop()?.remove());
 
 /** A real server process with a backup of "yesterday", and the two phones of its one farm. */
 async function backedUpSite() {
-  site = await install();
+  const site = await install();
+  sites.push(site);
   let server = await site.serve();
   const members = { adviser: await server.signUp('adviser'), owner: await server.signUp('owner') };
   const farm = await server.join(members.owner, members.adviser);
