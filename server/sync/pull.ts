@@ -10,14 +10,6 @@ import { PARTY_COLUMNS, type RecordRow } from './tables';
 /** A page ends at the first end of a transaction past either bound, so no action is split. */
 const PAGE = { records: 2_000, bytes: 1_500_000 };
 
-<<<<<<< Updated upstream
-=======
-export const COLUMNS = {
-  adviser: { own: 'adviserId', other: 'ownerId' },
-  owner: { own: 'ownerId', other: 'adviserId' },
-} as const;
-
->>>>>>> Stashed changes
 export function toCopy({ record, stamps }: Stored): Copy {
   return stamps.created ? { ...record, stamps } : record;
 }
