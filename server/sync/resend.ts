@@ -64,7 +64,7 @@ async function remake(desk: Desk, entity: Entity, copy: Copy, stamp: string): Pr
 async function takeBack(desk: Desk, item: Sent): Promise<void> {
   const { entity, payload } = readSent(item);
   const { stamps, seal } = parseOrRefuse(proofs, payload);
-  const copy = {
+  const copy: Copy = {
     ...validCopy(entity, payload),
     stamps: stamps ?? undefined,
     seal: seal ?? undefined,
