@@ -2,7 +2,7 @@ import type { Action } from '@/db/action';
 import { addDictation, notesKey, saveNotes } from '@/features/dictation/actions';
 import { readPastProducts, readWaitingVisits } from '@/features/dictation/reads';
 import { setBought } from '@/features/purchases/actions';
-import { answerTask, editTask } from '@/features/tasks/actions';
+import { answerTask, editTask, undoAnswer } from '@/features/tasks/actions';
 import { planVisit } from '@/features/visits/actions';
 import { memoryLogbook } from '@/test/support/sqlite';
 import { confirmVisit, keepUnsavedWork, sortNow } from './actions';
@@ -111,6 +111,16 @@ test('a correction starts from what became of the tasks', async () => {
     { title: 'prune', status: 'done' },
   ]);
   expect((await visit()).correctedAt).not.toBeNull();
+});
+
+test('a repeating reminder that a correction removes stops, also after an undone answer', async () => {
+  const { logbook, dictate, confirm, idOf, live } = await setUp();
+  await dictate('remind every week irrigate');
+  await confirm();
+  const id = await idOf('irrigate');
+  await logbook.act((action) => answerTask(action, id, 'done').then(() => undoAnswer(action, id)));
+  await confirm(removeRow(NO_EDITS, id));
+  expect(await live('task')).toMatchObject([{ previousId: id, recurrence: 'none' }]);
 });
 
 test('a changed purchase is a new item each time, and the others stay bought', async () => {

@@ -6,7 +6,7 @@ import type { Visit } from '@/core/records/entities';
 import type { Action } from '@/db/action';
 import { readKey } from '@/db/keyed';
 import { addDictation, notesKey, type Notes } from '@/features/dictation/actions';
-import { addTask, editTask } from '@/features/tasks/actions';
+import { addTask, deleteTask, editTask } from '@/features/tasks/actions';
 import { applyEdits, editsKey, type Edits } from './edits';
 import { checkRow, rowsOf, toRow } from './rows';
 
@@ -121,5 +121,5 @@ async function saveReminders(
     if (unlisted.delete(id)) await editTask(action, id, { title, dueDate, recurrence });
     else await addTask(action, { id, farmId, visitId, placeId, title, dueDate, recurrence });
   }
-  for (const id of unlisted) await action.remove('task', id);
+  for (const id of unlisted) await deleteTask(action, id);
 }
