@@ -3,7 +3,7 @@ import { addDictation, notesKey, saveNotes } from '@/features/dictation/actions'
 import { readPastProducts, readWaitingVisits } from '@/features/dictation/reads';
 import { setBought } from '@/features/purchases/actions';
 import { answerTask, editTask, undoAnswer } from '@/features/tasks/actions';
-import { planVisit } from '@/features/visits/actions';
+import { planVisit, rescheduleVisit } from '@/features/visits/actions';
 import { memoryLogbook } from '@/test/support/sqlite';
 import { confirmVisit, keepUnsavedWork, sortNow } from './actions';
 import { applyEdits, changeRow, editsKey, NO_EDITS, removeRow } from './edits';
@@ -76,6 +76,14 @@ test('confirming again changes nothing, and is no correction', async () => {
   await dictate(WORDS);
   const again = await confirm();
   expect(await logbook.act((action) => again(action).then(action.hasWritten))).toBe(false);
+});
+
+test('a visit that is confirmed although it was moved no longer names another day', async () => {
+  const { logbook, id, dictate, confirm, visit } = await setUp();
+  await logbook.act((action) => rescheduleVisit(action, id, '2027-03-09'));
+  await dictate(WORDS);
+  await confirm();
+  expect(await visit()).toMatchObject({ status: 'done', rescheduledTo: null });
 });
 
 test('a confirm that fails saves nothing', async () => {

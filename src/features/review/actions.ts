@@ -49,6 +49,7 @@ export async function confirmVisit(action: Action, visitId: string, draft: Draft
 
   await action.update('visit', visitId, {
     status: 'done',
+    rescheduledTo: null,
     diagnosis: joinDiagnosis(textsOf('diagnosis')),
     recommendations: textsOf('recommendations'),
   });
