@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import type { Action } from '@/db/action';
+import { openLogbook } from '@/db/logbook';
 import { addDictation, notesKey, saveNotes } from '@/features/dictation/actions';
 import { readPastProducts, readWaitingVisits } from '@/features/dictation/reads';
 import { setBought } from '@/features/purchases/actions';
 import { answerTask, editTask, undoAnswer } from '@/features/tasks/actions';
 import { planVisit, rescheduleVisit } from '@/features/visits/actions';
-import { memoryLogbook } from '@/test/support/sqlite';
+import { sqliteConnection } from '@/test/support/sqlite';
 import { confirmVisit, keepUnsavedWork, sortNow } from './actions';
 import { applyEdits, changeRow, editsKey, NO_EDITS, removeRow } from './edits';
 import { checkRow, toRow, totalFor, wordsOf } from './rows';
@@ -15,7 +17,8 @@ const WORDS = `diagnosis leaf rust, buy 2 liters fungicide, buy 3 bags urea,
   remind in 15 days fumigate, remind in 2 days prune, remind in 3 days weed`;
 
 async function setUp() {
-  const logbook = await memoryLogbook();
+  const sqlite = sqliteConnection();
+  const logbook = await openLogbook(sqlite, { newId: randomUUID });
   const { db, act } = logbook;
   const { id, farmId } = await act(async (action) => {
     const fields = { name: 'Hill', adviserId: action.newId(), createdAt: action.now };
@@ -32,6 +35,7 @@ async function setUp() {
   }
 
   return {
+    sqlite,
     logbook,
     id,
     visit,
@@ -84,6 +88,16 @@ test('a visit that is confirmed although it was moved no longer names another da
   await dictate(WORDS);
   await confirm();
   expect(await visit()).toMatchObject({ status: 'done', rescheduledTo: null });
+});
+
+test('a correction makes no statement for a row that it leaves alone', async () => {
+  const { sqlite, dictate, confirm, idOf } = await setUp();
+  await dictate(`diagnosis rust, ${'buy 3 bags urea, remind in 2 days prune, '.repeat(100)}`);
+  await confirm();
+  const edits = changeRow(NO_EDITS, await idOf('rust'), { text: 'blight' });
+  const statements = jest.spyOn(sqlite, 'all');
+  await confirm(edits);
+  expect(statements.mock.calls.length).toBeLessThan(30);
 });
 
 test('a confirm that fails saves nothing', async () => {

@@ -2,7 +2,8 @@ import { extendDraft } from '@/core/dictation/draft';
 import { joinDiagnosis } from '@/core/dictation/sort';
 import { deriveId } from '@/core/ids';
 import type { Draft, RowOf } from '@/core/records/draft';
-import type { Visit } from '@/core/records/entities';
+import type { PurchaseItem, Visit } from '@/core/records/entities';
+import { sameValue } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
 import { readKey } from '@/db/keyed';
 import { addDictation, notesKey, type Notes } from '@/features/dictation/actions';
@@ -67,60 +68,68 @@ export async function confirmVisit(action: Action, visitId: string, draft: Draft
   await action.dropScratch(editsKey(visitId));
 }
 
+type Ordered = Pick<PurchaseItem, 'quantity' | 'unit' | 'product'>;
+type StoredItem = Ordered & Pick<PurchaseItem, 'deletedAt'>;
+
+const orderOf = ({ quantity, unit, product }: Ordered): string =>
+  `${quantity} ${unit.trim()} ${product.trim()}`;
+
+/** A changed purchase is a new item, so that an old "Bought" cannot land on the new amount. */
+function purchaseIdFor(id: string, order: string, stored: Map<string, StoredItem>): string {
+  const item = stored.get(id);
+  if (!item || (!item.deletedAt && orderOf(item) === order)) return id;
+  return purchaseIdFor(deriveId(id, order), order, stored);
+}
+
 /** Gives the id of each row's item. */
 async function savePurchases(
   action: Action,
-  visit: Visit,
+  { id: visitId, farmId }: Visit,
   rows: RowOf<'purchases'>[],
 ): Promise<Map<string, string>> {
+  const items = await action.db
+    .selectFrom('purchaseItem')
+    .select(['id', 'deletedAt', 'position', 'product', 'quantity', 'unit'])
+    .where('visitId', '=', visitId)
+    .execute();
+  const stored = new Map(items.map((item) => [item.id, item]));
   const itemIds = new Map<string, string>();
   for (const [position, row] of rows.entries()) {
-    const id = await purchaseIdFor(action, row.id, row);
+    const id = purchaseIdFor(row.id, orderOf(row), stored);
     const { product, quantity, unit } = row;
-    const item = { id, farmId: visit.farmId, visitId: visit.id, position, product, quantity, unit };
-    const stored = await action.create('purchaseItem', item);
-    if (stored.position !== position) await action.update('purchaseItem', id, { position });
+    const item = { id, farmId, visitId, position, product, quantity, unit };
+    const saved = stored.get(id) ?? (await action.create('purchaseItem', item));
+    if (saved.position !== position) await action.update('purchaseItem', id, { position });
     itemIds.set(row.id, id);
   }
   const kept = new Set(itemIds.values());
-  const before = await action.db
-    .selectFrom('purchaseItem')
-    .select('id')
-    .where('visitId', '=', visit.id)
-    .where('deletedAt', 'is', null)
-    .execute();
-  for (const { id } of before) if (!kept.has(id)) await action.remove('purchaseItem', id);
+  for (const { id, deletedAt } of items) {
+    if (!deletedAt && !kept.has(id)) await action.remove('purchaseItem', id);
+  }
   return itemIds;
-}
-
-/** A changed purchase is a new item, so that an old "Bought" cannot land on the new amount. */
-async function purchaseIdFor(action: Action, id: string, row: RowOf<'purchases'>): Promise<string> {
-  const stored = await action.find('purchaseItem', id);
-  const content = ({ quantity, unit, product }: typeof row | NonNullable<typeof stored>): string =>
-    `${quantity} ${unit.trim()} ${product.trim()}`;
-  if (!stored || (!stored.deletedAt && content(stored) === content(row))) return id;
-  return purchaseIdFor(action, deriveId(id, content(row)), row);
 }
 
 /** A task that has been answered stays as it is. */
 async function saveReminders(
   action: Action,
-  visit: Visit,
+  { id: visitId, farmId, placeId }: Visit,
   rows: RowOf<'reminders'>[],
 ): Promise<void> {
   const open = await action.db
     .selectFrom('task')
-    .select('id')
-    .where('visitId', '=', visit.id)
+    .select(['id', 'title', 'dueDate', 'recurrence'])
+    .where('visitId', '=', visitId)
     .where('previousId', 'is', null)
     .where('status', '=', 'open')
     .where('deletedAt', 'is', null)
     .execute();
-  const unlisted = new Set(open.map(({ id }) => id));
-  const { id: visitId, farmId, placeId } = visit;
+  const unlisted = new Map(open.map(({ id, ...plan }) => [id, plan]));
   for (const { id, title, dueDate, recurrence } of rows) {
-    if (unlisted.delete(id)) await editTask(action, id, { title, dueDate, recurrence });
-    else await addTask(action, { id, farmId, visitId, placeId, title, dueDate, recurrence });
+    const plan = { title, dueDate, recurrence };
+    const before = unlisted.get(id);
+    if (!before) await addTask(action, { id, farmId, visitId, placeId, ...plan });
+    else if (!sameValue(before, plan)) await editTask(action, id, plan);
+    unlisted.delete(id);
   }
-  for (const id of unlisted) await deleteTask(action, id);
+  for (const id of unlisted.keys()) await deleteTask(action, id);
 }
