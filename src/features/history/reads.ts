@@ -101,6 +101,7 @@ export async function readReport(db: Db, visitId: string): Promise<Report | null
       .select(['farmId', 'farm.name as farmName', 'user.name as adviserName'])
       .where('visit.id', '=', visitId)
       .where('visit.deletedAt', 'is', null)
+      .where('farm.deletedAt', 'is', null)
       .executeTakeFirst(),
     readPurchasesOf(db, visitId),
     db

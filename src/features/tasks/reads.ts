@@ -56,6 +56,7 @@ export async function readTask(db: Database, id: string): Promise<TaskInFull | n
     .select(['farm.name as farmName', 'farm.ownerId'])
     .where('task.id', '=', id)
     .where('task.deletedAt', 'is', null)
+    .where('farm.deletedAt', 'is', null)
     .executeTakeFirst();
   return task ?? null;
 }

@@ -25,5 +25,6 @@ export const useVisit = (id: string): UseQueryResult<ShownVisit | null> =>
         .select([...SHOWN, 'visit.id', 'farm.name as farmName'])
         .where('visit.id', '=', id)
         .where('visit.deletedAt', 'is', null)
+        .where('farm.deletedAt', 'is', null)
         .executeTakeFirst()) ?? null,
   });
