@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as wait } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteDialect, type Dialect, type RawBuilder } from 'kysely';
 import pg from 'pg';
@@ -23,9 +24,20 @@ async function open(dialect: Dialect, beginAlone: RawBuilder<unknown>): Promise<
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'logbook.sqlite');
 
-export function openSqlite(file: string): Promise<Db> {
+/** Of two processes that switch a new file at once, SQLite refuses one without waiting. */
+async function switchToWal(database: Sqlite.Database, triesLeft = 5): Promise<void> {
+  try {
+    database.pragma('journal_mode = WAL');
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY' || !triesLeft) throw error;
+    await wait(50);
+    await switchToWal(database, triesLeft - 1);
+  }
+}
+
+export async function openSqlite(file: string): Promise<Db> {
   const database = new Sqlite(file, { timeout: BUSY_MS });
-  database.pragma('journal_mode = WAL');
+  await switchToWal(database);
   // Without it, WAL mode acknowledges commits that a power cut would lose.
   database.pragma('synchronous = FULL');
   // What a deleted account held does not linger in free pages.

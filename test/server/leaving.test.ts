@@ -1,4 +1,4 @@
-import { SIZES } from '@/server/photos/images';
+import { PHOTO_SIZES } from '@/core/photos';
 import { fileName } from '@/server/photos/photos';
 import { fillFarm, TRANSCRIPT } from '@/test/support/farm';
 import { PASSWORD, startServer, type Member, type TestServer } from '@/test/support/server';
@@ -27,7 +27,9 @@ async function everythingStored() {
 }
 
 async function countFiles(farmId, id) {
-  const files = SIZES.map((size) => server.services.files.get(fileName({ farmId, id }, size)));
+  const files = PHOTO_SIZES.map((size) =>
+    server.services.files.get(fileName({ farmId, id }, size)),
+  );
   return (await Promise.all(files)).filter(Boolean).length;
 }
 
