@@ -21,5 +21,6 @@ export const common = {
   saveFailed: 'Not saved. The phone may be out of space: free some and try again.',
   needsSignal: 'This needs a connection. Try again when you have signal.',
   resumedForm: 'These changes were not saved last time.',
+  entry: 'This entry',
   discard: 'Discard',
 };

@@ -23,5 +23,6 @@ export const common: typeof en = {
   saveFailed: 'No se guardó. Puede que el teléfono no tenga espacio: libere un poco y reintente.',
   needsSignal: 'Esto necesita conexión. Reintente cuando tenga señal.',
   resumedForm: 'Estos cambios quedaron sin guardar.',
+  entry: 'Este registro',
   discard: 'Descartar',
 };

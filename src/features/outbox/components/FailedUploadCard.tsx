@@ -9,7 +9,7 @@ import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { showFailure } from '@/features/saving/failureText';
 import { useFormat } from '@/locales/format';
-import { problemText } from '@/locales/problemText';
+import { refusalText } from '@/locales/problemText';
 import type { FailedUpload } from '../queries';
 
 /** A photo is deleted only from its own screen, where it can be seen. */
@@ -20,7 +20,7 @@ export function FailedUploadCard({ upload }: { upload: FailedUpload }): ReactEle
   const { id, problem, takenAt, note } = upload;
   return (
     <Card>
-      <Callout tone="brand" text={problem ? problemText(problem) : t('outbox.uploadFailed')} />
+      <Callout tone="brand" text={problem ? refusalText(problem) : t('outbox.uploadFailed')} />
       <Fact icon="image-outline" label={t('outbox.entities.photo')} text={format.moment(takenAt)} />
       {!!note && <Text selectable>{note}</Text>}
       <ButtonRow>

@@ -10,7 +10,7 @@ import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { showFailure } from '@/features/saving/failureText';
 import { useFormat } from '@/locales/format';
-import { problemText } from '@/locales/problemText';
+import { refusalText } from '@/locales/problemText';
 import { changeText } from '../changeText';
 import type { Outbox } from '../queries';
 
@@ -24,7 +24,7 @@ export function RefusedCard({ item }: { item: Outbox['refused'][number] }): Reac
   const alsoLost = waiting > 0 ? ` ${t('outbox.discardAlso', { count: waiting })}` : '';
   return (
     <Card>
-      <Callout tone="brand" text={problemText(problem)} />
+      <Callout tone="brand" text={refusalText(problem)} />
       {!!farmName && <Fact icon="leaf-outline" text={farmName} />}
       {changes.map((change, index) => {
         const { heading, lines } = changeText(change, t, format);

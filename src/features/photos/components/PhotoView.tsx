@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { toDay } from '@/core/days';
 import { usePlaces } from '@/features/places/queries';
 import { useFormat } from '@/locales/format';
-import { problemText } from '@/locales/problemText';
+import { refusalText } from '@/locales/problemText';
 import { tagsText } from '../labels';
 import type { PhotoDetail } from '../reads';
 import { usePicture } from '../usePicture';
@@ -22,7 +22,7 @@ export function PhotoView({ photo }: { photo: PhotoDetail }): ReactElement {
   // It stands in while the full picture loads, and when there is no signal to get that.
   const thumbnail = usePicture(id, 'thumbnail').data;
   const place = usePlaces(photo.farmId).data?.find((each) => each.id === photo.placeId);
-  const cause = problem && problemText({ ...problem, field: t('photos.photo') });
+  const cause = problem && refusalText(problem);
   return (
     <>
       <Picture uri={full ?? thumbnail} label={t('photos.photo')} fit="whole" />
