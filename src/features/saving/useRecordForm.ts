@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { goBack } from '@/components/ScreenFrame';
 import type { Action } from '@/db/action';
@@ -32,12 +33,22 @@ export function useRecordForm<Typed extends FieldValues, Output extends object, 
   const form = useKeptForm(options);
   const { dirtyFields } = form.formState;
 
-  const submit = form.handleSubmit((output) =>
-    write(async (action) => {
-      await action.dropScratch(keptFormKey(options.key));
-      return save(action, output, pick(output, dirtyFields));
-    }, onSaved),
-  );
+  // The screen can still be tapped while it closes, which would add the record twice.
+  const saved = useRef(false);
 
-  return { ...form, submit };
+  async function saveOnce(output: Output): Promise<void> {
+    if (saved.current) return;
+    await write(
+      async (action) => {
+        await action.dropScratch(keptFormKey(options.key));
+        return save(action, output, pick(output, dirtyFields));
+      },
+      (result) => {
+        saved.current = true;
+        onSaved(result);
+      },
+    );
+  }
+
+  return { ...form, submit: () => form.handleSubmit(saveOnce)() };
 }
