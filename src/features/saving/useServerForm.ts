@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm, type Control, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { failureText } from './failureText';
@@ -20,8 +21,15 @@ export function useServerForm<Typed extends FieldValues, Output>(
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const submit = handleSubmit(async (values) => {
+  // The keyboard's Go key and the button both submit, and the second joins the first.
+  const underWay = useRef<Promise<void>>(undefined);
+
+  async function ask(values: Output): Promise<void> {
     await send(values).catch((error) => setError('root', { message: failureText(error) }));
-  });
+  }
+
+  const submit = (): Promise<void> =>
+    (underWay.current ??= handleSubmit(ask)().finally(() => (underWay.current = undefined)));
+
   return { control, submit, failure: formState.errors.root?.message };
 }
