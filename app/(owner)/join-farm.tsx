@@ -12,14 +12,17 @@ import { useOwnFarms } from '@/features/contact/queries';
 import { chooseFarm } from '@/features/myFarm/chosenFarm';
 import { joinFarm } from '@/features/myFarm/joinFarm';
 import { ServerFormButton } from '@/features/saving/components/ServerFormButton';
+import { useGate } from '@/features/saving/useGate';
 import { useServerForm } from '@/features/saving/useServerForm';
 
 export default function JoinFarm(): ReactElement {
   const { t } = useTranslation();
   const { logbook } = useSession();
+  const mayWrite = useGate();
   const farms = useOwnFarms();
   const isFirst = !farms.data?.length;
   const form = useServerForm(joinFarmInput, { code: '', farmName: '' }, async (input) => {
+    if (!mayWrite()) return;
     chooseFarm((await joinFarm(logbook, input)).id);
     // The tabs send anyone back here until they know of a farm.
     await farms.refetch();

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { api, syncNow } from '@/auth/session';
+import { DAY_MS } from '@/core/days';
 import type { Person } from '@/test/support/world';
 import { fill, launchApp, tap, world } from './support/app';
 
@@ -25,4 +26,14 @@ test('the keyboard’s Go key and then the button send one request', async () =>
   await tap(/^Join/);
   await screen.findByRole('heading', { name: 'My Farm' });
   expect(post.mock.calls.filter(([path]) => path === '/farms/join')).toHaveLength(1);
+});
+
+test('after the trial, joining a farm opens Plans', async () => {
+  world.server.clock.set(Date.now() - 8 * DAY_MS);
+  const owner = await world.person('owner');
+  world.server.clock.set(Date.now());
+  await fillInJoinFarm(owner);
+  await tap(/^Join/);
+  await screen.findByRole('heading', { name: 'Plans' });
+  expect(await (await owner.db()).selectFrom('farm').select('id').execute()).toEqual([]);
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { useRole } from '@/features/shell/components/RoleGate';
 import { phoneText } from '../links';
 import { useContact, type Contact } from '../queries';
@@ -25,6 +25,7 @@ type Props = {
 
 export function PersonCard({ contact, caption }: Props): ReactElement {
   const { t } = useTranslation();
+  const open = useGatedOpen();
   const isOwner = useRole() === 'owner';
   const { farmId, personId, phone, standing } = contact;
   const name = contact.name || contact.farmName;
@@ -74,7 +75,7 @@ export function PersonCard({ contact, caption }: Props): ReactElement {
         <Button
           variant="outline"
           label={t('contact.addNumber')}
-          onPress={() => router.navigate(`/farm/${farmId}/edit`)}
+          onPress={() => open(`/farm/${farmId}/edit`)}
         />
       )}
     </Card>
