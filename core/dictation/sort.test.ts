@@ -66,6 +66,11 @@ test.each([
   ['a dozen and a half bags', 18, 'bag'],
   ['three quarters of a liter', 0.75, 'liter'],
   ['2½ lbs', 2.5, 'lb'],
+  ['two point oh five kg', 2.05, 'kg'],
+  ['two million and a half doses', 2_500_000, 'dose'],
+  ['2k kg', 2000, 'kg'],
+  ['three over four liters', 0.75, 'liter'],
+  ['fifteen hundredths of a liter', 0.15, 'liter'],
   ['2L/ha', 2, 'liter/ha'],
   ['2 liters no 3', 3, 'liter'],
   ['99999999999 kg', 1, 'unit'],
@@ -80,6 +85,7 @@ test.each([
   ['the first Friday of July', '2027-07-02'],
   ['Jan. 15th, 2028', '2028-01-15'],
   ['in 10 no sorry 12 days', '2027-01-18'],
+  ['the following day', '2027-01-07'],
   ['feb 30', '2027-01-13'],
 ])('date: %s', (words, dueDate) => {
   expect(sort(`remind ${words} spray`).reminders).toMatchObject([{ dueDate }]);
@@ -210,4 +216,10 @@ describe('npm run sort', () => {
       labelled.map((example) => JSON.stringify(sortDictation(example))).join('\n'),
     );
   });
+});
+
+test('"volver a" says "again", so it stays in the title', () => {
+  const transcript = 'recuérdele que de aquí a dos semanas debe volver a fumigar';
+  const { reminders } = sortDictation({ transcript, visitDate: '2027-01-06', language: 'es' });
+  expect(reminders).toMatchObject([{ title: 'volver a fumigar', dueDate: '2027-01-20' }]);
 });

@@ -1,5 +1,6 @@
 import {
   close,
+  followedBy,
   glued,
   maybe,
   notFollowedBy,
@@ -51,15 +52,38 @@ function scaled(scale: 'hundred' | 'thousand' | 'million', smaller: Rule<number>
 
 export const whole = scaled('million', scaled('thousand', scaled('hundred', smallNumber)));
 
-const decimals = sequence(
-  ['point', several(close(whole), 1, 4)],
-  ([, groups]) => Number(`0.${groups.join('')}`) || 0,
+const decimalDigits = several(
+  close(
+    oneOf(
+      whole,
+      sequence(['zeroDigit'], () => 0),
+    ),
+  ),
+  1,
+  4,
 );
+const decimalsAfter = (mark: 'point' | 'looksLikePoint'): Rule<number> =>
+  sequence([mark, decimalDigits], ([, groups]) => Number(`0.${groups.join('')}`) || 0);
+const decimals = decimalsAfter('point');
 
 /** "Half", "a quarter", "three quarters", "1/2". */
 const fraction = oneOf(
   sequence([maybe(oneOf(ones, 'digits', 'article')), 'fraction'], ([count, part]) =>
     typeof count === 'number' ? count * part : part,
+  ),
+  // "Fifteen hundredths", "three over four"
+  sequence(
+    [smallWords, where('fraction', (part) => part <= 1 / 100)],
+    ([count, part]) => count * part,
+  ),
+  sequence(
+    [
+      smallNumber,
+      'dividedBy',
+      smallNumber,
+      followedBy(sequence([maybe('of'), maybe('article'), 'unit'])),
+    ],
+    ([above, , below]) => (above < below ? above / below : null),
   ),
   'digitFraction',
 );
@@ -75,9 +99,21 @@ export const andFraction = sequence(
 );
 
 const plusFraction = sequence(['and', fraction], ([, part]) => part);
-const remainder = close(oneOf(decimals, 'digitFraction', plusFraction));
+/** "Dos con cinco kilos", but not "dos con cinco boquillas". */
+const looseDecimals = sequence(
+  [decimalsAfter('looksLikePoint'), followedBy('unit')],
+  ([part]) => part,
+);
+const remainder = close(oneOf(decimals, looseDecimals, 'digitFraction', plusFraction));
+
+/** "Two million and a half" adds half a million. */
+const millionsAndPart = sequence(
+  [smallNumber, 'million', plusFraction],
+  ([count, size, part]) => (count + part) * size,
+);
 
 const plain = oneOf(
+  millionsAndPart,
   sequence([whole, maybe(remainder)], ([count, part = 0]) => count + part),
   decimals,
   fraction,
@@ -91,6 +127,7 @@ const multiplier = sequence(
 
 /** Any number: "2,5", "two point five", "two and a half", "half a dozen", "docena y media". */
 export const number = oneOf(
+  sequence([plain, glued('thousandSign'), followedBy('unit')], ([count]) => count * 1000),
   sequence(
     [plain, maybe(close(sequence([multiplier, maybe(plusFraction)], (values) => values)))],
     ([count, [size, part = 0] = [1]]) => (count + part) * size,

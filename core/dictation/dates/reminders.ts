@@ -1,7 +1,15 @@
 import type { Day } from '@/core/days';
 import type { Doubt } from '@/core/records/draft';
 import { advance } from '@/core/recurrence';
-import { endingLength, followedBy, maybe, oneOf, sequence, several } from '../grammar';
+import {
+  endingLength,
+  followedBy,
+  maybe,
+  notFollowedBy,
+  oneOf,
+  sequence,
+  several,
+} from '../grammar';
 import { correction, splitAt, trim } from '../prose';
 import type { SortedRow } from '../rows';
 import { is, isApart, spanOf, textOf, type Token } from '../tokens';
@@ -9,7 +17,7 @@ import { days } from '../vocabulary/terms';
 import { plus } from './calendar';
 import { inDays } from './lengths';
 import { findPhrases, type Phrase } from './phrases';
-import { recurrenceOf } from './timings';
+import { recurrenceOf, timing } from './timings';
 
 type Reminder = {
   /** Everything that was said for it. */
@@ -30,6 +38,8 @@ const titleLeadIn = oneOf(
   'cueLink',
   sequence([maybe('pronoun'), several('modal', 1, 3), followedBy('verb', 'verbOrNoun')]),
 );
+/** The "de" of "de aquí a dos semanas" belongs to the date. */
+const firstLeadIn = sequence([notFollowedBy(timing), titleLeadIn]);
 const titleOf = (tokens: Token[]): Token[] => trim(tokens, titleLeadIn);
 const hasTitle = (tokens: Token[]): boolean => titleOf(tokens).length > 0;
 
@@ -165,7 +175,7 @@ function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
 }
 
 function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
-  const words = titleOf(tokens);
+  const words = trim(tokens, firstLeadIn);
   if (!words.length) return [];
   const reminders = group(words, findPhrases(words, visitDate));
   const titles = reminders.map(({ title }) => titleOf(title));

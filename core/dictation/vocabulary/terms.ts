@@ -59,6 +59,10 @@ export type Role =
   | 'tensLink' // (treinta) y (dos)
   | 'hundredsLink' // (a hundred) and (five)
   | 'point'
+  | 'looksLikePoint' // (dos) con (cinco kilos)
+  | 'zeroDigit' // (point) oh (five)
+  | 'dividedBy'
+  | 'thousandSign' // (2)k
   | 'ordinalEnding'
   | 'couple'
   | 'about'
