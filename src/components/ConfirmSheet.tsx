@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -10,17 +10,31 @@ type Props = {
   text: string;
   verb: string;
   onConfirm: PressHandler;
-  onClose(): void;
+  /** Draws the button that raises the question. */
+  children(ask: () => void): ReactNode;
 };
 
-/** Asks before a step that cannot be undone. */
-export function ConfirmSheet({ title, text, verb, onConfirm, onClose }: Props): ReactElement {
+/** Asks before a step that cannot be undone. It closes afterwards, so that a failure is seen. */
+export function ConfirmSheet({ title, text, verb, onConfirm, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+
+  async function confirm(): Promise<void> {
+    await onConfirm();
+    close();
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Text>{text}</Text>
-      <Button label={verb} onPress={onConfirm} />
-      <Button label={t('common.notNow')} variant="outline" onPress={onClose} />
-    </Sheet>
+    <>
+      {children(() => setAsking(true))}
+      {asking && (
+        <Sheet title={title} onClose={close}>
+          <Text>{text}</Text>
+          <Button label={verb} onPress={confirm} />
+          <Button label={t('common.notNow')} variant="outline" onPress={close} />
+        </Sheet>
+      )}
+    </>
   );
 }

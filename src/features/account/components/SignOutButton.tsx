@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '@/auth/session';
 import { useSession } from '@/auth/store';
@@ -11,27 +11,19 @@ import { hasUnsentWork, QUEUE_TABLES } from '@/sync/queue';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { email } = useSession().account;
-  const [asking, setAsking] = useState(false);
   const unsent = useLocalQuery({ key: ['unsentWork'], tables: QUEUE_TABLES, read: hasUnsentWork });
   return (
-    <>
-      <Button
-        variant="outline"
-        icon="log-out-outline"
-        label={t('auth.signOut')}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <ConfirmSheet
-          title={t('account.signOutQuestion')}
-          text={
-            unsent.data === false ? t('account.signOutText') : t('account.signOutUnsent', { email })
-          }
-          verb={t('account.signOutVerb')}
-          onConfirm={() => signOut().catch(showFailure)}
-          onClose={() => setAsking(false)}
-        />
+    <ConfirmSheet
+      title={t('account.signOutQuestion')}
+      text={
+        unsent.data === false ? t('account.signOutText') : t('account.signOutUnsent', { email })
+      }
+      verb={t('account.signOutVerb')}
+      onConfirm={() => signOut().catch(showFailure)}
+    >
+      {(ask) => (
+        <Button variant="outline" icon="log-out-outline" label={t('auth.signOut')} onPress={ask} />
       )}
-    </>
+    </ConfirmSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '@/auth/store';
@@ -19,7 +19,6 @@ export function RefusedCard({ item }: { item: Outbox['refused'][number] }): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const { engine } = useSession();
-  const [asking, setAsking] = useState(false);
   const { actionId, problem, changes, farmName, waiting } = item;
   const alsoLost = waiting > 0 ? ` ${t('outbox.discardAlso', { count: waiting })}` : '';
   return (
@@ -41,22 +40,15 @@ export function RefusedCard({ item }: { item: Outbox['refused'][number] }): Reac
           label={t('outbox.retry')}
           onPress={() => engine.retry(actionId).catch(showFailure)}
         />
-        <Button
-          grow
-          variant="outline"
-          label={t('common.discard')}
-          onPress={() => setAsking(true)}
-        />
-      </ButtonRow>
-      {asking && (
         <ConfirmSheet
           title={t('outbox.discardQuestion')}
           text={t('outbox.discardText') + alsoLost}
           verb={t('outbox.discardVerb')}
           onConfirm={() => engine.discard(actionId).catch(showFailure)}
-          onClose={() => setAsking(false)}
-        />
-      )}
+        >
+          {(ask) => <Button grow variant="outline" label={t('common.discard')} onPress={ask} />}
+        </ConfirmSheet>
+      </ButtonRow>
     </Card>
   );
 }

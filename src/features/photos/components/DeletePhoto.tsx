@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/auth/store';
 import { Button } from '@/components/Button';
@@ -13,35 +13,26 @@ export function DeletePhoto({ photo }: { photo: ListedPhoto }): ReactElement | n
   const { t } = useTranslation();
   const { account, engine } = useSession();
   const write = useWrite();
-  const [asking, setAsking] = useState(false);
   const { id, farmId, uploaderId } = photo;
   if (uploaderId && uploaderId !== account.id) return null;
 
   function remove(): Promise<void> {
     const leave = (): void => goBack(`/farm/${farmId}/photos`);
-    setAsking(false);
     return uploaderId
       ? write((action) => action.remove('photo', id), leave)
       : engine.discardPhoto(id).then(leave, showFailure);
   }
 
   return (
-    <>
-      <Button
-        variant="plain"
-        icon="trash-outline"
-        label={t('photos.delete')}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <ConfirmSheet
-          title={t('photos.deleteTitle')}
-          text={t('photos.deleteText')}
-          verb={t('common.delete')}
-          onConfirm={remove}
-          onClose={() => setAsking(false)}
-        />
+    <ConfirmSheet
+      title={t('photos.deleteTitle')}
+      text={t('photos.deleteText')}
+      verb={t('common.delete')}
+      onConfirm={remove}
+    >
+      {(ask) => (
+        <Button variant="plain" icon="trash-outline" label={t('photos.delete')} onPress={ask} />
       )}
-    </>
+    </ConfirmSheet>
   );
 }

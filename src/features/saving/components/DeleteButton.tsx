@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
@@ -19,20 +19,16 @@ export function DeleteButton({ label, question, text, remove }: Props): ReactEle
   const { t } = useTranslation();
   const write = useWrite();
   const mayWrite = useGate();
-  const [asking, setAsking] = useState(false);
-  const close = (): void => setAsking(false);
   return (
-    <>
-      <IconButton icon="trash-outline" label={label} onPress={() => setAsking(mayWrite())} />
-      {asking && (
-        <ConfirmSheet
-          title={question}
-          text={text}
-          verb={t('common.delete')}
-          onClose={close}
-          onConfirm={() => write(remove, () => goBack()).then(close)}
-        />
+    <ConfirmSheet
+      title={question}
+      text={text}
+      verb={t('common.delete')}
+      onConfirm={() => write(remove, () => goBack())}
+    >
+      {(ask) => (
+        <IconButton icon="trash-outline" label={label} onPress={() => mayWrite() && ask()} />
       )}
-    </>
+    </ConfirmSheet>
   );
 }
