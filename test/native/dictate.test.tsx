@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Linking, Platform } from 'react-native';
+import { syncNow } from '@/auth/session';
 import { toDay } from '@/core/days';
 import { planVisit } from '@/features/visits/actions';
+import { addFarm } from '@/test/support/adviser';
 import { fill, launchApp, phone, tap, world } from './support/app';
 
 const mockListeners = new Set<{ name: string; listener(event?: object): void }>();
@@ -163,4 +165,26 @@ test('offers typing in a build without the recogniser', async () => {
   await openDictate();
   await tap('Record');
   expect(await screen.findByText(/no speech recognition here/)).toBeVisible();
+});
+
+test('words whose farm is deleted meanwhile stay on Route until they are discarded', async () => {
+  const adviser = await world.person('adviser');
+  const farm = await adviser.act((action) => addFarm(action, 'El Roble'));
+  await launchApp(`/farm/${farm.id}`, adviser);
+  await tap('Dictate');
+  await tap('Record');
+  await started();
+  await hear('diagnosis leaf rust');
+  await adviser.act((action) => action.remove('farm', farm.id));
+  await act(syncNow);
+  await screen.findByText(/is no longer here/);
+  expect(mockSpeech.abort).toHaveBeenCalledTimes(1);
+
+  await launchApp('/route');
+  await tap(/A farm that was removed/);
+  expect(await screen.findByText('diagnosis leaf rust')).toBeVisible();
+  await tap('Discard these words');
+  await tap('Discard');
+  await screen.findByRole('heading', { name: 'Route' });
+  await waitFor(() => expect(screen.queryByText('Waiting for you')).toBeNull());
 });

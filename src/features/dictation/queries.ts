@@ -1,21 +1,26 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import type { Language } from '@/core/languages';
+import { readKey } from '@/db/keyed';
 import { speechSetup, type SpeechSetup } from '@/device/offlineSpeech';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
+import { notesKey, type Notes } from './actions';
 import * as reads from './reads';
 
-/** The visit that the open screen's address names. */
-export function useSubject(): UseQueryResult<reads.Subject | null> {
-  const { id, farmId } = useLocalSearchParams<{ id: string; farmId?: string }>();
-  return useLocalQuery({
+export const useSubject = (id: string, farmId?: string): UseQueryResult<reads.Subject | null> =>
+  useLocalQuery({
     key: ['dictationSubject', id, farmId],
     tables: ['visit', 'farm'],
     read: (db) => reads.readSubject(db, id, farmId),
   });
-}
+
+export const useUnsavedWords = (visitId: string): UseQueryResult<string | null> =>
+  useLocalQuery({
+    key: ['unsavedWords', visitId],
+    tables: ['scratch'],
+    read: async (db) => (await readKey<Notes>(db, 'scratch', notesKey(visitId)))?.words ?? null,
+  });
 
 export function useTodaysVisits(): reads.DayVisit[] {
   const today = useToday();

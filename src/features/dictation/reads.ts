@@ -71,7 +71,8 @@ export async function visitIdAt(
 export type WaitingVisit = {
   id: string;
   farmId: string;
-  farmName: string;
+  /** Null when the farm is gone from the phone, and unsaved words about it are left. */
+  farmName: string | null;
   day: Day;
   step: 'interrupted' | 'sorting' | 'review' | 'correcting';
 };
@@ -113,8 +114,8 @@ export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
     .execute();
   const names = new Map(farms.map(({ id, name }) => [id, name]));
   return waiting.flatMap((visit) => {
-    const farmName = names.get(visit.farmId);
-    return farmName ? { ...visit, farmName } : [];
+    const farmName = names.get(visit.farmId) ?? null;
+    return farmName || notes.has(visit.id) ? { ...visit, farmName } : [];
   });
 }
 

@@ -54,6 +54,10 @@ export const dictate = {
     title: 'Discard these words?',
     text: 'They have not been added to the visit, and cannot be brought back.',
   },
+  stranded: {
+    farm: 'A farm that was removed',
+    text: 'The farm or visit that these words were for is no longer here. Copy them if you need them.',
+  },
   typed: {
     label: 'Visit notes',
     hint: 'Start each part with diagnosis, recommend, buy or remind.',

@@ -57,6 +57,10 @@ export const dictate: typeof en = {
     title: '¿Descartar estas palabras?',
     text: 'No se han agregado a la visita y no se podrán recuperar.',
   },
+  stranded: {
+    farm: 'Una finca que se eliminó',
+    text: 'La finca o la visita de estas palabras ya no está. Cópielas si las necesita.',
+  },
   typed: {
     label: 'Notas de la visita',
     hint: 'Empiece cada parte con diagnóstico, recomiendo, comprar o recordar.',

@@ -39,7 +39,7 @@ export function WaitingVisits(): ReactElement | null {
           <MenuItem
             key={id}
             {...LOOKS[step]}
-            title={farmName}
+            title={farmName ?? t('dictate.stranded.farm')}
             detail={`${format.nearDay(day, today)} · ${t(`dictate.waiting.${step}`)}`}
             onPress={() =>
               router.navigate((step === 'interrupted' ? dictateHref : reviewHref)(id, farmId))
