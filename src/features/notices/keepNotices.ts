@@ -47,9 +47,7 @@ export function keepNotices({ logbook, sync, notifier, onFault }: Options): () =
 
   // The end of a sync also catches a new day, time zone or permission.
   const stopSync = sync.subscribe(() => !sync.getStatus().syncing && refresh());
-  const stopChanges = logbook.onChange(
-    (tables) => (tables.has('task') || tables.has('farm')) && refresh(),
-  );
+  const stopChanges = logbook.onChange((tables) => tables.has('task') && refresh());
   i18n.on('languageChanged', refresh);
   refresh();
 

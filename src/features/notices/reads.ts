@@ -24,7 +24,6 @@ const openTasks = (db: Database) =>
     .select(sql<string>`substr(title, 1, 200)`.as('title'))
     .where('status', '=', 'open')
     .where('task.deletedAt', 'is', null)
-    .where('farm.deletedAt', 'is', null)
     .orderBy('dueDate')
     .orderBy('task.id');
 

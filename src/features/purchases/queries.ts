@@ -8,7 +8,7 @@ export function useShoppingList(): UseQueryResult<Line[]> {
   const today = useToday();
   return useLocalQuery({
     key: ['shoppingList', today],
-    tables: ['purchaseItem', 'visit', 'farm'],
+    tables: ['purchaseItem', 'visit'],
     read: (db) => readShoppingList(db, today),
   });
 }

@@ -8,12 +8,10 @@ const purchases = (db: Db) =>
   db
     .selectFrom('purchaseItem as item')
     .innerJoin('visit', 'visit.id', 'item.visitId')
-    .innerJoin('farm', 'farm.id', 'item.farmId')
     .select(['item.id', 'item.farmId', 'visitId', 'product', 'quantity', 'unit', 'boughtAt'])
     .select('scheduledFor as day')
     .where('item.deletedAt', 'is', null)
     .where('visit.deletedAt', 'is', null)
-    .where('farm.deletedAt', 'is', null)
     .where('visit.status', '=', 'done')
     .orderBy('scheduledFor', 'desc')
     .orderBy('visitId')
