@@ -1,10 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSession } from '@/auth/store';
-import type { Logbook } from '@/db/logbook';
-import type { TableName } from '@/db/schema';
-
-export type Db = Logbook['db'];
+import type { Database, TableName } from '@/db/schema';
 
 type Read<Data> = {
   /** A name, then everything that the result depends on. */
@@ -12,7 +9,7 @@ type Read<Data> = {
   /** The read runs again whenever one of these changes. */
   tables: readonly TableName[];
   /** Gives null, never undefined, for a record that is not there. */
-  read(db: Db): Promise<Data>;
+  read(db: Database): Promise<Data>;
   /** Shows the last result while a new key loads, as in a search. */
   keepPrevious?: boolean;
 };
@@ -49,7 +46,7 @@ export function useLocalList<Item>({
   tables,
   read,
 }: Pick<Read<Item>, 'key' | 'tables'> & {
-  read(db: Db, limit: number): Promise<Item[]>;
+  read(db: Database, limit: number): Promise<Item[]>;
 }): LocalList<Item> {
   const list = JSON.stringify(key);
   const [grown, setGrown] = useState({ list, limit: PAGE });

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useSession } from '@/auth/store';
 import type { Role } from '@/core/accounts';
-import { useLocalQuery, type Db } from '@/hooks/useLocalQuery';
+import type { Database } from '@/db/schema';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 
 /** The other party to a farm: its adviser for an owner, its client for an adviser. */
 export type Contact = {
@@ -17,7 +18,7 @@ export type Contact = {
 };
 
 /** One contact for each farm, in the order in which the farms were added. */
-export async function readContacts(db: Db, role: Role, farmId?: string): Promise<Contact[]> {
+export async function readContacts(db: Database, role: Role, farmId?: string): Promise<Contact[]> {
   const other = role === 'owner' ? 'farm.adviserId' : 'farm.ownerId';
   const rows = await db
     .selectFrom('farm')

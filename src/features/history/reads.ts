@@ -3,9 +3,9 @@ import type { Day } from '@/core/days';
 import { groupBy, type NonEmpty } from '@/core/lists';
 import type { Task, Visit } from '@/core/records/entities';
 import { fold } from '@/core/text';
+import type { Database } from '@/db/schema';
 import { readPurchasesOf } from '@/features/purchases/reads';
 import type { Purchase } from '@/features/purchases/shoppingList';
-import type { Db } from '@/hooks/useLocalQuery';
 
 export type HistoryScope = { farmId: string } | { placeId: string };
 
@@ -27,7 +27,7 @@ const SEPARATOR = '\u001f';
 
 /** Newest first. Each word of the search must be in the visit or in one of its products. */
 export async function readHistory(
-  db: Db,
+  db: Database,
   { scope, search, confirmedOnly, limit }: Listing,
 ): Promise<PastVisit[]> {
   const words = fold(search).split(' ').filter(Boolean);
@@ -67,7 +67,7 @@ function passageWith(
   return passages.find((passage) => fold(passage).includes(word));
 }
 
-export async function readNextVisit(db: Db, farmId: string, today: Day): Promise<Day | null> {
+export async function readNextVisit(db: Database, farmId: string, today: Day): Promise<Day | null> {
   const next = await db
     .selectFrom('visit')
     .select('scheduledFor')
@@ -91,7 +91,7 @@ export type Report = Omit<PastVisit, 'products' | 'leftToBuy' | 'found'> & {
   tasks: NonEmpty<VisitTask>[];
 };
 
-export async function readReport(db: Db, visitId: string): Promise<Report | null> {
+export async function readReport(db: Database, visitId: string): Promise<Report | null> {
   const [visit, purchases, tasks] = await Promise.all([
     db
       .selectFrom('visit')

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { anyOf } from '@/db/rows';
-import type { PhotoUpload } from '@/db/schema';
-import { useLocalQuery, type Db } from '@/hooks/useLocalQuery';
+import type { Database, PhotoUpload } from '@/db/schema';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { failedItems, pendingCount, type FailedItem } from '@/sync/queue';
 
 export type FailedUpload = Pick<PhotoUpload, 'id' | 'note' | 'takenAt' | 'problem'>;
@@ -16,7 +16,7 @@ export type Outbox = {
 
 const farmIdOf = ({ changes }: FailedItem): string => String(changes[0]?.record?.farmId);
 
-async function readOutbox(db: Db): Promise<Outbox> {
+async function readOutbox(db: Database): Promise<Outbox> {
   const pending = await pendingCount(db);
   if (pending === 0) return { pending, refused: [], uploads: [] };
   const items = await failedItems(db);

@@ -1,10 +1,10 @@
 import { startOfDay } from 'date-fns';
 import { toDate, type Day } from '@/core/days';
-import type { Db } from '@/hooks/useLocalQuery';
+import type { Database } from '@/db/schema';
 import { shoppingList, type Line, type Purchase } from './shoppingList';
 
 /** The purchases of confirmed visits, newest visit first. */
-const purchases = (db: Db) =>
+const purchases = (db: Database) =>
   db
     .selectFrom('purchaseItem as item')
     .innerJoin('visit', 'visit.id', 'item.visitId')
@@ -17,11 +17,11 @@ const purchases = (db: Db) =>
     .orderBy('visitId')
     .orderBy('position');
 
-export const readPurchasesOf = (db: Db, visitId: string): Promise<Purchase[]> =>
+export const readPurchasesOf = (db: Database, visitId: string): Promise<Purchase[]> =>
   purchases(db).where('visitId', '=', visitId).execute();
 
 /** What was bought today keeps its place until tomorrow, so that it can be undone. */
-export async function readShoppingList(db: Db, today: Day): Promise<Line[]> {
+export async function readShoppingList(db: Database, today: Day): Promise<Line[]> {
   const midnight = startOfDay(toDate(today)).toISOString();
   const listed = await purchases(db)
     .where((row) => row('boughtAt', 'is', null).or('boughtAt', '>=', midnight))
