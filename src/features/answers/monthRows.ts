@@ -1,12 +1,9 @@
 import type { Day } from '@/core/days';
 import { groupBy, type NonEmpty } from '@/core/lists';
-import type { Task } from '@/core/records/entities';
 import type { Contact } from '@/features/contact/queries';
+import type { ListedTask } from '@/features/tasks/reads';
 
-export type MonthTask = Pick<
-  Task,
-  'id' | 'farmId' | 'title' | 'dueDate' | 'recurrence' | 'status' | 'reason'
-> & {
+export type MonthTask = ListedTask & {
   /** Open, or answered so lately that it has not moved. */
   isCurrent: boolean;
 };

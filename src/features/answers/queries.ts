@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { readContacts } from '@/features/contact/queries';
+import { readTask } from '@/features/tasks/reads';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { useAnsweredToday } from './answeredToday';
 import { monthRows, type MonthRow, type TaskRow } from './monthRows';
-import { readMonthTasks, readTask } from './reads';
+import { readMonthTasks } from './reads';
 
 export function useMonth(): UseQueryResult<MonthRow[]> {
   const today = useToday();
@@ -25,6 +26,7 @@ export const useTaskRow = (id: string): UseQueryResult<TaskRow | null> =>
     async read(db) {
       const task = await readTask(db, id);
       const [farm] = task ? await readContacts(db, 'owner', task.farmId) : [];
-      return task && farm ? { kind: 'task', task, farm, namesFarm: true } : null;
+      if (!task || !farm) return null;
+      return { kind: 'task', task: { ...task, isCurrent: true }, farm, namesFarm: true };
     },
   });

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import type { Day } from '@/core/days';
 import { groupBy, type NonEmpty } from '@/core/lists';
-import type { Task, Visit } from '@/core/records/entities';
+import type { Visit } from '@/core/records/entities';
 import { fold } from '@/core/text';
 import type { Database } from '@/db/schema';
 import { readPurchasesOf } from '@/features/purchases/reads';
 import type { Purchase } from '@/features/purchases/shoppingList';
+import { TASK_COLUMNS, type ListedTask } from '@/features/tasks/reads';
 
 export type HistoryScope = { farmId: string } | { placeId: string };
 
@@ -80,15 +81,13 @@ export async function readNextVisit(db: Database, farmId: string, today: Day): P
   return next?.scheduledFor ?? null;
 }
 
-export type VisitTask = Pick<Task, 'id' | 'title' | 'dueDate' | 'recurrence' | 'status' | 'reason'>;
-
 /** All that a visit says to its reader. */
 export type Report = Omit<PastVisit, 'products' | 'leftToBuy' | 'found'> & {
   farmId: string;
   farmName: string;
   purchases: Purchase[];
   /** Each task with its repeats, the latest first. */
-  tasks: NonEmpty<VisitTask>[];
+  tasks: NonEmpty<ListedTask>[];
 };
 
 export async function readReport(db: Database, visitId: string): Promise<Report | null> {
@@ -106,7 +105,7 @@ export async function readReport(db: Database, visitId: string): Promise<Report 
     readPurchasesOf(db, visitId),
     db
       .selectFrom('task')
-      .select(['id', 'title', 'dueDate', 'recurrence', 'status', 'reason', 'seriesId'])
+      .select([...TASK_COLUMNS, 'seriesId'])
       .where('visitId', '=', visitId)
       .where('deletedAt', 'is', null)
       .orderBy('dueDate')

@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import { capitalize } from '@/core/text';
 import { purchaseText } from '@/features/purchases/amountText';
+import type { ListedTask } from '@/features/tasks/reads';
 import { repeatLabel } from '@/features/tasks/repeats';
 import type { Format } from '@/locales/format';
-import type { Report, VisitTask } from './reads';
+import type { Report } from './reads';
 
 /** A visit as plain text, to share or to hear. */
 export function reportText(report: Report, t: TFunction, format: Format): string {
@@ -13,7 +14,7 @@ export function reportText(report: Report, t: TFunction, format: Format): string
   });
   const section = (title: string, lines: string[]): string =>
     lines.length ? [title, ...lines.map((line) => `• ${capitalize(line)}`)].join('\n') : '';
-  const taskText = ({ title, dueDate, recurrence, status, reason }: VisitTask): string => {
+  const taskText = ({ title, dueDate, recurrence, status, reason }: ListedTask): string => {
     const notes = [
       format.day(dueDate, 'spelled'),
       recurrence !== 'none' && repeatLabel(recurrence, t),

@@ -2,12 +2,18 @@ import type { Task } from '@/core/records/entities';
 import type { Database } from '@/db/schema';
 import { farmMatches } from '@/features/farms/reads';
 
-const LISTED = ['task.id', 'farmId', 'title', 'dueDate', 'recurrence', 'status', 'reason'] as const;
+/** What any list shows of a task. */
+export const TASK_COLUMNS = [
+  'task.id',
+  'farmId',
+  'title',
+  'dueDate',
+  'recurrence',
+  'status',
+  'reason',
+] as const;
 
-export type ListedTask = Pick<
-  Task,
-  'id' | 'farmId' | 'title' | 'dueDate' | 'recurrence' | 'status' | 'reason'
->;
+export type ListedTask = Pick<Task, 'id' | Exclude<(typeof TASK_COLUMNS)[number], 'task.id'>>;
 
 export type FarmTask = ListedTask & { farmName: string };
 
@@ -24,7 +30,7 @@ export const readTasks = (
     .leftJoin('user', 'user.id', 'farm.ownerId')
     // SQLite keeps a cross join's order: it walks the farms by name and stops at the limit.
     .crossJoin('task')
-    .select([...LISTED, 'farm.name as farmName'])
+    .select([...TASK_COLUMNS, 'farm.name as farmName'])
     .whereRef('task.farmId', '=', 'farm.id')
     .where('status', '=', status)
     .where('task.deletedAt', 'is', null)
@@ -39,7 +45,7 @@ export const readTasks = (
 export const readTasksAt = (db: Database, placeId: string, limit: number): Promise<ListedTask[]> =>
   db
     .selectFrom('task')
-    .select(LISTED)
+    .select(TASK_COLUMNS)
     .where('placeId', '=', placeId)
     .where('deletedAt', 'is', null)
     .orderBy('dueDate', 'desc')

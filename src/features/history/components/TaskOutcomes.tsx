@@ -6,17 +6,17 @@ import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import type { NonEmpty } from '@/core/lists';
 import { capitalize } from '@/core/text';
-import { TaskStatusPill } from '@/features/tasks/components/TaskStatusPill';
+import { standingOf, TaskStatusPill } from '@/features/tasks/components/TaskStatusPill';
+import type { ListedTask } from '@/features/tasks/reads';
 import { repeatLabel } from '@/features/tasks/repeats';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
-import type { VisitTask } from '../reads';
 
 /** A weekly task has 260 repeats after five years. */
 const SHOWN = 3;
 
 /** A task that a visit made, and how it went the last few times. */
-export function TaskOutcomes({ repeats }: { repeats: NonEmpty<VisitTask> }): ReactElement {
+export function TaskOutcomes({ repeats }: { repeats: NonEmpty<ListedTask> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -29,7 +29,7 @@ export function TaskOutcomes({ repeats }: { repeats: NonEmpty<VisitTask> }): Rea
         <View key={id} className="gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text>{format.nearDay(dueDate, today)}</Text>
-            <TaskStatusPill status={status === 'open' && dueDate < today ? 'overdue' : status} />
+            <TaskStatusPill status={standingOf({ status, dueDate }, today)} />
           </View>
           {!!reason && <Text ink="quiet">{t('answers.reasonGiven', { reason })}</Text>}
         </View>
