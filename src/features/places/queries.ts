@@ -4,7 +4,7 @@ import { readPlace, readPlaces, type Place } from './reads';
 
 const tables = ['plot', 'storehouse'] as const;
 
-export const usePlace = (id: string): UseQueryResult<Place | null> =>
+export const usePlace = (id: string | null): UseQueryResult<Place | null> =>
   useLocalQuery({ key: ['place', id], tables, read: (db) => readPlace(db, id) });
 
 export const usePlaces = (farmId: string): UseQueryResult<Place[]> =>

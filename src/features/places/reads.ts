@@ -25,8 +25,8 @@ async function readWhere(db: Database, column: 'id' | 'farmId', id: string): Pro
   return rows;
 }
 
-export const readPlace = async (db: Database, id: string): Promise<Place | null> =>
-  (await readWhere(db, 'id', id))[0] ?? null;
+export const readPlace = async (db: Database, id: string | null): Promise<Place | null> =>
+  id ? ((await readWhere(db, 'id', id))[0] ?? null) : null;
 
 /** Puts "Plot 2" before "Plot 10". */
 const sortKey = ({ kind, name }: Place): string =>

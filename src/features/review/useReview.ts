@@ -51,7 +51,7 @@ export function useReview({ id: visitId, farm }: Subject): Review | null {
         .where('id', '=', visitId)
         .executeTakeFirst();
       if (!visit) return null;
-      const place = visit.placeId ? await readPlace(db, visit.placeId) : null;
+      const place = await readPlace(db, visit.placeId);
       return { visit, place, ...(await readStanding(db, visit)) };
     },
   });

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { useFarm } from '@/features/farms/queries';
 import { PhotoTile } from '@/features/photos/components/PhotoTile';
 import { usePhotos } from '@/features/photos/queries';
-import { usePlaces } from '@/features/places/queries';
+import { usePlace } from '@/features/places/queries';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { useToday } from '@/hooks/useToday';
 
@@ -17,7 +17,7 @@ export default function Photos(): ReactElement {
   const { id, placeId } = useLocalSearchParams<{ id: string; placeId?: string }>();
   const photos = usePhotos({ farmId: id, placeId });
   const farm = useFarm(id).data;
-  const place = usePlaces(id).data?.find((each) => each.id === placeId);
+  const place = usePlace(placeId ?? null).data;
   const today = useToday();
   const open = useGatedOpen();
   const add = (): void => open(`/farm/${id}/add-photo${placeId ? `?placeId=${placeId}` : ''}`);

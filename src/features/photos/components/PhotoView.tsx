@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { toDay } from '@/core/days';
-import { usePlaces } from '@/features/places/queries';
+import { usePlace } from '@/features/places/queries';
 import { useFormat } from '@/locales/format';
 import { refusalText } from '@/locales/problemText';
 import { tagsText } from '../labels';
@@ -21,7 +21,7 @@ export function PhotoView({ photo }: { photo: PhotoDetail }): ReactElement {
   const full = usePicture(id, 'full').data;
   // It stands in while the full picture loads, and when there is no signal to get that.
   const thumbnail = usePicture(id, 'thumbnail').data;
-  const place = usePlaces(photo.farmId).data?.find((each) => each.id === photo.placeId);
+  const place = usePlace(photo.placeId).data;
   const cause = problem && refusalText(problem);
   return (
     <>

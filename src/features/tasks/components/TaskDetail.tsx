@@ -29,7 +29,7 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
   const today = useToday();
   const open = useGatedOpen();
   const write = useWrite();
-  const place = usePlace(task.placeId ?? '').data;
+  const place = usePlace(task.placeId).data;
   const { id, visitId } = task;
   const isOpen = task.status === 'open';
   const repeats = task.recurrence !== 'none';
