@@ -8,11 +8,12 @@ import { Text } from '@/components/Text';
 import { RegenerateButton } from '@/features/invite/components/RegenerateButton';
 import { offerText } from '@/features/saving/offerText';
 import { AskForPhone } from '@/features/settings/components/AskForPhone';
+import { useProfile } from '@/features/settings/queries';
 
 export default function MyCode(): ReactElement {
   const { t } = useTranslation();
-  const { name, inviteCode } = useSession().account;
-  const code = inviteCode ?? '';
+  const { name } = useProfile();
+  const code = useSession().account.inviteCode ?? '';
   const invitation = t('clients.invitation', { name, code, app: t('common.appName') });
   return (
     <Screen

@@ -10,7 +10,7 @@ import { useProfile } from '@/features/settings/queries';
 export default function Profile(): ReactElement {
   const { t } = useTranslation();
   const { account } = useSession();
-  const { name, phone } = useProfile().data ?? account;
+  const { name, phone } = useProfile();
   const form = useRecordForm({
     key: 'profile',
     schema: profileForm,

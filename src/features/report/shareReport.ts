@@ -3,6 +3,7 @@ import type { Day } from '@/core/days';
 import { paperIn } from '@/core/documents';
 import { shareDocx, sharePdf } from '@/device/documents';
 import { phoneRegion } from '@/device/region';
+import { readProfile } from '@/features/settings/reads';
 import type { Format } from '@/locales/format';
 import { reportHtml } from './html';
 import { loadWord } from './loadWord';
@@ -20,10 +21,9 @@ export async function shareReport(
 ): Promise<void> {
   const [visits, me] = await Promise.all([
     readReportedWeek(logbook.db, monday),
-    // A new name is here before the server has heard of it.
-    logbook.db.selectFrom('user').select('name').where('id', '=', account.id).executeTakeFirst(),
+    readProfile(logbook.db, account),
   ]);
-  const report = composeReport({ monday, author: (me ?? account).name, visits }, format);
+  const report = composeReport({ monday, author: me.name, visits }, format);
   const paper = paperIn(phoneRegion());
   if (kind === 'pdf') return sharePdf(report.fileName, reportHtml(report, paper), paper);
   const { reportDocx } = await loadWord();

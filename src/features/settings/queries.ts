@@ -1,21 +1,14 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useSession } from '@/auth/store';
-import type { Person } from '@/core/records/entities';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { readProfile, type Profile } from './reads';
 
-export type Profile = Pick<Person, 'name' | 'phone'>;
-
-/** The account's own record, which shows an edit before the server has heard of it. */
-export function useProfile(): UseQueryResult<Profile | null> {
-  const { id } = useSession().account;
-  return useLocalQuery({
-    key: ['profile', id],
+/** The server's last word stands in while the record loads. */
+export function useProfile(): Profile {
+  const { account } = useSession();
+  const { data } = useLocalQuery({
+    key: ['profile', account.id],
     tables: ['user'],
-    read: async (db) =>
-      (await db
-        .selectFrom('user')
-        .select(['name', 'phone'])
-        .where('id', '=', id)
-        .executeTakeFirst()) ?? null,
+    read: (db) => readProfile(db, account),
   });
+  return data ?? account;
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '@/auth/store';
 import { groupBy } from '@/core/lists';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
+import { useProfile } from '@/features/settings/queries';
 import type { Contact } from '../queries';
 import { ReachButton, type ButtonLook } from './ReachButton';
 
@@ -26,7 +26,7 @@ export const farmNames = (farms: readonly Contact[]): string =>
  */
 export function WriteToAdviser({ farms, matter, ...look }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const owner = useSession().account.name;
+  const owner = useProfile().name;
   const [choosing, setChoosing] = useState(false);
   const letters = groupBy(
     farms.filter(({ phone }) => phone),

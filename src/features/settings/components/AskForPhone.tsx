@@ -10,7 +10,7 @@ import { useProfile } from '../queries';
 export function AskForPhone(): ReactElement | null {
   const { t } = useTranslation();
   const { role } = useSession().account;
-  if (useProfile().data?.phone !== '') return null;
+  if (useProfile().phone) return null;
   return (
     <Callout tone="info" icon="call" text={t(`settings.askForPhone.${role}`)}>
       <Button

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '@/auth/store';
 import { MenuItem } from '@/components/Menu';
 import { phoneText } from '@/features/contact/links';
 import { useProfile } from '../queries';
 
 export function ProfileRow(): ReactElement {
   const { t } = useTranslation();
-  const { account } = useSession();
-  const { name, phone } = useProfile().data ?? account;
+  const { name, phone } = useProfile();
   return (
     <MenuItem
       icon="person"
