@@ -3,21 +3,33 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { DOCX_TYPE, type Paper } from '@/core/documents';
 
-const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
-const DOCX = { mimeType: DOCX_TYPE, UTI: 'org.openxmlformats.wordprocessingml.document' };
+const KINDS = {
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  docx: { mimeType: DOCX_TYPE, UTI: 'org.openxmlformats.wordprocessingml.document' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+};
 
-/** `name` has no extension. Android takes the margins from the HTML, and iOS only from here. */
+/** `name` has no extension. */
+async function shareFile(
+  name: string,
+  kind: keyof typeof KINDS,
+  fill: (file: File) => unknown,
+): Promise<void> {
+  const file = new File(Paths.cache, `${name}.${kind}`);
+  await fill(file);
+  await shareAsync(file.uri, { ...KINDS[kind], dialogTitle: name });
+}
+
+/** Android takes the margins from the HTML, and iOS only from here. */
 export async function sharePdf(name: string, html: string, paper: Paper): Promise<void> {
   const { width, height, margin } = paper;
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
   const { uri } = await printToFileAsync({ html, width, height, margins });
-  const file = new File(Paths.cache, `${name}.pdf`);
-  await new File(uri).move(file, { overwrite: true });
-  await shareAsync(file.uri, { ...PDF, dialogTitle: name });
+  await shareFile(name, 'pdf', (file) => new File(uri).move(file, { overwrite: true }));
 }
 
-export async function shareDocx(name: string, base64: string): Promise<void> {
-  const file = new File(Paths.cache, `${name}.docx`);
-  file.write(base64, { encoding: 'base64' });
-  await shareAsync(file.uri, { ...DOCX, dialogTitle: name });
-}
+export const shareDocx = (name: string, base64: string): Promise<void> =>
+  shareFile(name, 'docx', (file) => file.write(base64, { encoding: 'base64' }));
+
+export const shareJson = (name: string, value: unknown): Promise<void> =>
+  shareFile(name, 'json', (file) => file.write(JSON.stringify(value, null, 2)));

@@ -20,9 +20,15 @@ export async function sharePdf(name: string, html: string): Promise<void> {
   document.title = title;
 }
 
-export async function shareDocx(name: string, base64: string): Promise<void> {
+function download(fileName: string, address: string): void {
   const link = document.createElement('a');
-  link.href = `data:${DOCX_TYPE};base64,${base64}`;
-  link.download = `${name}.docx`;
+  link.href = address;
+  link.download = fileName;
   link.click();
 }
+
+export const shareDocx = async (name: string, base64: string): Promise<void> =>
+  download(`${name}.docx`, `data:${DOCX_TYPE};base64,${base64}`);
+
+export const shareJson = async (name: string, value: unknown): Promise<void> =>
+  download(`${name}.json`, URL.createObjectURL(new Blob([JSON.stringify(value, null, 2)])));

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { api, signOutAndErase } from '@/auth/session';
 import type { changePasswordInput, deleteAccountInput } from '@/core/accounts';
 import { toDay } from '@/core/days';
-import { shareJson } from '@/device/jsonFile';
+import { shareJson } from '@/device/documents';
 
 /** Years of records, on a weak signal. */
 const EXPORT_TIMEOUT_MS = 300_000;
