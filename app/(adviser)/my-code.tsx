@@ -6,9 +6,9 @@ import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { RegenerateButton } from '@/features/invite/components/RegenerateButton';
-import { offerText } from '@/features/saving/offerText';
 import { AskForPhone } from '@/features/settings/components/AskForPhone';
 import { useProfile } from '@/features/settings/queries';
+import { offerText } from '@/features/sharing/offerText';
 
 export default function MyCode(): ReactElement {
   const { t } = useTranslation();

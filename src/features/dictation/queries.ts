@@ -39,14 +39,6 @@ export const useWaitingVisits = (): reads.WaitingVisit[] =>
     read: reads.readWaitingVisits,
   }).data ?? [];
 
-export const usePastProducts = (search: string, limit: number): string[] =>
-  useLocalQuery({
-    key: ['pastProducts', search, limit],
-    tables: ['purchaseItem'],
-    read: (db) => reads.readPastProducts(db, search, limit),
-    keepPrevious: true,
-  }).data ?? [];
-
 export const speechSetupQuery = (
   language: Language,
 ): { queryKey: string[]; queryFn(): Promise<SpeechSetup> } => ({

@@ -1,7 +1,5 @@
-import { sql } from 'kysely';
 import type { Day } from '@/core/days';
 import type { Farm, Visit } from '@/core/records/entities';
-import { fold } from '@/core/text';
 import { anyOf } from '@/db/rows';
 import type { Database } from '@/db/schema';
 import { EDITS_PREFIX } from '@/features/review/edits';
@@ -122,31 +120,4 @@ export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
 function stepOf(status: Visit['status'], structuring: Visit['structuring']): WaitingVisit['step'] {
   if (status === 'done') return 'correcting';
   return structuring === 'pending' ? 'sorting' : 'review';
-}
-
-const RECENT_PURCHASES = 300;
-
-/** What this adviser has lately told clients to buy, the most usual first. */
-export async function readPastProducts(
-  db: Database,
-  search: string,
-  limit: number,
-): Promise<string[]> {
-  const recent = db
-    .selectFrom('purchaseItem')
-    .select(['product', 'searchText'])
-    .where('deletedAt', 'is', null)
-    .where(sql<number>`instr(searchText, ${fold(search)})`, '>', 0)
-    // A long line is a sentence that was not understood, and no product's name.
-    .where(sql<number>`length(product)`, '<=', 60)
-    .orderBy(sql`rowid`, 'desc')
-    .limit(RECENT_PURCHASES);
-  const rows = await db
-    .selectFrom(recent.as('recent'))
-    .select('product')
-    .groupBy('searchText')
-    .orderBy(sql`count(*)`, 'desc')
-    .limit(limit)
-    .execute();
-  return rows.map(({ product }) => product);
 }

@@ -7,11 +7,11 @@ import { speechHints } from '@/core/dictation/hints';
 import { recogniser } from '@/device/recogniser';
 import { signalRecording } from '@/device/recordingSignals';
 import { stopSpeaking } from '@/device/speaker';
+import { readPastProducts } from '@/features/purchases/reads';
 import { useGate } from '@/features/saving/useGate';
 import { useSession } from '@/auth/store';
 import { useFormat } from '@/locales/format';
 import { speechSetupQuery } from './queries';
-import { readPastProducts } from './reads';
 import { createRecorder, type Means, type Recorder, type Trouble } from './recorder';
 import type { NotePad } from './useNotes';
 

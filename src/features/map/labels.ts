@@ -1,7 +1,7 @@
 import { shorten } from '@/core/text';
 import type { PlottedPin, Size } from './geometry';
 
-export const PIN = { width: 22, height: 28 };
+const PIN = { width: 22, height: 28 };
 export const LABEL_SIZE = 12;
 
 const LETTER_WIDTH = 6.8;

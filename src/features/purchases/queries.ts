@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
-import { readShoppingList } from './reads';
+import { readPastProducts, readShoppingList } from './reads';
 import type { Line } from './shoppingList';
 
 export function useShoppingList(): UseQueryResult<Line[]> {
@@ -12,3 +12,11 @@ export function useShoppingList(): UseQueryResult<Line[]> {
     read: (db) => readShoppingList(db, today),
   });
 }
+
+export const usePastProducts = (search: string, limit: number): string[] =>
+  useLocalQuery({
+    key: ['pastProducts', search, limit],
+    tables: ['purchaseItem'],
+    read: (db) => readPastProducts(db, search, limit),
+    keepPrevious: true,
+  }).data ?? [];

@@ -1,5 +1,7 @@
 import { startOfDay } from 'date-fns';
+import { sql } from 'kysely';
 import { toDate, type Day } from '@/core/days';
+import { fold } from '@/core/text';
 import type { Database } from '@/db/schema';
 import { shoppingList, type Line, type Purchase } from './shoppingList';
 
@@ -27,4 +29,31 @@ export async function readShoppingList(db: Database, today: Day): Promise<Line[]
     .where((row) => row('boughtAt', 'is', null).or('boughtAt', '>=', midnight))
     .execute();
   return shoppingList(listed, today);
+}
+
+const RECENT_PURCHASES = 300;
+
+/** What this adviser has lately told clients to buy, the most usual first. */
+export async function readPastProducts(
+  db: Database,
+  search: string,
+  limit: number,
+): Promise<string[]> {
+  const recent = db
+    .selectFrom('purchaseItem')
+    .select(['product', 'searchText'])
+    .where('deletedAt', 'is', null)
+    .where(sql<number>`instr(searchText, ${fold(search)})`, '>', 0)
+    // A long line is a sentence that was not understood, and no product's name.
+    .where(sql<number>`length(product)`, '<=', 60)
+    .orderBy(sql`rowid`, 'desc')
+    .limit(RECENT_PURCHASES);
+  const rows = await db
+    .selectFrom(recent.as('recent'))
+    .select('product')
+    .groupBy('searchText')
+    .orderBy(sql`count(*)`, 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(({ product }) => product);
 }

@@ -12,7 +12,7 @@ import { shorten } from '@/core/text';
 import { ContactCard } from '@/features/contact/components/ContactCard';
 import { WriteToAdviser } from '@/features/contact/components/WriteToAdviser';
 import { useContact } from '@/features/contact/queries';
-import { ShareTextButton } from '@/features/purchases/components/ShareTextButton';
+import { ShareTextButton } from '@/features/sharing/components/ShareTextButton';
 import { ReadAloudButton } from '@/features/voice/components/ReadAloudButton';
 import { useFormat } from '@/locales/format';
 import { useReport } from '../queries';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ShareTextButton } from '@/features/purchases/components/ShareTextButton';
+import { ShareTextButton } from '@/features/sharing/components/ShareTextButton';
 import { useFormat } from '@/locales/format';
 import { useReport } from '../queries';
 import { reportText } from '../reportText';

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { ShareTextButton } from '@/features/sharing/components/ShareTextButton';
 import { ReadAloudButton } from '@/features/voice/components/ReadAloudButton';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useFormat } from '@/locales/format';
 import { listText } from '../listText';
 import { wantedNow, type Line } from '../shoppingList';
-import { ShareTextButton } from './ShareTextButton';
 
 /** How much is left, how fresh the list is, and the way to the counter. */
 export function ListSummary({ lines }: { lines: readonly Line[] }): ReactElement {

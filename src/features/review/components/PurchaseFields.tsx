@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { commonUnits, rateOf, readUnit, unitLabel } from '@/core/dictation/units';
 import { fold } from '@/core/text';
-import { usePastProducts } from '@/features/dictation/queries';
+import { usePastProducts } from '@/features/purchases/queries';
 import { useFormat } from '@/locales/format';
 import { quantityOf } from '../rows';
 import type { FieldsProps } from './fieldProps';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
-import { offerText } from '@/features/saving/offerText';
 import { useGate } from '@/features/saving/useGate';
+import { offerText } from '../offerText';
 
 type Props = { text: string; label: string; grow?: boolean };
 
