@@ -16,9 +16,9 @@ import {
   token,
   type Part,
 } from './grammar';
+import { canBeAny } from './kinds';
 import type { Term } from './lexicon';
 import { person, subjectAndModal } from './prose';
-import { hasTerm } from './shortcuts';
 import { is, isApart, type Token } from './tokens';
 
 /** Where a section opens. Its cue and lead-in run from `start` to `body`. */
@@ -220,17 +220,15 @@ function opensTitle({ tokens, current }: Spot, cue: Cue): boolean {
   return (!isApart(first) && endsWith(anotherDate, said)) || is(first, 'cueLink');
 }
 
-const CUE_TERMS = new Set<Term>(['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy']);
-const PURCHASE_ENDERS = new Set<Term>([...CUE_TERMS, 'verb', 'verbOrNoun']);
+const CUE_TERMS: Term[] = ['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy'];
+const mayBeCue = canBeAny(CUE_TERMS);
+const mayEndPurchases = canBeAny([...CUE_TERMS, 'verb', 'verbOrNoun']);
 
 /** The cue whose own word is at `at`, if that word is a cue here. */
 export function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
   const word = tokens[at];
-  if (
-    word?.gap === 'glued' ||
-    !hasTerm(word, current.section === 'purchases' ? PURCHASE_ENDERS : CUE_TERMS)
-  )
-    return null;
+  const mayOpen = current.section === 'purchases' ? mayEndPurchases : mayBeCue;
+  if (!word || word.gap === 'glued' || !mayOpen(word.kind)) return null;
   const recent = tokens.slice(Math.max(current.body, at - LOOK_BACK), at + 1);
   const before = recent.slice(
     Math.max(

@@ -36,8 +36,8 @@ export function read<P extends Part>(
 ): Match<ValueOf<P>> | null;
 export function read(part: Part, tokens: Token[], at: number): Match<unknown> | null {
   if (typeof part !== 'string') return part(tokens, at);
-  if (at >= tokens.length) return null;
-  for (const { term, value, length } of tokens[at]?.senses ?? []) {
+  if (at >= tokens.length || !tokens[at]?.kind.terms.has(part)) return null;
+  for (const { term, value, length } of tokens[at].senses) {
     if (term === part && at + length <= tokens.length) return { value, end: at + length };
   }
   return null;
@@ -82,7 +82,7 @@ export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf
 export function maybe<P extends Part>(part: P): Rule<ValueOf<P> | undefined> {
   return opening(
     openingOfAny([part, nothing]),
-    (tokens, at) => read(part, tokens, at) ?? nothing(tokens, at),
+    (tokens, at) => read(part, tokens, at) ?? { value: undefined, end: at },
   );
 }
 

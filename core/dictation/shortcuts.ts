@@ -1,5 +1,6 @@
 import type { Part, Rule } from './grammar';
-import type { Sense, Term } from './lexicon';
+import { canBeAny, perKind } from './kinds';
+import type { Term } from './lexicon';
 import type { Token } from './tokens';
 
 // Two ways to skip work, which change no result: a rule is not tried at a word that cannot open
@@ -33,7 +34,7 @@ export function openingOfSequence(parts: Part[]): Opening | undefined {
 }
 
 export function withShortcuts<Value>(known: Opening | undefined, rule: Rule<Value>): Rule<Value> {
-  const terms = known && !known.isOptional ? new Set(known.terms) : undefined;
+  const opens = known && !known.isOptional ? canBeAny(known.terms) : undefined;
   let askedOf: Token[] | undefined;
   let askedAt = 0;
   let askedLength = 0;
@@ -41,7 +42,8 @@ export function withShortcuts<Value>(known: Opening | undefined, rule: Rule<Valu
 
   return opening(known, (tokens, at) => {
     if (tokens === askedOf && at === askedAt && tokens.length === askedLength) return answer;
-    if (terms && (at >= tokens.length || !hasTerm(tokens[at], terms))) return null;
+    const token = at < tokens.length && tokens[at];
+    if (opens && !(token && opens(token.kind))) return null;
     answer = rule(tokens, at);
     askedOf = tokens;
     askedAt = at;
@@ -50,24 +52,13 @@ export function withShortcuts<Value>(known: Opening | undefined, rule: Rule<Valu
   });
 }
 
-/** Finds the parts that a word can open, once for each phrase of the vocabulary. */
+/** Finds the parts that a word can open. */
 export function chooser<P extends Part>(parts: P[]): (token?: Token) => P[] {
-  const chosen = new WeakMap<Sense[], P[]>();
-  return (token) => {
-    if (!token) return parts;
-    const known = chosen.get(token.senses);
-    if (known) return known;
-    const opened = parts.filter((part) => {
+  const openedBy = perKind((own) =>
+    parts.filter((part) => {
       const { terms = [], isOptional } = openingOf(part) ?? { isOptional: true };
-      return isOptional || token.senses.some(({ term }) => terms.includes(term));
-    });
-    chosen.set(token.senses, opened);
-    return opened;
-  };
-}
-
-export function hasTerm(token: Token | undefined, terms: Set<Term>): boolean {
-  if (!token) return false;
-  for (const { term } of token.senses) if (terms.has(term)) return true;
-  return false;
+      return isOptional || terms.some((term) => own.has(term));
+    }),
+  );
+  return (token) => (token ? openedBy(token.kind) : parts);
 }

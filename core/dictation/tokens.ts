@@ -1,6 +1,7 @@
 import type { Language } from '@/core/languages';
 import { fold } from '@/core/text';
 import { sensesOfFigure } from './figures';
+import { kindOf, type Kind } from './kinds';
 import { lexiconOf, type Lexicon, type Sense, type Term } from './lexicon';
 import type { Span } from './rows';
 import { VOCABULARIES } from './vocabulary';
@@ -20,6 +21,7 @@ export type Token = Span & {
   word: string;
   isPlural: boolean;
   senses: Sense[];
+  kind: Kind;
 };
 
 const FIGURE = String.raw`\d+(?:[.,:/–-]\d+)*|\B\.\d+|[½⅓⅔¼¾]`;
@@ -30,7 +32,7 @@ const NO_SENSES: Sense[] = [];
 const PLAIN = /^[a-z]+$/;
 
 export const is = (token: Token | undefined, term: Term): boolean =>
-  token !== undefined && token.senses.some((sense) => sense.term === term);
+  token !== undefined && token.kind.terms.has(term);
 
 /** Whether punctuation, or the end of the words, comes at this token. */
 export const isApart = (token: Token | undefined): boolean =>
@@ -75,6 +77,7 @@ function findPhrases(tokens: Token[], lexicon: Lexicon): void {
       const next = tokens[++at];
       node = next && next.gap !== 'stop' ? node.next?.get(next.word) : undefined;
     }
+    token.kind = kindOf(token.senses);
   });
 }
 
@@ -91,6 +94,9 @@ export function tokenize(transcript: string, language: Language): Token[] {
     const word = figure ?? keyOf(letters, vocabulary);
     const between = skippedSpacing.trim() ? skippedSpacing : transcript.slice(end, match.index);
     end = match.index + text.length;
+    const senses = figure
+      ? sensesOfFigure(figure, vocabulary)
+      : (lexicon.next?.get(word)?.senses ?? NO_SENSES);
     const token: Token = {
       start: match.index,
       end,
@@ -99,9 +105,8 @@ export function tokenize(transcript: string, language: Language): Token[] {
       gap: gapOf(between, tokens.at(-1), text),
       word,
       isPlural: vocabulary.plural.test(word),
-      senses: figure
-        ? sensesOfFigure(figure, vocabulary)
-        : (lexicon.next?.get(word)?.senses ?? NO_SENSES),
+      senses,
+      kind: kindOf(senses),
     };
     // In capitals it is a name: "EM", "ER".
     const isHesitation =

@@ -39,7 +39,7 @@ const titleLeadIn = oneOf(
   sequence([maybe('pronoun'), several('modal', 1, 3), followedBy('verb', 'verbOrNoun')]),
 );
 /** The "de" of "de aquí a dos semanas" belongs to the date. */
-const firstLeadIn = sequence([notFollowedBy(timing), titleLeadIn]);
+const firstLeadIn = sequence([followedBy(titleLeadIn), notFollowedBy(timing), titleLeadIn]);
 const titleOf = (tokens: Token[]): Token[] => trim(tokens, titleLeadIn);
 const hasTitle = (tokens: Token[]): boolean => titleOf(tokens).length > 0;
 
