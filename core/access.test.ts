@@ -20,11 +20,17 @@ test('the app is read-only from the instant that seven days have passed', () => 
 
 test('premium counts during the trial and after it, until its own end', () => {
   const until = '2027-02-01T00:00:00.000Z';
-  expect(at('2027-01-02T00:00:00.000Z', until)).toEqual({ kind: 'premium', endsAt: Date.parse(until) });
+  expect(at('2027-01-02T00:00:00.000Z', until)).toEqual({
+    kind: 'premium',
+    endsAt: Date.parse(until),
+  });
   expect(at('2027-01-31T23:59:59.999Z', until).kind).toBe('premium');
   expect(at(until, until).kind).toBe('readOnly');
 });
 
 test('a premium that ends early leaves the rest of the trial', () => {
-  expect(at('2027-01-05T10:00:00.000Z', '2027-01-03T00:00:00.000Z')).toMatchObject({ kind: 'trial', daysLeft: 3 });
+  expect(at('2027-01-05T10:00:00.000Z', '2027-01-03T00:00:00.000Z')).toMatchObject({
+    kind: 'trial',
+    daysLeft: 3,
+  });
 });

@@ -34,14 +34,20 @@ test('a week runs from Monday to Sunday, also over New Year', () => {
 });
 
 test('a month has its first and its last day', () => {
-  expect([firstOfMonth('2028-02-10'), lastOfMonth('2028-02-10')]).toEqual(['2028-02-01', '2028-02-29']);
+  expect([firstOfMonth('2028-02-10'), lastOfMonth('2028-02-10')]).toEqual([
+    '2028-02-01',
+    '2028-02-29',
+  ]);
 });
 
 // Santiago has no midnight on 5 September 2027. A zone can only be set as a process starts.
-test.each(['America/Bogota', 'Pacific/Auckland', 'America/Santiago'])('days are the same in %s', (TZ) => {
-  const script = `const days = require('./core/days.ts');
+test.each(['America/Bogota', 'Pacific/Auckland', 'America/Santiago'])(
+  'days are the same in %s',
+  (TZ) => {
+    const script = `const days = require('./core/days.ts');
     console.log(days.toDate('2027-03-01').getDate(), days.mondayOf('2027-03-01'), days.plusDays('2027-09-04', 1))`;
-  const env = { ...process.env, TZ, FORCE_COLOR: '0' };
-  const printed = execFileSync(process.execPath, ['-r', 'tsx/cjs', '-e', script], { env });
-  expect(String(printed).trim()).toBe('1 2027-03-01 2027-09-05');
-});
+    const env = { ...process.env, TZ, FORCE_COLOR: '0' };
+    const printed = execFileSync(process.execPath, ['-r', 'tsx/cjs', '-e', script], { env });
+    expect(String(printed).trim()).toBe('1 2027-03-01 2027-09-05');
+  },
+);

@@ -30,7 +30,10 @@ test.each([
 
 test('an instance belongs to its series and starts unanswered', () => {
   const answered = { status: 'could_not', reason: 'Rain', placeId: randomUUID() };
-  const [first, second, third] = series({ recurrence: 'weekly', dueDate: '2027-01-04', ...answered }, 3);
+  const [first, second, third] = series(
+    { recurrence: 'weekly', dueDate: '2027-01-04', ...answered },
+    3,
+  );
   expect(third).toMatchObject({
     seriesId: first!.id,
     previousId: second!.id,

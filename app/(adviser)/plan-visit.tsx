@@ -16,7 +16,11 @@ import { planVisit } from '@/features/visits/actions';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
 
-const schema = z.object({ farmId: chosenFarm, scheduledFor: field.day, placeId: field.id.nullable() });
+const schema = z.object({
+  farmId: chosenFarm,
+  scheduledFor: field.day,
+  placeId: field.id.nullable(),
+});
 
 export default function PlanVisit(): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +45,11 @@ export default function PlanVisit(): ReactElement {
   const farmId = useWatch({ control, name: 'farmId' });
   return (
     <FormScreen form={form} title={t('route.newVisit')} help={t('route.newVisitHelp')}>
-      <FarmField control={control} name="farmId" onSwitch={() => setValue('placeId', null, { shouldDirty: true })} />
+      <FarmField
+        control={control}
+        name="farmId"
+        onSwitch={() => setValue('placeId', null, { shouldDirty: true })}
+      />
       <FormDay control={control} name="scheduledFor" label={t('route.date')} />
       <FormPlace control={control} name="placeId" farmId={farmId} />
     </FormScreen>

@@ -10,7 +10,11 @@ export default function NewPlace(): ReactElement {
   const link = useLocalSearchParams<{ farmId?: string; kind?: string }>();
   const kind = link.kind === 'storehouse' ? link.kind : 'plot';
   return (
-    <RecordScreen query={useFarm(link.farmId ?? '')} title={t(`places.${kind}.add`)} help={t('places.formHelp')}>
+    <RecordScreen
+      query={useFarm(link.farmId ?? '')}
+      title={t(`places.${kind}.add`)}
+      help={t('places.formHelp')}
+    >
       {(farm) => <PlaceForm place={{ kind, farmId: farm.id }} />}
     </RecordScreen>
   );

@@ -112,7 +112,12 @@ describe('nothing is lost or doubled', () => {
   });
 
   test('however phrases are cut up, closed and interrupted', async () => {
-    const closings: Step[][] = [[], [final('')], [PAUSE, end, start], [error('busy'), end, 200, start]];
+    const closings: Step[][] = [
+      [],
+      [final('')],
+      [PAUSE, end, start],
+      [error('busy'), end, 200, start],
+    ];
     const phrase = fc.record({
       length: fc.integer({ min: 1, max: 6 }),
       isFinal: fc.boolean(),

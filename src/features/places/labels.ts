@@ -9,7 +9,11 @@ export const PLACE_LOOKS: Record<PlaceKind, PillLook> = {
 };
 
 /** "Coffee · 2.5 ha" for a plot, and its notes for a storehouse. */
-export function placeDetails({ crop, hectares, notes }: Place, t: TFunction, format: Format): string {
+export function placeDetails(
+  { crop, hectares, notes }: Place,
+  t: TFunction,
+  format: Format,
+): string {
   const size = hectares !== null && t('farm.ha', { amount: format.number(hectares) });
   return [crop, size, notes].filter(Boolean).join(' · ');
 }

@@ -1,6 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalList, useLocalQuery, type LocalList } from '@/hooks/useLocalQuery';
-import { readTask, readTasks, readTasksAt, type FarmTask, type ListedTask, type TaskFilter, type TaskInFull } from './reads';
+import {
+  readTask,
+  readTasks,
+  readTasksAt,
+  type FarmTask,
+  type ListedTask,
+  type TaskFilter,
+  type TaskInFull,
+} from './reads';
 
 export const useTaskList = (filter: TaskFilter): LocalList<FarmTask> =>
   useLocalList({
@@ -17,4 +25,8 @@ export const useTasksAt = (placeId: string): LocalList<ListedTask> =>
   });
 
 export const useTask = (id: string): UseQueryResult<TaskInFull | null> =>
-  useLocalQuery({ key: ['taskInFull', id], tables: ['task', 'farm'], read: (db) => readTask(db, id) });
+  useLocalQuery({
+    key: ['taskInFull', id],
+    tables: ['task', 'farm'],
+    read: (db) => readTask(db, id),
+  });

@@ -24,6 +24,8 @@ configure({ asyncUtilTimeout: 10_000 });
 export let world: World;
 
 beforeEach(async () => {
+  // SQLite and the server answer in their own time, outside any `act`, as they do on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   Object.assign(phone, newPhone(), { disk: mkdtempSync(join(tmpdir(), 'phone-')) });
   registerCSS(await globalThis.outside.nativeCss(), { inlineRem: 16 });
   await AsyncStorage.clear();

@@ -22,7 +22,11 @@ const schema = z.object({
 });
 
 /** Edits a plot or storehouse. One with no id is added. */
-export function PlaceForm({ place }: { place: Pick<Place, 'kind' | 'farmId'> & Partial<Place> }): ReactElement {
+export function PlaceForm({
+  place,
+}: {
+  place: Pick<Place, 'kind' | 'farmId'> & Partial<Place>;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, farmId, id } = place;
@@ -40,12 +44,21 @@ export function PlaceForm({ place }: { place: Pick<Place, 'kind' | 'farmId'> & P
   });
   const { control } = form;
   return (
-    <FormScreen form={form} title={t(`places.${kind}.${id ? 'edit' : 'add'}`)} help={t('places.formHelp')}>
+    <FormScreen
+      form={form}
+      title={t(`places.${kind}.${id ? 'edit' : 'add'}`)}
+      help={t('places.formHelp')}
+    >
       <FormText control={control} name="name" label={t('places.name')} />
       {kind === 'plot' ? (
         <>
           <FormText control={control} name="crop" label={t('farm.crop')} />
-          <FormText control={control} name="hectares" label={t('farm.hectares')} inputMode="decimal" />
+          <FormText
+            control={control}
+            name="hectares"
+            label={t('farm.hectares')}
+            inputMode="decimal"
+          />
         </>
       ) : (
         <FormText multiline control={control} name="notes" label={t('places.notes')} />

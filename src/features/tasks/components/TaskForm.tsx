@@ -55,9 +55,18 @@ export function TaskForm({ task }: { task?: Task }): ReactElement {
   return (
     <FormScreen form={form} title={t(task ? 'tasks.edit' : 'tasks.add')} help={t('tasks.formHelp')}>
       <FormText control={control} name="title" label={t('tasks.title')} />
-      <FarmField control={control} name="farmId" onSwitch={() => setValue('placeId', null, { shouldDirty: true })} />
+      <FarmField
+        control={control}
+        name="farmId"
+        onSwitch={() => setValue('placeId', null, { shouldDirty: true })}
+      />
       <FormDay control={control} name="dueDate" label={t('tasks.dueDate')} />
-      <FormChips control={control} name="recurrence" label={t('tasks.repeat')} choices={repeatChoices(t)} />
+      <FormChips
+        control={control}
+        name="recurrence"
+        label={t('tasks.repeat')}
+        choices={repeatChoices(t)}
+      />
       <FormPlace control={control} name="placeId" farmId={farmId} />
     </FormScreen>
   );
