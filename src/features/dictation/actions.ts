@@ -3,7 +3,6 @@ import { extendDraft } from '@/core/dictation/draft';
 import type { Language } from '@/core/languages';
 import type { Visit } from '@/core/records/entities';
 import type { Action } from '@/db/action';
-import { editsKey, NO_EDITS } from '@/features/review/edits';
 
 /** Words spoken or typed for a visit, kept on the phone until they join its transcript. */
 export type Notes = {
@@ -17,6 +16,10 @@ export type Notes = {
 
 export const NOTES_PREFIX = 'dictation/';
 export const notesKey = (visitId: string): string => NOTES_PREFIX + visitId;
+
+/** Marks a confirmed visit that has new words, until those are confirmed too. */
+export const CORRECTION_PREFIX = 'correction/';
+export const correctionKey = (visitId: string): string => CORRECTION_PREFIX + visitId;
 
 /** Adds words to a visit's transcript, to be sorted at the next sync. */
 export async function addDictation(
@@ -47,11 +50,10 @@ export async function saveNotes(action: Action, visitId: string, notes: Notes): 
   if (visit.status === 'done') await beginCorrection(action, visitId);
 }
 
-/** Keeps a confirmed visit on Route's waiting list until its new words are confirmed too. */
 async function beginCorrection({ db }: Action, visitId: string): Promise<void> {
   await db
     .insertInto('scratch')
-    .values({ key: editsKey(visitId), value: { ...NO_EDITS, dictatedMore: true } })
+    .values({ key: correctionKey(visitId), value: {} })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

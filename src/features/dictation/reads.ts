@@ -1,9 +1,10 @@
+import { sql } from 'kysely';
 import type { Day } from '@/core/days';
 import type { Farm, Visit } from '@/core/records/entities';
 import { anyOf } from '@/db/rows';
 import type { Database } from '@/db/schema';
 import { EDITS_PREFIX } from '@/features/review/edits';
-import { NOTES_PREFIX, type Notes } from './actions';
+import { CORRECTION_PREFIX, NOTES_PREFIX, type Notes } from './actions';
 
 /** What Dictate and Visit Review work on. An unplanned visit is null until its first words. */
 export type Subject = {
@@ -45,14 +46,23 @@ export const readVisitsOn = (db: Database, day: Day): Promise<DayVisit[]> =>
     .orderBy('farm.searchText')
     .execute();
 
-/** Scratch under a prefix, by the id of its visit. */
-async function readScratch<Value>(db: Database, prefix: string): Promise<Map<string, Value>> {
+/** Only notes have a farm and a day. */
+type Unsaved = Pick<Notes, 'farmId' | 'day'> & { id: string };
+
+/** What is in scratch, without its text: Route reads this again at every dictated word. */
+async function readUnsaved(db: Database): Promise<(prefix: string) => Unsaved[]> {
   const rows = await db
     .selectFrom('scratch')
-    .selectAll()
-    .where('key', 'like', `${prefix}%`)
+    .select([
+      'key',
+      sql<string>`value ->> 'farmId'`.as('farmId'),
+      sql<Day>`value ->> 'day'`.as('day'),
+    ])
     .execute();
-  return new Map(rows.map(({ key, value }) => [key.slice(prefix.length), value as Value]));
+  return (prefix) =>
+    rows.flatMap(({ key, ...about }) =>
+      key.startsWith(prefix) ? { ...about, id: key.slice(prefix.length) } : [],
+    );
 }
 
 /** The visit that dictating at a farm goes into: the day's own, or one that was begun unplanned. */
@@ -62,8 +72,8 @@ export async function visitIdAt(
   day: Day,
 ): Promise<string | undefined> {
   const planned = (await readVisitsOn(db, day)).find((visit) => visit.farmId === farmId);
-  const notes = [...(await readScratch<Notes>(db, NOTES_PREFIX))];
-  return planned?.id ?? notes.find(([, each]) => each.farmId === farmId && each.day === day)?.[0];
+  const notes = (await readUnsaved(db))(NOTES_PREFIX);
+  return planned?.id ?? notes.find((each) => each.farmId === farmId && each.day === day)?.id;
 }
 
 export type WaitingVisit = {
@@ -77,8 +87,10 @@ export type WaitingVisit = {
 
 /** Visits with work that the owner has not seen: broken off first, then the newest. */
 export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
-  const notes = await readScratch<Notes>(db, NOTES_PREFIX);
-  const edited = [...(await readScratch(db, EDITS_PREFIX)).keys()];
+  const unsaved = await readUnsaved(db);
+  const notes = unsaved(NOTES_PREFIX);
+  const interrupted = new Set(notes.map(({ id }) => id));
+  const edited = [EDITS_PREFIX, CORRECTION_PREFIX].flatMap(unsaved).map(({ id }) => id);
   const visits = db
     .selectFrom('visit')
     .select(['id', 'farmId', 'scheduledFor as day', 'status', 'structuring'])
@@ -91,14 +103,9 @@ export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
     .execute();
 
   const waiting: Omit<WaitingVisit, 'farmName'>[] = [
-    ...[...notes].map(([id, { farmId, day }]) => ({
-      id,
-      farmId,
-      day,
-      step: 'interrupted' as const,
-    })),
+    ...notes.map((each) => ({ ...each, step: 'interrupted' as const })),
     ...unconfirmed
-      .filter(({ id }) => !notes.has(id))
+      .filter(({ id }) => !interrupted.has(id))
       .map(({ status, structuring, ...visit }) => ({
         ...visit,
         step: stepOf(status, structuring),
@@ -113,7 +120,7 @@ export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
   const names = new Map(farms.map(({ id, name }) => [id, name]));
   return waiting.flatMap((visit) => {
     const farmName = names.get(visit.farmId) ?? null;
-    return farmName || notes.has(visit.id) ? { ...visit, farmName } : [];
+    return farmName || interrupted.has(visit.id) ? { ...visit, farmName } : [];
   });
 }
 

@@ -172,6 +172,18 @@ test('words added to a confirmed visit wait on Route, and bring back nothing rem
   expect((await rows()).map(wordsOf)).toEqual(['leaf rust', 'fungicide']);
 });
 
+test('such words wait until they are confirmed, whatever becomes of the edits', async () => {
+  const { logbook, id, dictate, confirm, waiting } = await setUp();
+  await dictate('diagnosis leaf rust');
+  await confirm();
+  await dictate('buy 2 liters fungicide');
+  // As when the only edit is undone or discarded.
+  await logbook.scratch.drop(editsKey(id));
+  expect(await waiting()).toEqual(['correcting']);
+  await confirm();
+  expect(await waiting()).toEqual([]);
+});
+
 test('confirmed findings that the draft lacks are kept in a correction', async () => {
   const { logbook, id, dictate, confirm, visit } = await setUp();
   const findings = { status: 'done' as const, diagnosis: 'Rust', recommendations: ['Prune'] };

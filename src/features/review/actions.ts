@@ -6,7 +6,7 @@ import type { PurchaseItem, Visit } from '@/core/records/entities';
 import { sameValue } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
 import { readKey } from '@/db/keyed';
-import { addDictation, notesKey, type Notes } from '@/features/dictation/actions';
+import { addDictation, correctionKey, notesKey, type Notes } from '@/features/dictation/actions';
 import { addTask, deleteTask, editTask } from '@/features/tasks/actions';
 import { applyEdits, editsKey, type Edits } from './edits';
 import { checkRow, rowsOf, toRow } from './rows';
@@ -66,6 +66,7 @@ export async function confirmVisit(action: Action, visitId: string, draft: Draft
     structuring: draft.sortedLength < visit.transcript.length ? 'pending' : 'ready',
   });
   await action.dropScratch(editsKey(visitId));
+  await action.dropScratch(correctionKey(visitId));
 }
 
 type Ordered = Pick<PurchaseItem, 'quantity' | 'unit' | 'product'>;

@@ -21,8 +21,6 @@ export type Edits = {
   added: Row[];
   changed: Record<string, RowChange>;
   removed: string[];
-  /** More was dictated into a confirmed visit, which is a correction even with no other edit. */
-  dictatedMore?: boolean;
 };
 
 export const NO_EDITS: Edits = { added: [], changed: {}, removed: [] };
@@ -72,5 +70,5 @@ export const withdrawRows = (edits: Edits, ids: string[]): Edits => ({
   removed: edits.removed.filter((id) => !ids.includes(id)),
 });
 
-export const hasEdits = ({ added, changed, removed, dictatedMore = false }: Edits): boolean =>
-  dictatedMore || added.length + removed.length + Object.keys(changed).length > 0;
+export const hasEdits = ({ added, changed, removed }: Edits): boolean =>
+  added.length + removed.length + Object.keys(changed).length > 0;
