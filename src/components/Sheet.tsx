@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Toast } from './Toast';
 
 type Props = {
   title: string;
@@ -17,6 +19,8 @@ type Props = {
 export function Sheet({ title, onClose, children, tall = false }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A modal would stay on top of the next screen, such as Plans.
+  const isFocused = useIsFocused();
   const heading = (
     <View className="flex-row items-center justify-between gap-2">
       <Text role="heading" aria-level={2} variant="heading">
@@ -27,6 +31,7 @@ export function Sheet({ title, onClose, children, tall = false }: Props): ReactE
   );
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -56,6 +61,8 @@ export function Sheet({ title, onClose, children, tall = false }: Props): ReactE
               {children}
             </ScrollView>
           )}
+          {/* The sheet covers the screen's own. */}
+          <Toast failuresOnly />
         </View>
       </KeyboardAvoidingView>
     </Modal>

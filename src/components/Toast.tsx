@@ -22,7 +22,7 @@ export function showToast(message: Message): void {
 }
 
 /** Takes room in the layout, so that it never covers a control. */
-export function Toast(): ReactElement | null {
+export function Toast({ failuresOnly = false }: { failuresOnly?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   // Asked here, so that coming and going redraws only this and not the whole screen.
   const isFocused = useIsFocused();
@@ -34,7 +34,7 @@ export function Toast(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [message]);
 
-  if (!message) return null;
+  if (!message || (failuresOnly && !message.failure)) return null;
   const { text, undo, failure } = message;
   return (
     <View className="m-2 flex-row items-center gap-2 rounded-tile bg-night py-1 pl-4 pr-1">

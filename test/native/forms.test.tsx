@@ -1,6 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { api, syncNow } from '@/auth/session';
-import { DAY_MS } from '@/core/days';
+import { useSessionState, type Session } from '@/auth/store';
+import { DAY_MS, toDay } from '@/core/days';
+import { addTask } from '@/features/tasks/actions';
 import type { Person } from '@/test/support/world';
 import { fill, launchApp, tap, world } from './support/app';
 
@@ -36,4 +39,28 @@ test('after the trial, joining a farm opens Plans', async () => {
   await tap(/^Join/);
   await screen.findByRole('heading', { name: 'Plans' });
   expect(await (await owner.db()).selectFrom('farm').select('id').execute()).toEqual([]);
+});
+
+describe('a form in a sheet', () => {
+  async function openReason() {
+    const { adviser, owner, farm } = await world.pair();
+    const task = { farmId: farm.id, title: 'Prune', dueDate: toDay(new Date()) };
+    await adviser.act((action) => addTask(action, task));
+    await launchApp('/month', owner);
+    await tap("Couldn't: Prune");
+    return (useSessionState.getState() as Session).logbook;
+  }
+
+  test('shows a failed save in the sheet, which covers the screen', async () => {
+    jest.spyOn(await openReason(), 'act').mockRejectedValue(new Error('The disk is full'));
+    await tap('Save');
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText(/^Not saved/)).toBeVisible();
+  });
+
+  test('makes way for Plans when the trial ends under it', async () => {
+    jest.spyOn(await openReason(), 'now').mockReturnValue(Date.now() + 8 * DAY_MS);
+    await tap('Save');
+    await screen.findByRole('heading', { name: 'Plans' });
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+  });
 });
