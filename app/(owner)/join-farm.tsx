@@ -14,6 +14,7 @@ import { joinFarm } from '@/features/myFarm/joinFarm';
 import { ServerFormButton } from '@/features/saving/components/ServerFormButton';
 import { useGate } from '@/features/saving/useGate';
 import { useServerForm } from '@/features/saving/useServerForm';
+import { useIfStillHere } from '@/hooks/useIfStillHere';
 
 export default function JoinFarm(): ReactElement {
   const { t } = useTranslation();
@@ -21,12 +22,13 @@ export default function JoinFarm(): ReactElement {
   const mayWrite = useGate();
   const farms = useOwnFarms();
   const isFirst = !farms.data?.length;
+  const ifStillHere = useIfStillHere();
   const form = useServerForm(joinFarmInput, { code: '', farmName: '' }, async (input) => {
     if (!mayWrite()) return;
     chooseFarm((await joinFarm(logbook, input)).id);
     // The tabs send anyone back here until they know of a farm.
     await farms.refetch();
-    router.dismissTo('/my-farm');
+    ifStillHere(() => router.dismissTo('/my-farm'));
   });
   return (
     <Screen root={isFirst} title={t('myFarm.join')} help={t('myFarm.joinHelp')}>

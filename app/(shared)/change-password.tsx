@@ -9,16 +9,18 @@ import { changePassword } from '@/features/account/calls';
 import { PasswordField } from '@/features/auth/components/AuthFields';
 import { ServerFormButton } from '@/features/saving/components/ServerFormButton';
 import { useServerForm } from '@/features/saving/useServerForm';
+import { useIfStillHere } from '@/hooks/useIfStillHere';
 
 export default function ChangePassword(): ReactElement {
   const { t } = useTranslation();
+  const ifStillHere = useIfStillHere();
   const form = useServerForm(
     changePasswordInput,
     { password: '', newPassword: '' },
     async (input) => {
       await changePassword(input);
       showToast({ text: t('account.passwordChanged') });
-      goBack();
+      ifStillHere(goBack);
     },
   );
   const { control } = form;

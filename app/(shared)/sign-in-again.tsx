@@ -11,13 +11,15 @@ import { signIn } from '@/features/auth/calls';
 import { PasswordField } from '@/features/auth/components/AuthFields';
 import { ServerFormButton } from '@/features/saving/components/ServerFormButton';
 import { useServerForm } from '@/features/saving/useServerForm';
+import { useIfStillHere } from '@/hooks/useIfStillHere';
 
 export default function SignInAgain(): ReactElement {
   const { t } = useTranslation();
   const { email } = useSession().account;
+  const ifStillHere = useIfStillHere();
   const form = useServerForm(signInInput, { email, password: '' }, async (input) => {
     await signIn(input);
-    goBack();
+    ifStillHere(goBack);
   });
   return (
     <Screen title={t('auth.signInAgain')} help={t('auth.signInAgainHelp')}>

@@ -41,6 +41,20 @@ test('after the trial, joining a farm opens Plans', async () => {
   expect(await (await owner.db()).selectFrom('farm').select('id').execute()).toEqual([]);
 });
 
+test('an answer that comes late does not close the screen that was opened meanwhile', async () => {
+  await launchApp('/settings', await world.person('adviser'));
+  await tap(/Change password/);
+  await fill('Current password', 'correct horse');
+  await fill('New password', 'battery staple');
+  let answer = () => {};
+  jest.spyOn(api.http, 'post').mockReturnValueOnce(new Promise<void>((done) => (answer = done)));
+  await tap('Change password');
+  await tap('Back');
+  await tap(/Plans/);
+  await act(async () => answer());
+  expect(screen.getByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
+});
+
 describe('a form in a sheet', () => {
   async function openReason() {
     const { adviser, owner, farm } = await world.pair();

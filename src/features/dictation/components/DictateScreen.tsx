@@ -1,10 +1,11 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { useIfStillHere } from '@/hooks/useIfStillHere';
 import { useFormat } from '@/locales/format';
 import { reviewHref } from '../useOpenDictation';
 import { useRecording } from '../useRecording';
@@ -24,13 +25,12 @@ const LIVE_PARTS = 40;
 export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const navigation = useNavigation();
+  const ifStillHere = useIfStillHere();
   const scroller = useRef<ScrollView>(null);
   const { words, saving } = notes;
 
   function openReview(typing = false): void {
-    // Saving takes a moment, in which the adviser may have left.
-    if (navigation.isFocused()) router.replace(reviewHref(subject.id, subject.farm.id, typing));
+    ifStillHere(() => router.replace(reviewHref(subject.id, subject.farm.id, typing)));
   }
   const finish = (): Promise<void> => notes.save(openReview);
 
