@@ -239,3 +239,18 @@ test('a list keeps its rows and its place while another screen covers it', async
   await tap(page, 'Back');
   await expect(row).toBeInViewport();
 });
+
+test("Route starts at today, and puts the week's past days last", async ({ world, open }) => {
+  const { adviser, farm } = await world.pair();
+  for (const scheduledFor of ['2027-03-01', '2027-03-03', '2027-03-05']) {
+    await adviser.act((action) => planVisit(action, { farmId: farm.id, scheduledFor }));
+  }
+  const page = await open(adviser, {
+    prepare: (blank) => blank.clock.setFixedTime('2027-03-03T12:00'),
+  });
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    /^Today/,
+    /^Friday/,
+    /^Monday/,
+  ]);
+});

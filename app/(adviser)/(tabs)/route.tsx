@@ -12,6 +12,7 @@ import { StopCard } from '@/features/route/components/StopCard';
 import { WeekMap } from '@/features/route/components/WeekMap';
 import { WeekSelector } from '@/features/route/components/WeekSelector';
 import { useWeek } from '@/features/route/queries';
+import { fromTodayOn } from '@/features/route/reads';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { AskForPhone } from '@/features/settings/components/AskForPhone';
 import { useToday } from '@/hooks/useToday';
@@ -37,7 +38,7 @@ export default function Route(): ReactElement {
       root
       title={t('tabs.route')}
       help={t('route.help')}
-      query={week}
+      query={{ ...week, data: week.data && fromTodayOn(week.data, today) }}
       groupOf={({ scheduledFor }) => ({ id: scheduledFor, title: dayTitle(scheduledFor) })}
       renderItem={(stop) => <StopCard stop={stop} today={today} onDictate={dictate} />}
       header={

@@ -22,3 +22,9 @@ export const readWeek = (db: Database, monday: Day): Promise<RouteStop[]> =>
     .orderBy('farm.searchText')
     .orderBy('visit.id')
     .execute();
+
+/** Past days go last, so that today's visits need no scrolling on a Friday. */
+export const fromTodayOn = (stops: RouteStop[], today: Day): RouteStop[] => [
+  ...stops.filter(({ scheduledFor }) => scheduledFor >= today),
+  ...stops.filter(({ scheduledFor }) => scheduledFor < today),
+];
