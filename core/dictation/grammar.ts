@@ -82,7 +82,7 @@ export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf
 export function maybe<P extends Part>(part: P): Rule<ValueOf<P> | undefined> {
   return opening(
     openingOfAny([part, nothing]),
-    (tokens, at) => read(part, tokens, at) ?? { value: undefined, end: at },
+    (tokens, at) => read(part, tokens, at) ?? nothing(tokens, at),
   );
 }
 

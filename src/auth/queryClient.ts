@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import type { TableName } from '@/db/schema';
 
 declare module '@tanstack/react-query' {
@@ -6,6 +6,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { tables: readonly TableName[] };
   }
 }
+
+// By default a result waits for a timer, which can cost a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Reads go to SQLite: they need no network, and go stale only when a table changes. */
 export const queryClient = new QueryClient({

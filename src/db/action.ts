@@ -71,8 +71,20 @@ export async function runAction<T>(
 ): Promise<T> {
   const writes: Write[] = [];
 
-  const read = async (entity: Entity, id: string): Promise<Copy | undefined> =>
-    (await readCopies(writer.db, entity, [id]))[0];
+  // Each statement is a trip to another thread, so a record is read once.
+  const seen = new Map<string, Copy | undefined>();
+
+  async function read(entity: Entity, id: string): Promise<Copy | undefined> {
+    if (!seen.has(entity + id))
+      seen.set(entity + id, (await readCopies(writer.db, entity, [id]))[0]);
+    return seen.get(entity + id);
+  }
+
+  async function save(write: Write, after: Copy): Promise<void> {
+    await saveCopies(writer, write.entity, [after]);
+    seen.set(write.entity + after.id, after);
+    writes.push(write);
+  }
 
   async function mustRead(entity: Entity, id: string): Promise<Copy> {
     const copy = await read(entity, id);
@@ -91,8 +103,8 @@ export async function runAction<T>(
     const fields = pick({ ...before, ...valid }, withCompanions(entity, edited));
     // However wrong the clock, an edit is stamped after the version that its author saw.
     const updatedAt = later(now, toInstant(Date.parse(before.updatedAt) + 1));
-    await saveCopies(writer, entity, [overwrite(before, fields, updatedAt)]);
-    writes.push({ entity, before, payload: { id, updatedAt, ...fields } });
+    const payload = { id, updatedAt, ...fields };
+    await save({ entity, before, payload }, overwrite(before, fields, updatedAt));
   }
 
   const result = await work({
@@ -109,8 +121,7 @@ export async function runAction<T>(
       const existing = fields.id && (await read(entity, fields.id));
       if (existing) return asRecord(entity, existing);
       const payload = validRecord(entity, { ...fields, id: fields.id ?? newId(), updatedAt: now });
-      await saveCopies(writer, entity, [payload]);
-      writes.push({ entity, before: undefined, payload });
+      await save({ entity, before: undefined, payload }, payload);
       return asRecord(entity, payload);
     },
     update,
