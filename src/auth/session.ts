@@ -4,6 +4,7 @@ import type { Account, SignedIn } from '@/core/accounts';
 import { openLogbook } from '@/db/logbook';
 import { reportError } from '@/device/crashReports';
 import { eraseDatabase, openDatabase } from '@/device/database';
+import { eraseExports } from '@/device/documents';
 import { photoFilesOf } from '@/device/photoFiles';
 import { serverAddress } from '@/device/serverAddress';
 import { dropToken, keepToken, readToken } from '@/device/tokenVault';
@@ -114,6 +115,7 @@ async function leave(keepsCopy: (session: Session) => Promise<boolean>): Promise
   await closeSession();
   // With no signal the server cannot be told, but the token is gone from the phone either way.
   api.http.post('/auth/logout', {}, { headers }).catch(() => {});
+  eraseExports();
   if (!isKept) await Promise.all([eraseDatabase(session.account.id), session.photoFiles.erase()]);
 }
 

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { DOCX_TYPE, type Paper } from '@/core/documents';
@@ -9,13 +9,23 @@ const KINDS = {
   json: { mimeType: 'application/json', UTI: 'public.json' },
 };
 
+const exportFolder = (): Directory => new Directory(Paths.cache, 'exports');
+
+/** A file must outlive its share sheet, so exports stay until their account signs out. */
+export function eraseExports(): void {
+  const folder = exportFolder();
+  if (folder.exists) folder.delete();
+}
+
 /** `name` has no extension. */
 async function shareFile(
   name: string,
   kind: keyof typeof KINDS,
   fill: (file: File) => unknown,
 ): Promise<void> {
-  const file = new File(Paths.cache, `${name}.${kind}`);
+  const folder = exportFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, `${name}.${kind}`);
   await fill(file);
   await shareAsync(file.uri, { ...KINDS[kind], dialogTitle: name });
 }

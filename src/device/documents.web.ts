@@ -2,6 +2,9 @@ import { DOCX_TYPE } from '@/core/documents';
 
 let printFrame: HTMLIFrameElement | undefined;
 
+/** Downloads belong to the browser. Only the last printed page is ours to remove. */
+export const eraseExports = (): void => printFrame?.remove();
+
 /** Opens the browser's print dialog, which can save a PDF. */
 export async function sharePdf(name: string, html: string): Promise<void> {
   // Not every browser waits in `print`, so a frame stays until the next one replaces it.

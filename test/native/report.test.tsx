@@ -1,9 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { signOut } from '@/auth/session';
 import { mondayOf, toDay } from '@/core/days';
 import { docxParagraphs } from '@/test/support/documents';
 import { addDictation } from '@/features/dictation/actions';
@@ -44,6 +45,7 @@ async function sharedFile(kind: string, button = 'Export') {
   const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
   const path = fileURLToPath(uri);
   return {
+    path,
     name: basename(path),
     type: options?.mimeType,
     bytes: new Uint8Array(readFileSync(path)),
@@ -79,4 +81,11 @@ test("the PDF is in the app's language, on the region's paper, under a good name
   expect(printToFileAsync).toHaveBeenCalledWith(
     expect.objectContaining({ width: 595, height: 842 }),
   );
+});
+
+test('an exported report leaves the phone with its account', async () => {
+  await openReport('Leaf rust');
+  const { path } = await sharedFile('Word (DOCX)');
+  await act(signOut);
+  expect(existsSync(path)).toBe(false);
 });
