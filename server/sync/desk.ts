@@ -98,6 +98,14 @@ export class Desk {
     }
   }
 
+  /** The records of one entity that this request deleted. */
+  deleted(entity: Entity): Copy[] {
+    const held = [...this.accepted.values()];
+    return held
+      .filter((each) => each.entity === entity && each.copy.deletedAt)
+      .map(({ copy }) => copy);
+  }
+
   save(): Promise<void> {
     const stored = [...this.accepted.values()].map(
       ({ copy: { stamps = {}, ...record }, ...place }) => ({ ...place, record, stamps }) as Stored,

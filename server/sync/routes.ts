@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { toInstant } from '@/core/days';
 import { ProblemError } from '@/core/problems';
+import type { Photo } from '@/core/records/entities';
 import * as field from '@/core/records/fields';
 import type { Actor } from '@/core/sync/permissions';
 import { pullInput, pushInput, resendInput, type Page } from '@/core/sync/protocol';
 import { loadAccount } from '@/server/accounts/accounts';
 import type { Routes } from '@/server/http/routes';
+import { removePhotoFiles } from '@/server/photos/photos';
 import { Desk } from './desk';
 import { structure } from './dictation';
 import { cursorAt, openEpoch, readCursor } from './history';
@@ -14,21 +16,27 @@ import { applyChanges } from './push';
 import { takeBackCopies } from './resend';
 import { write } from './store';
 
-export const syncRoutes: Routes = async (app, { db, clock }) => {
+export const syncRoutes: Routes = async (app, { db, files, clock }) => {
   await openEpoch(db);
 
   /** Nothing is written for a phone that remembers more than this server does. */
-  function atDesk<Result>(
+  async function atDesk<Result>(
     actor: Actor,
     mark: string | undefined,
     work: (desk: Desk) => Promise<Result>,
   ): Promise<Result & { mark: string }> {
-    return write(db, async (writer) => {
+    const { answer, deletedPhotos } = await write(db, async (writer) => {
       const { head } = writer;
       await readCursor(writer.db, { ...head, seq: head.seq - 1 }, mark);
-      const result = await work(new Desk(writer, actor, toInstant(clock())));
-      return { ...result, mark: cursorAt(head, head.seq) };
+      const desk = new Desk(writer, actor, toInstant(clock()));
+      const answer = { ...(await work(desk)), mark: cursorAt(head, head.seq) };
+      return { answer, deletedPhotos: desk.deleted('photo') as Photo[] };
     });
+    // The deletion has committed, so a file that will not go must not fail the request.
+    await Promise.all(deletedPhotos.map((photo) => removePhotoFiles(files, photo))).catch((err) =>
+      app.log.error({ err }, "A deleted photo's file is left"),
+    );
+    return answer;
   }
 
   app.get(

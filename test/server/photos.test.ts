@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { LIMITS } from '@/core/limits';
+import { PHOTO_SIZES } from '@/core/photos';
+import { fileName } from '@/server/photos/photos';
 import { load } from '@/server/sync/store';
 import { photoForm, picture } from '@/test/support/photos';
 import { startServer, type Member, type TestServer } from '@/test/support/server';
@@ -125,4 +127,13 @@ test('too many pixels are refused from the header alone', async () => {
   jpeg.writeUInt16BE(30_000, frame + 5);
   jpeg.writeUInt16BE(30_000, frame + 7);
   expect(await upload({}, jpeg)).toMatchObject({ status: 413, body: { code: 'tooManyPixels' } });
+});
+
+test('deleting a photo removes its files', async () => {
+  const photo = await recordOf({});
+  const stored = () =>
+    Promise.all(PHOTO_SIZES.map((size) => server.services.files.get(fileName(photo, size))));
+  expect(await stored()).not.toContain(undefined);
+  await server.save(owner, 'photo', { id: photo.id, deletedAt: NOW });
+  expect(await stored()).toEqual(PHOTO_SIZES.map(() => undefined));
 });
