@@ -33,6 +33,11 @@ export type Logbook = {
   close(): Promise<void>;
 };
 
+// A page of a first sync touches most of every index. With 16 MB of cache and of log, those are
+// neither read again nor copied out of the log after each page.
+const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000; PRAGMA wal_autocheckpoint = 4000;`;
+
 /** Less than this is the network's delay, and not worth a write. */
 const CLOCK_TOLERANCE_MS = 1_000;
 
@@ -41,7 +46,7 @@ export async function openLogbook(
   { newId, clock = Date.now }: { newId: () => string; clock?: () => number },
 ): Promise<Logbook> {
   try {
-    await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await connection.exec(SETTINGS);
     await migrate(connection);
   } catch (error) {
     await connection.close();
