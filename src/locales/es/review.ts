@@ -2,7 +2,7 @@ import type { review as en } from '../en/review';
 
 export const review: typeof en = {
   title: 'Revisar visita',
-  help: 'Revise cada sección. Toque una línea para cambiarla o moverla. Las notas amarillas marcan una suposición. Toque Confirmar para enviar la visita y sus tareas al propietario.',
+  help: 'Revise cada sección. Toque una línea para cambiarla o moverla. Las notas amarillas marcan una suposición. Toque Confirmar para enviar la visita y sus tareas al dueño.',
   sections: {
     diagnosis: 'Diagnóstico',
     recommendations: 'Recomendaciones',
@@ -76,9 +76,9 @@ export const review: typeof en = {
   totalAt: 'Usar {{amount}} para {{name}}, {{area}} ha',
   noArea: 'Indique las hectáreas de la finca para calcular el total.',
   answered: 'Ya tiene respuesta, así que queda como está.',
-  bought: 'El propietario ya lo compró. Si lo cambia, vuelve a la lista de compras.',
+  bought: 'El dueño ya lo compró. Si lo cambia, vuelve a la lista de compras.',
   correcting:
-    'Esta visita ya está confirmada. El propietario verá sus cambios cuando vuelva a confirmar.',
+    'Esta visita ya está confirmada. El dueño verá sus cambios cuando vuelva a confirmar.',
   sortNow: 'Ordenar ahora',
   dictateMore: 'Dictar más',
   typeMore: 'Escribir más',

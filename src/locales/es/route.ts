@@ -14,8 +14,7 @@ export const route: typeof en = {
   dictateAt: 'Dictar en {{farm}}',
   dictateMore: 'Dictar más',
   newVisit: 'Nueva visita',
-  newVisitHelp:
-    'Elija la finca y el día de la visita y toque Guardar. El propietario verá la fecha.',
+  newVisitHelp: 'Elija la finca y el día de la visita y toque Guardar. El dueño verá la fecha.',
   date: 'Fecha',
   planned: 'Visita programada: {{day}}',
   status: {
@@ -30,7 +29,7 @@ export const route: typeof en = {
     'Esta es una visita. Antes de hacerla puede dictarla, reprogramarla o cancelarla. Después puede leer, compartir o corregir su informe.',
   review: 'Revisar',
   correct: 'Corregir',
-  toReview: 'Falta confirmarla. El propietario no ve nada hasta que usted la revise y la confirme.',
+  toReview: 'Falta confirmarla. El dueño no ve nada hasta que usted la revise y la confirme.',
   transcript: 'Transcripción',
   transcriptHint: 'Solo usted ve este texto.',
   reschedule: 'Reprogramar',

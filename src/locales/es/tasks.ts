@@ -21,12 +21,12 @@ export const tasks: typeof en = {
     could_not: 'Ninguna tarea quedó sin hacer',
   },
   emptyHint:
-    'Los recordatorios que usted dicta se vuelven tareas, y las respuestas de los propietarios llegan aquí.',
+    'Los recordatorios que usted dicta se vuelven tareas, y las respuestas de los dueños llegan aquí.',
   task: 'Tarea',
   add: 'Nueva tarea',
   edit: 'Editar tarea',
   taskHelp:
-    'Esta es una tarea, con la respuesta del propietario si ya la dio. Puede editarla, dejar de repetirla o eliminarla.',
+    'Esta es una tarea, con la respuesta del dueño si ya la dio. Puede editarla, dejar de repetirla o eliminarla.',
   formHelp:
     'Indique qué hay que hacer, en qué finca, para cuándo y si se repite. Luego toque Guardar.',
   title: 'Título',
@@ -41,7 +41,7 @@ export const tasks: typeof en = {
   stopped: 'Ya no se repetirá',
   delete: 'Eliminar tarea',
   deleteTitle: '¿Eliminar esta tarea?',
-  deleteText: 'También desaparece del teléfono del propietario. No se puede deshacer.',
+  deleteText: 'También desaparece del teléfono del dueño. No se puede deshacer.',
   deleteSeriesText:
-    'También desaparece del teléfono del propietario y ya no se repetirá. No se puede deshacer.',
+    'También desaparece del teléfono del dueño y ya no se repetirá. No se puede deshacer.',
 };
