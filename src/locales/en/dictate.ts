@@ -6,7 +6,7 @@ export const dictate = {
     hint: 'Tap a visit or a farm, and start speaking.',
     today: 'Today’s visits',
     farms: 'All farms',
-    planned: 'Planned',
+    planned: 'Scheduled',
     addMore: 'Add to what you dictated',
   },
   record: 'Record',
