@@ -11,13 +11,15 @@ type Message = { text: string; undo?: () => unknown; failure?: boolean };
 
 const SHOWN_MS = 8_000;
 
-const useMessage = create<{ message: Message | null }>(() => ({ message: null }));
+const useMessage = create<{ message: (Message & { until: number }) | null }>(() => ({
+  message: null,
+}));
 
 export const hideToast = (): void => useMessage.setState({ message: null });
 
 /** Shows a line at the foot of the screen. A failure stays until it is closed. */
 export function showToast(message: Message): void {
-  useMessage.setState({ message });
+  useMessage.setState({ message: { ...message, until: Date.now() + SHOWN_MS } });
   AccessibilityInfo.announceForAccessibility(message.text);
 }
 
@@ -30,7 +32,8 @@ export function Toast({ failuresOnly = false }: { failuresOnly?: boolean }): Rea
 
   useEffect(() => {
     if (!message || message.failure) return;
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    // Each screen has a Toast of its own, which must not start the count again.
+    const timer = setTimeout(hideToast, message.until - Date.now());
     return () => clearTimeout(timer);
   }, [message]);
 
