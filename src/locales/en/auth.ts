@@ -8,7 +8,7 @@ export const auth = {
     'Your session for {{email}} has ended. Your work is safe on this phone, and is sent once you sign in.',
   signInAgainHelp: 'Type your password and tap Sign in, to send and receive again.',
   signUp: 'Create account',
-  signUpHelp: 'Choose adviser or farm owner, fill in your details, then tap Create account.',
+  signUpHelp: 'Fill in your details, choose adviser or farm owner, then tap Create account.',
   trial: 'The first 7 days are free.',
   role: 'Role',
   adviser: 'Adviser',

@@ -18,7 +18,7 @@ export const common = {
   readFailed: 'This could not be opened',
   gone: 'This is not here',
   goneHint: 'It was removed, or has not reached this phone yet.',
-  saveFailed: 'Not saved. The phone may be out of space: free some and try again.',
+  saveFailed: 'Not saved. Try again. If it keeps failing, the phone may be out of space.',
   needsSignal: 'This needs a connection. Try again when you have signal.',
   resumedForm: 'These changes were not saved last time.',
   entry: 'This entry',

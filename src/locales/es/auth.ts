@@ -10,7 +10,7 @@ export const auth: typeof en = {
     'Su sesión de {{email}} terminó. Su trabajo está a salvo en este teléfono y se envía cuando entre.',
   signInAgainHelp: 'Escriba su contraseña y toque Entrar, para volver a enviar y recibir.',
   signUp: 'Crear cuenta',
-  signUpHelp: 'Elija asesor o dueño de finca, complete sus datos y toque Crear cuenta.',
+  signUpHelp: 'Complete sus datos, elija asesor o dueño de finca y toque Crear cuenta.',
   trial: 'Los primeros 7 días son gratis.',
   role: 'Rol',
   adviser: 'Asesor',

@@ -20,7 +20,7 @@ export const common: typeof en = {
   readFailed: 'No se pudo abrir',
   gone: 'Esto no está aquí',
   goneHint: 'Se eliminó, o aún no ha llegado a este teléfono.',
-  saveFailed: 'No se guardó. Puede que el teléfono no tenga espacio: libere un poco y reintente.',
+  saveFailed: 'No se guardó. Reintente. Si sigue fallando, puede que el teléfono no tenga espacio.',
   needsSignal: 'Esto necesita conexión. Reintente cuando tenga señal.',
   resumedForm: 'Estos cambios quedaron sin guardar.',
   entry: 'Este registro',
