@@ -1,3 +1,4 @@
+import { issueResetCode } from '@/server/accounts/passwords';
 import { readFileSync } from 'node:fs';
 import { DAY_MS } from '@/core/days';
 import { PASSWORD } from '@/test/support/server';
@@ -87,4 +88,16 @@ test('an account changes its password, downloads its data and is deleted', async
   await expect(shown(page, 'Your account was deleted')).toBeVisible();
   await signIn(page, owner.user.email, 'another horse');
   await expect(shown(page, 'Wrong email or password')).toBeVisible();
+});
+
+test("a forgotten password is replaced with the operator's code", async ({ world, open }) => {
+  const { user } = (await world.pair()).owner;
+  const code = await issueResetCode(world.server.services, user.email);
+  const page = await open();
+  await tap(page, 'Forgot password');
+  await fill(page, 'Email', user.email.toUpperCase());
+  await fill(page, 'Reset code', code.toLowerCase());
+  await fill(page, 'New password', 'a better secret');
+  await tap(page, 'Set new password');
+  await expect(shown(page, 'No tasks this month')).toBeVisible();
 });

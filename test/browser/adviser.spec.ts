@@ -254,3 +254,20 @@ test("Route starts at today, and puts the week's past days last", async ({ world
     /^Monday/,
   ]);
 });
+
+test('hectares that cannot be right are refused with their cause', async ({ world, open }) => {
+  const { adviser, farm } = await world.pair();
+  const page = await open(adviser, { path: '/clients' });
+  await tap(page, new RegExp(`^${farm.name}`));
+  await tap(page, /^Edit/);
+  for (const [typed, cause] of [
+    ['100001', /^Hectares must be 100,?000 or less/],
+    ['-1', /^Hectares cannot be below 0/],
+    ['0,125', /^Hectares can have 2 decimals/],
+    ['1,500', /^Hectares could mean two amounts/],
+  ] as const) {
+    await fill(page, 'Hectares', typed);
+    await tap(page, 'Save');
+    await expect(shown(page, cause)).toBeVisible();
+  }
+});
