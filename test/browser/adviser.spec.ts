@@ -169,6 +169,7 @@ test('Regenerate replaces the code and keeps the farms, and says when it needs s
   const regenerate = async () => {
     await tap(page, 'Regenerate');
     await page.getByRole('dialog').getByRole('button', { name: 'Regenerate' }).click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
   };
   await regenerate();
   await expect(shown(page, /needs a connection/)).toBeVisible();

@@ -12,7 +12,7 @@ test('Acceptance check 5: a dictation becomes a diagnosis, a purchase and a task
 
   // Four taps from Route to confirmed.
   await tap(page, 'Dictate');
-  await tap(page, /Hill Farm.*Planned/);
+  await tap(page, /Hill Farm.*Scheduled/);
   await say(page, 'diagnosis leaf rust, buy 2 liters fungicide, remind in 15 days fumigate');
   await tap(page, 'Stop');
   await expect(rowsIn(page, 'diagnosis')).toContainText(['Leaf rust']);
