@@ -1,4 +1,6 @@
 import { PHOTO_SIZES } from '@/core/photos';
+import { listTables } from '@/server/db/copy';
+import { openSqlite } from '@/server/db/open';
 import { fileName } from '@/server/photos/photos';
 import { fillFarm, TRANSCRIPT } from '@/test/support/farm';
 import { PASSWORD, startServer, type Member, type TestServer } from '@/test/support/server';
@@ -20,9 +22,10 @@ const leave = (member, password = PASSWORD) =>
   server.call('POST', '/me/delete', member, { password });
 
 async function everythingStored() {
-  const tables = await server.db.introspection.getTables();
-  const names = new Set(tables.map(({ name }) => name));
-  const rows = [...names].map((name) => server.db.selectFrom(name).selectAll().execute());
+  // On PostgreSQL, introspection would walk the schemas that other tests are dropping.
+  const blank = await openSqlite(':memory:');
+  const tables = await listTables(blank).finally(() => blank.destroy());
+  const rows = tables.map(({ name }) => server.db.selectFrom(name).selectAll().execute());
   return JSON.stringify(await Promise.all(rows));
 }
 
