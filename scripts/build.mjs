@@ -1,13 +1,13 @@
 // Builds dist/: `node scripts/build.mjs [server] [web]`, or both when none is named.
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { expoExport } from './expoExport.mjs';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const WEB_SOURCES =
-  /^(app|assets|core|public|src)$|^(?!eslint|jest|playwright).+\.(css|js|json|ts)$/;
+  /^(app|assets|config|core|public|src)$|^(?!eslint|jest|playwright).+\.(css|js|json|ts)$/;
 const WEB_STAMP = 'dist/web.stamp';
 
 async function server() {
@@ -51,12 +51,7 @@ function web() {
 
   console.error('Building the web app. It takes about a minute.');
   fs.rmSync(WEB_STAMP, { force: true });
-  const command = ['node_modules/expo/bin/cli', 'export', '-p', 'web', '--output-dir', 'dist/web'];
-  execFileSync(process.execPath, command, {
-    // `npm pack` prints the tarball's name on stdout, and scripts read it there.
-    stdio: ['ignore', process.stderr, process.stderr],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  expoExport(['web'], 'dist/web');
   fs.writeFileSync(WEB_STAMP, fingerprint);
 }
 
