@@ -1,5 +1,6 @@
 // `npm run demo`: the product on a throwaway database, with a few months of visits in it.
 import { resolve } from 'node:path';
+import { stopSignal } from '@/server/serve';
 import { readSettings } from '@/server/settings';
 import { startWorld } from '@/test/support/world';
 import { EMAILS, PASSWORD, playStory } from './story';
@@ -14,7 +15,7 @@ async function demo(): Promise<void> {
   Owner     ${EMAILS.owner}     ${PASSWORD}
 
 Open the second one in a private window. Nothing is kept after Ctrl+C.`);
-  await new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
+  await stopSignal();
   await world.stop();
 }
 

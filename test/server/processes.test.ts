@@ -66,6 +66,22 @@ test('the server listens on loopback, and on SIGTERM finishes the request under 
   expect(await stopped).toBe(0);
 });
 
+test('a signal that comes twice, as under npm start, does not cut a request off', async () => {
+  const server = await site.serve();
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const slow = request(`${server.address}/auth/login`, { method: 'POST', headers });
+  await once(slow, 'continue');
+  const stopped = server.stop('SIGINT');
+  // The port closes once the first signal has been handled.
+  while (await fetch(`${server.address}/health`).catch(() => null));
+  process.kill(server.pid, 'SIGINT');
+  slow.end(JSON.stringify({ email: 'ana@example.com', password: PASSWORD }));
+
+  const [answer] = await once(slow, 'response');
+  expect(answer.resume().statusCode).toBe(401);
+  expect(await stopped).toBe(0);
+});
+
 test('the operator issues a password reset while the server runs', async () => {
   const server = await site.serve();
   const { email } = (await server.signUp('owner')).user;
