@@ -4,7 +4,7 @@ import { version } from '../package.json';
 import { issueResetCode } from './accounts/passwords';
 import { backUp, restore, type PhotoCount } from './backup';
 import { mintGiftCodes } from './billing/premium';
-import { openDatabase } from './db/open';
+import { openDatabase, requireDatabase } from './db/open';
 import { openFileStore } from './photos/files';
 import { serve } from './serve';
 import type { Services } from './services';
@@ -64,6 +64,7 @@ program
 program
   .command('backup <folder>')
   .description('copy the database and the photos into a new folder, while the server runs')
+  .hook('preAction', () => requireDatabase(readSettings(process.env)))
   .action((folder: string) =>
     withServices(async (services) =>
       report(`Backed up to ${folder}`, await backUp(services, folder)),

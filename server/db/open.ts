@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -58,4 +58,12 @@ export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Db> 
   if (DATABASE_URL) return openPostgres(DATABASE_URL);
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   return openSqlite(sqliteFile(DATA_DIR));
+}
+
+/** For a command that would seem to succeed on the empty database that opening one makes. */
+export function requireDatabase({ DATABASE_URL, DATA_DIR }: Settings): void {
+  if (DATABASE_URL || existsSync(sqliteFile(DATA_DIR))) return;
+  throw new Error(
+    `There is no database in ${DATA_DIR}. Set the server's DATA_DIR or DATABASE_URL.`,
+  );
 }

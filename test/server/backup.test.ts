@@ -67,6 +67,15 @@ test('neither command overwrites unless it is told to', async () => {
   expect((await restored.call('GET', '/me', owner)).status).toBe(200);
 });
 
+test('a backup run without the server’s settings fails, and makes no empty database', async () => {
+  delete elsewhere.env.DATABASE_URL;
+  expect(await elsewhere.run('backup', folder)).toMatchObject({
+    status: 1,
+    error: expect.stringContaining(`There is no database in ${elsewhere.env.DATA_DIR}`),
+  });
+  expect(readdirSync(elsewhere.env.DATA_DIR)).toEqual([]);
+});
+
 test('a backup that has lost a photo restores the rest, and says so', async () => {
   await site.run('backup', folder);
   rmSync(join(folder, 'photos', readdirSync(join(folder, 'photos'))[0]));
