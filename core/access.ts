@@ -6,6 +6,7 @@ const TRIAL_DAYS = 7;
 /** Each plan's length in months. */
 export const PLAN_MONTHS = { monthly: 1, halfYear: 6, yearly: 12 } as const;
 export type PlanId = keyof typeof PLAN_MONTHS;
+export const PLAN_IDS = Object.keys(PLAN_MONTHS) as PlanId[];
 
 export type Access =
   | { kind: 'premium'; endsAt: number }

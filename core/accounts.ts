@@ -25,17 +25,17 @@ export type SignedIn = z.infer<typeof signedIn>;
 
 const MIN_PASSWORD = 8;
 
-export const email = field
+const email = field
   .requiredText(LIMITS.email)
   .toLowerCase()
   .regex(/^[^\s@]+@([^\s@.]+\.)+[^\s@.]+$/, flag('notEmail'));
 
-export const currentPassword = field.text(LIMITS.password).min(1, flag('required'));
+const currentPassword = field.text(LIMITS.password).min(1, flag('required'));
 
-export const newPassword = currentPassword.min(MIN_PASSWORD, flag('tooShort', MIN_PASSWORD));
+const newPassword = currentPassword.min(MIN_PASSWORD, flag('tooShort', MIN_PASSWORD));
 
 /** An adviser's, gift or reset code. Case, spaces and dashes make no difference. */
-export const typedCode = field
+const typedCode = field
   .text(LIMITS.name)
   .overwrite((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
   .min(1, flag('required'));

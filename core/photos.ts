@@ -14,6 +14,10 @@ export function storedFrame({ width, height }: Frame): Frame {
   return { width: side(width), height: side(height) };
 }
 
+/** Where the server gives a photo. */
+export const photoPath = (id: string, size: PhotoSize): string =>
+  size === 'full' ? `/photos/${id}` : `/photos/${id}/${size}`;
+
 /** What a phone calls a photo's file. */
 export const photoFileName = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
 

@@ -40,7 +40,7 @@ export const numberInput = <Value extends number | null>(
 ): z.ZodType<Value, string> => typedNumber.pipe(rule as z.ZodType<Value, number | null>);
 
 /** The international form of a number written in any usual way, or null if it cannot be called. */
-export function readPhone(typed: string, region?: string): string | null {
+function readPhone(typed: string, region?: string): string | null {
   const country = region as CountryCode | undefined;
   // "00" opens an international number in most countries, whatever the phone's own region uses.
   const readings = [typed, typed.replace(/^[\s(]*00/, '+')];

@@ -122,7 +122,6 @@ export type NewRecord<E extends Entity> = Omit<z.input<(typeof SCHEMAS)[E]>, 'id
 
 export type Person = RecordOf<'user'>;
 export type Farm = RecordOf<'farm'>;
-export type Plot = RecordOf<'plot'>;
 export type Storehouse = RecordOf<'storehouse'>;
 export type Visit = RecordOf<'visit'>;
 export type PurchaseItem = RecordOf<'purchaseItem'>;

@@ -1,7 +1,7 @@
 import { account, changePasswordInput, deleteAccountInput } from '@/core/accounts';
 import { toInstant } from '@/core/days';
 import { ProblemError } from '@/core/problems';
-import { done, type Routes } from '@/server/http/routes';
+import { emptyAnswer, type Routes } from '@/server/http/routes';
 import { removePhotoFiles } from '@/server/photos/photos';
 import { readEverything } from '@/server/sync/pull';
 import { write, type Writer } from '@/server/sync/store';
@@ -62,7 +62,7 @@ export const accountRoutes: Routes = async (app, services) => {
       schema: {
         summary: 'Change the password and end the other sessions',
         body: changePasswordInput,
-        response: { 200: done },
+        response: { 200: emptyAnswer },
       },
     },
     async ({ caller, body }) => {
@@ -77,7 +77,11 @@ export const accountRoutes: Routes = async (app, services) => {
   app.post(
     '/me/delete',
     {
-      schema: { summary: 'Delete the account', body: deleteAccountInput, response: { 200: done } },
+      schema: {
+        summary: 'Delete the account',
+        body: deleteAccountInput,
+        response: { 200: emptyAnswer },
+      },
     },
     async ({ caller, body, log }) => {
       const photos = await confirmed(caller, body.password, (writer) =>

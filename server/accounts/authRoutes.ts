@@ -1,10 +1,10 @@
 import { resetPasswordInput, signedIn, signInInput, signUpInput } from '@/core/accounts';
 import { MEGABYTE } from '@/core/limits';
-import { done, type Routes } from '@/server/http/routes';
+import { emptyAnswer, type Routes } from '@/server/http/routes';
 import { createAccount, findAccount, refuseTakenEmail } from './accounts';
 import { resetPassword, withPassword } from './passwords';
 import { endSession, startSession } from './sessions';
-import { countSignUp, limitGuessesAt } from './throttle';
+import { countSignUp, limitGuessesByEmail } from './throttle';
 
 /** These are read with no session, so they get far less room than a sync. */
 const OPEN = { config: { public: true }, bodyLimit: MEGABYTE };
@@ -17,7 +17,7 @@ export const authRoutes: Routes = async (app, services) => {
     '/auth/signup',
     { ...OPEN, schema: { summary: 'Make an account', body: signUpInput, response } },
     ({ body, ip }) =>
-      limitGuessesAt(services, { action: 'sign up', email: body.email, ip }, async () => {
+      limitGuessesByEmail(services, { action: 'sign up', email: body.email, ip }, async () => {
         await refuseTakenEmail(db, body.email);
         await countSignUp(services, ip);
         return startSession(db, await createAccount(db, body, clock()), clock());
@@ -28,7 +28,7 @@ export const authRoutes: Routes = async (app, services) => {
     '/auth/login',
     { ...OPEN, schema: { summary: 'Sign in', body: signInInput, response } },
     ({ body: { email, password }, ip }) =>
-      limitGuessesAt(services, { action: 'sign in', email, ip }, async () => {
+      limitGuessesByEmail(services, { action: 'sign in', email, ip }, async () => {
         const account = await findAccount(db, 'email', email);
         return withPassword(
           db,
@@ -45,14 +45,14 @@ export const authRoutes: Routes = async (app, services) => {
       schema: { summary: 'Set a password with a reset code', body: resetPasswordInput, response },
     },
     ({ body, ip }) =>
-      limitGuessesAt(services, { action: 'reset', email: body.email, ip }, () =>
+      limitGuessesByEmail(services, { action: 'reset', email: body.email, ip }, () =>
         resetPassword(services, body),
       ),
   );
 
   app.post(
     '/auth/logout',
-    { schema: { summary: 'End this session', response: { 200: done } } },
+    { schema: { summary: 'End this session', response: { 200: emptyAnswer } } },
     async ({ caller }) => {
       await endSession(db, caller);
       return {};

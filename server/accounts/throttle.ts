@@ -68,7 +68,7 @@ export async function limitGuesses<Result>(
  * For calls with no session. Never by address alone, which a whole village may share; and one
  * address can use only a small share of an email's tries, so it cannot lock that person out.
  */
-export function limitGuessesAt<Result>(
+export function limitGuessesByEmail<Result>(
   services: Services,
   { action, email, ip }: { action: string; email: string; ip: string },
   guess: () => Promise<Result>,

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { PLAN_MONTHS, type PlanId } from '@/core/access';
+import { PLAN_IDS } from '@/core/access';
 import { account, redeemInput } from '@/core/accounts';
 import { limitGuesses } from '@/server/accounts/throttle';
 import type { Routes } from '@/server/http/routes';
 import { purchase, redeem } from './premium';
 
-const purchaseInput = z.object({ planId: z.enum(Object.keys(PLAN_MONTHS) as PlanId[]) });
+const purchaseInput = z.object({ planId: z.enum(PLAN_IDS) });
 
 export const billingRoutes: Routes = async (app, services) => {
   const response = { 200: account };

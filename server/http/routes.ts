@@ -6,4 +6,4 @@ import type { Services } from '@/server/services';
 export type Routes = FastifyPluginAsyncZod<Services>;
 
 /** The answer of a call that has nothing to tell. */
-export const done = z.object({});
+export const emptyAnswer = z.object({});

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '@/core/days';
-import { PHOTO_SIZES, type PhotoSize } from '@/core/photos';
+import { PHOTO_SIZES, photoPath, type PhotoSize } from '@/core/photos';
 import { ProblemError } from '@/core/problems';
 import type { Photo } from '@/core/records/entities';
 import type { Caller } from '@/server/accounts/sessions';
@@ -59,7 +59,7 @@ export async function addPhoto(
     ...fields,
     id,
     uploaderId: caller.id,
-    remoteUrl: `/photos/${id}`,
+    remoteUrl: photoPath(id, 'full'),
     takenAt: takenAt && takenAt < now ? takenAt : now,
     updatedAt: now,
     deletedAt: null,

@@ -1,12 +1,10 @@
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { PHOTO_SIZES } from '@/core/photos';
+import { PHOTO_SIZES, photoPath } from '@/core/photos';
 import * as field from '@/core/records/fields';
 import type { Routes } from '@/server/http/routes';
 import { addPhoto, readPhoto } from './photos';
 import { FORM_LIMITS, readForm, uploadForm } from './upload';
-
-const PATHS = { full: '/photos/:id', thumbnail: '/photos/:id/thumbnail' };
 
 export const photoRoutes: Routes = async (app, services) => {
   await app.register(multipart, { limits: FORM_LIMITS });
@@ -28,7 +26,7 @@ export const photoRoutes: Routes = async (app, services) => {
 
   for (const size of PHOTO_SIZES) {
     app.get(
-      PATHS[size],
+      photoPath(':id', size),
       { schema: { summary: `A photo as JPEG, ${size} size`, params: z.object({ id: field.id }) } },
       async ({ caller, params }, reply) => {
         const bytes = await readPhoto(services, caller, params.id, size);
