@@ -66,7 +66,7 @@ async function main(): Promise<void> {
     return page;
   }
   try {
-    const { adviser, owner } = await playStory(world.url);
+    const { adviser, owner } = await playStory(world);
     await tourAsOwner(await open(owner));
     await tourAsAdviser(await open(adviser));
   } finally {

@@ -76,4 +76,4 @@ async function main(): Promise<void> {
   }
 }
 
-main();
+void main();

@@ -87,9 +87,8 @@ async function startS3(): Promise<Record<string, string>> {
   mkdirSync(join(cwd, 'data'));
   await launch(
     [
-      ...`weed server -s3 -dir=data -ip=${HOST} -ip.bind=${HOST} -master.telemetry=false`.split(
-        ' ',
-      ),
+      ...['weed', 'server', '-s3', '-dir=data', '-master.telemetry=false'],
+      ...[`-ip=${HOST}`, `-ip.bind=${HOST}`],
       ...['-master.volumeSizeLimitMB=64', '-volume.max=40', '-volume.preStopSeconds=0'],
       ...parts.map((part, index) => `-${part}.port=${ports[index]}`),
       ...parts.map((part, index) => `-${part}.port.grpc=${ports[parts.length + index]}`),
@@ -135,4 +134,4 @@ async function main(args: string[]): Promise<void> {
 
 // Ctrl-C reaches the children, and their ending leads to the clean-up above.
 process.on('SIGINT', () => {});
-main(process.argv.slice(2));
+void main(process.argv.slice(2));

@@ -8,7 +8,7 @@ import { EMAILS, PASSWORD, playStory } from './story';
 async function demo(): Promise<void> {
   const { HOST: host, PORT: port } = readSettings(process.env);
   const world = await startWorld({ webRoot: resolve('dist/web'), host, port });
-  await playStory(world.url);
+  await playStory(world);
   console.log(`Farm Logbook is running at ${world.url}
 
   Adviser   ${EMAILS.adviser}   ${PASSWORD}

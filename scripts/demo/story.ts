@@ -1,22 +1,15 @@
 import type { SignedIn } from '@/core/accounts';
 import { mondayOf, plusDays, toDay, type Day } from '@/core/days';
-import type { Farm } from '@/core/records/entities';
 import type { Action } from '@/db/action';
 import { setBought } from '@/features/purchases/actions';
 import { answerTask } from '@/features/tasks/actions';
 import { planVisit, rescheduleVisit } from '@/features/visits/actions';
-import { recordVisit, withPhone } from '@/test/support/world';
+import { addFarm } from '@/test/support/adviser';
+import { recordVisit, withPhone, type World } from '@/test/support/world';
 import { FARMS, type DemoFarm } from './farms';
 
 export const PASSWORD = 'demo-password';
 export const EMAILS = { adviser: 'adviser@example.com', owner: 'owner@example.com' };
-
-async function post<Answer>(url: string, body: object, token = ''): Promise<Answer> {
-  const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
-  const answer = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body) });
-  if (!answer.ok) throw new Error(`${url}: ${await answer.text()}`);
-  return answer.json();
-}
 
 async function fillFarm(action: Action, farmId: string, farm: DemoFarm, today: Day): Promise<void> {
   await action.update('farm', farmId, farm.facts);
@@ -58,9 +51,12 @@ async function catchUp(action: Action, today: Day): Promise<void> {
 }
 
 /** Fills an empty server through its API and the app's own actions, as real phones would. */
-export async function playStory(url: string): Promise<Record<keyof typeof EMAILS, SignedIn>> {
+export async function playStory({
+  url,
+  server,
+}: World): Promise<Record<keyof typeof EMAILS, SignedIn>> {
   const signUp = (role: keyof typeof EMAILS, name: string, phone: string): Promise<SignedIn> =>
-    post(`${url}/auth/signup`, { role, name, phone, email: EMAILS[role], password: PASSWORD });
+    server.signUp(role, { name, phone, email: EMAILS[role], password: PASSWORD });
   const adviser = await signUp('adviser', 'Ana Ruiz', '+12025550143');
   const owner = await signUp('owner', 'Tom Hale', '+12025550178');
   const phone = await withPhone(url, adviser);
@@ -70,18 +66,9 @@ export async function playStory(url: string): Promise<Record<keyof typeof EMAILS
     const { name, contact } = farm;
     const { id } = contact
       ? await phone.act((action) =>
-          action.create('farm', {
-            name,
-            ...contact,
-            adviserId: adviser.user.id,
-            createdAt: action.now,
-          }),
+          addFarm(action, name, { ...contact, adviserId: adviser.user.id }),
         )
-      : await post<Farm>(
-          `${url}/farms/join`,
-          { code: adviser.user.inviteCode, farmName: name },
-          owner.token,
-        );
+      : await server.join(owner, adviser, name);
     await phone.act((action) => fillFarm(action, id, farm, today));
   }
   await phone.act((action) => catchUp(action, today));

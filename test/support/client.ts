@@ -41,6 +41,8 @@ export const change = (entity: Entity, fields: Record<string, unknown>) => ({
   payload: { id: randomUUID(), updatedAt: new Date().toISOString(), ...fields },
 });
 
+export type Client = ReturnType<typeof clientOf>;
+
 /** The steps that tests take on their way to something else. Each throws when it is refused. */
 export function clientOf(call: Call) {
   let people = 0;
@@ -70,9 +72,9 @@ export function clientOf(call: Call) {
       return item.payload.id;
     },
     /** Gives the photo's id. */
-    async upload(as: Member, farmId: string, file?: Buffer): Promise<string> {
+    async upload(as: Member, farmId: string, file?: Buffer, caption = {}): Promise<string> {
       const id = randomUUID();
-      await succeed('POST', '/photos', as, await photoForm({ id, farmId }, file));
+      await succeed('POST', '/photos', as, await photoForm({ id, farmId, ...caption }, file));
       return id;
     },
     /** All that a fresh install would hold, as lists by entity. */

@@ -1,13 +1,9 @@
-import type { clientOf, Member } from './client';
+import type { Client, Member } from './client';
 
 export const TRANSCRIPT = 'diagnosis leaf rust, between us he never sprays, buy 2 liters fungicide';
 
 /** Joins a farm and gives it one record of every kind. Gives their ids, by entity. */
-export async function fillFarm(
-  client: ReturnType<typeof clientOf>,
-  owner: Member,
-  adviser: Member,
-) {
+export async function fillFarm(client: Client, owner: Member, adviser: Member) {
   const farmId = (await client.join(owner, adviser)).id;
   const add = (entity, fields) => client.save(adviser, entity, { farmId, ...fields });
   const visit = await add('visit', {

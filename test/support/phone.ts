@@ -26,7 +26,7 @@ export const LOSES_ANSWERS: Network = (request, deliver) =>
 /** A server in this process, reached with no socket, or the address of one. */
 export type Reachable = { app: FastifyInstance } | { url: string };
 
-export async function deliverTo(server: Reachable, request: Request): Promise<Answer> {
+async function deliverTo(server: Reachable, request: Request): Promise<Answer> {
   if ('url' in server) {
     const sent = { ...request, baseURL: server.url, validateStatus: null, proxy: false as const };
     return axios.getAdapter('http')(sent);

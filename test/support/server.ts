@@ -3,7 +3,7 @@ import { openDatabase, openSqlite } from '@/server/db/open';
 import type { LogStream } from '@/server/http/logs';
 import { openFileStore } from '@/server/photos/files';
 import { readSettings } from '@/server/settings';
-import { clientOf } from './client';
+import { clientOf, type Call } from './client';
 import { emptyStorage } from './storage';
 
 export { PASSWORD, type Member } from './client';
@@ -37,12 +37,12 @@ export async function startServer({ now, env, logs }: Options = {}) {
   const app = await buildApp(services, logs);
 
   /** One request, with no socket. */
-  async function call(method: 'GET' | 'POST', url: string, as?: { token: string }, body?: object) {
+  const call: Call = async (method, url, as, body) => {
     const headers = as ? { authorization: `Bearer ${as.token}` } : {};
     const answer = await app.inject({ method, url, headers, body });
     const isJson = String(answer.headers['content-type']).includes('json');
     return { status: answer.statusCode, body: isJson ? answer.json() : answer.rawPayload };
-  }
+  };
 
   return {
     app,

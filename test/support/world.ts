@@ -7,7 +7,7 @@ import { confirmVisit, sortNow } from '@/features/review/actions';
 import { planVisit } from '@/features/visits/actions';
 import { webApp } from '@/server/http/web';
 import { openPhone } from './phone';
-import { photoForm, picture } from './photos';
+import { picture } from './photos';
 import { startServer } from './server';
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
@@ -65,11 +65,8 @@ export async function startWorld({ webRoot = '', host = '127.0.0.1', port = 0 } 
     person,
     recordVisit,
     /** Uploads a photo of 800×600, tagged pest. */
-    async addPhoto({ token }: SignedIn, farmId: string) {
-      const file = await picture(800, 600).jpeg().toBuffer();
-      const body = await photoForm({ farmId, tags: 'pest' }, file);
-      const headers = { authorization: `Bearer ${token}` };
-      await fetch(`${url}/photos`, { method: 'POST', headers, body });
+    async addPhoto(as: SignedIn, farmId: string) {
+      await server.upload(as, farmId, await picture(800, 600).jpeg().toBuffer(), { tags: 'pest' });
     },
     /** An adviser and an owner who share a farm. */
     async pair(farmName = 'Hill Farm') {
