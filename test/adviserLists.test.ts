@@ -66,10 +66,10 @@ test.each<[string, (db: Database) => Promise<unknown>]>([
 ])('a list reads through the index %s, and scans no table', async (index, read) => {
   const sqlite = sqliteConnection();
   const { db } = await openLogbook(sqlite, { newId: randomUUID });
-  const all = jest.spyOn(sqlite, 'all');
+  const run = jest.spyOn(sqlite, 'run');
   await read(db);
-  const [statement, values] = all.mock.lastCall!;
-  const plan = (await sqlite.all(`explain query plan ${statement}`, values))
+  const [statement, values] = run.mock.lastCall!;
+  const plan = (await sqlite.run(`explain query plan ${statement}`, values)).rows
     .map((step) => step.detail)
     .join('\n');
   expect(plan).toContain(`USING INDEX ${index}`);

@@ -37,12 +37,14 @@ async function catchUp(action: Action, today: Day): Promise<void> {
     if (count % 6) await answerTask(action, task.id, 'done');
     else await answerTask(action, task.id, 'could_not', 'It rained all week');
   }
-  const old = await action.db
-    .selectFrom('purchaseItem')
-    .innerJoin('visit', 'visit.id', 'purchaseItem.visitId')
-    .select('purchaseItem.id')
-    .where('visit.scheduledFor', '<', plusDays(today, -20))
-    .execute();
+  const old = await action.query((db) =>
+    db
+      .selectFrom('purchaseItem')
+      .innerJoin('visit', 'visit.id', 'purchaseItem.visitId')
+      .select('purchaseItem.id')
+      .where('visit.scheduledFor', '<', plusDays(today, -20))
+      .execute(),
+  );
   await setBought(
     action,
     old.map(({ id }) => id),

@@ -7,17 +7,20 @@ import { FIELDS, isEditable, withCompanions } from '@/core/sync/rules';
 import { basisOf } from '@/core/sync/transcripts';
 import { validFields, validRecord } from '@/core/sync/validate';
 import { dropKey } from './keyed';
-import { insertRows, readCopies, saveCopies, type Writer } from './rows';
+import { insertRows, type Writer } from './rows';
 import type { Database } from './schema';
+import { workingSet } from './workingSet';
 
 /** One thing that a person does. Its writes are saved, sent and accepted as a whole. */
 export type Action = {
-  /** The transaction. Inside an action, read through this: `logbook.db` would wait for ever. */
-  db: Database;
   now: Instant;
   newId(): string;
   /** Whether the action has changed any record so far. */
   hasWritten(): boolean;
+  /** Any query, which sees the writes so far. Inside an action, `logbook.db` would wait for ever. */
+  query<T>(run: (db: Database) => Promise<T>): Promise<T>;
+  /** Reads many records at once, ahead of a loop that creates or changes them. */
+  preload(entity: Entity, ids: readonly string[]): Promise<void>;
   get<E extends Entity>(entity: E, id: string): Promise<RecordOf<E>>;
   /** Like `get`, it also gives a deleted record. */
   find<E extends Entity>(entity: E, id: string): Promise<RecordOf<E> | undefined>;
@@ -70,24 +73,15 @@ export async function runAction<T>(
   work: (action: Action) => Promise<T>,
 ): Promise<T> {
   const writes: Write[] = [];
+  const records = workingSet(writer);
 
-  // Each statement is a trip to another thread, so a record is read once.
-  const seen = new Map<string, Copy | undefined>();
-
-  async function read(entity: Entity, id: string): Promise<Copy | undefined> {
-    if (!seen.has(entity + id))
-      seen.set(entity + id, (await readCopies(writer.db, entity, [id]))[0]);
-    return seen.get(entity + id);
-  }
-
-  async function save(write: Write, after: Copy): Promise<void> {
-    await saveCopies(writer, write.entity, [after]);
-    seen.set(write.entity + after.id, after);
+  function save(write: Write, after: Copy): void {
+    records.put(write.entity, after);
     writes.push(write);
   }
 
   async function mustRead(entity: Entity, id: string): Promise<Copy> {
-    const copy = await read(entity, id);
+    const copy = await records.find(entity, id);
     if (!copy) throw new Error(`This phone holds no such ${entity}.`);
     return copy;
   }
@@ -104,30 +98,32 @@ export async function runAction<T>(
     // However wrong the clock, an edit is stamped after the version that its author saw.
     const updatedAt = later(now, toInstant(Date.parse(before.updatedAt) + 1));
     const payload = { id, updatedAt, ...fields };
-    await save({ entity, before, payload }, overwrite(before, fields, updatedAt));
+    save({ entity, before, payload }, overwrite(before, fields, updatedAt));
   }
 
   const result = await work({
-    db: writer.db,
     now,
     newId,
     hasWritten: () => writes.length > 0,
+    query: (run) => records.flush().then(() => run(writer.db)),
+    preload: records.load,
     get: async (entity, id) => asRecord(entity, await mustRead(entity, id)),
     async find(entity, id) {
-      const copy = await read(entity, id);
+      const copy = await records.find(entity, id);
       return copy && asRecord(entity, copy);
     },
     async create(entity, fields) {
-      const existing = fields.id && (await read(entity, fields.id));
+      const existing = fields.id && (await records.find(entity, fields.id));
       if (existing) return asRecord(entity, existing);
       const payload = validRecord(entity, { ...fields, id: fields.id ?? newId(), updatedAt: now });
-      await save({ entity, before: undefined, payload }, payload);
+      save({ entity, before: undefined, payload }, payload);
       return asRecord(entity, payload);
     },
     update,
     remove: (entity, id) => update(entity, id, { deletedAt: now }),
     dropScratch: (key) => dropKey(writer, 'scratch', key),
   });
+  await records.flush();
   // Ids that start with the time lie side by side in the server's index of applied changes.
   await enqueue(writer, writes, `${Date.parse(now).toString(36)}-${newId()}`);
   return result;

@@ -12,9 +12,10 @@ import { BOOLEAN_COLUMNS, JSON_COLUMNS, type Database } from './schema';
 export type SqlValue = string | number | null;
 type Row = Record<string, unknown>;
 
-/** All that the platform supplies. `all` also runs statements that return no rows. */
+/** All that the platform supplies. */
 export type SqliteConnection = {
-  all(sql: string, params: SqlValue[]): Promise<Row[]>;
+  /** For a write, `changes` is the number of rows that it changed. */
+  run(sql: string, params: SqlValue[]): Promise<{ rows: Row[]; changes: number }>;
   exec(sql: string): Promise<void>;
   close(): Promise<void>;
 };
@@ -40,9 +41,10 @@ function decode(rows: Row[]): Row[] {
 /** Queries and transactions take turns, so no query lands inside another's transaction. */
 function queuedDriver(sqlite: SqliteConnection): Driver {
   const connection: DatabaseConnection = {
-    executeQuery: async <R>({ sql, parameters }: CompiledQuery) => ({
-      rows: decode(await sqlite.all(sql, parameters.map(encode))) as R[],
-    }),
+    async executeQuery<R>({ sql, parameters }: CompiledQuery) {
+      const { rows, changes } = await sqlite.run(sql, parameters.map(encode));
+      return { rows: decode(rows) as R[], numAffectedRows: BigInt(changes) };
+    },
     streamQuery() {
       throw new Error('The logbook does not stream.');
     },

@@ -26,6 +26,6 @@ export async function writeKey(
 }
 
 export async function dropKey(writer: Writer, table: KeyedTable, key: string): Promise<void> {
-  const gone = await writer.db.deleteFrom(table).where('key', '=', key).returning('key').execute();
-  if (gone.length > 0) writer.changed.add(table);
+  const gone = await writer.db.deleteFrom(table).where('key', '=', key).executeTakeFirst();
+  if (gone.numDeletedRows) writer.changed.add(table);
 }

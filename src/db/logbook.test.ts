@@ -44,6 +44,19 @@ test('listeners hear only of tables that changed', async () => {
   expect(await logbook.scratch.get('words')).toEqual({ text: 'leaf' });
 });
 
+test('a query inside an action sees its writes so far', async () => {
+  const logbook = await memoryLogbook();
+  const { id } = await addFarm(logbook);
+  const seen = await logbook.act(async (action) => {
+    await action.update('farm', id, { crop: 'Coffee' });
+    await action.preload('farm', [id]);
+    await action.update('farm', id, { hectares: 3 });
+    return action.query((db) => db.selectFrom('farm').select(['crop', 'hectares']).execute());
+  });
+
+  expect(seen).toEqual([{ crop: 'Coffee', hectares: 3 }]);
+});
+
 test('an action with a bad write saves nothing, and names the field', async () => {
   const logbook = await memoryLogbook();
   const { id } = await addFarm(logbook);

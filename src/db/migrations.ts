@@ -74,7 +74,7 @@ export class NewerLogbookError extends Error {
 }
 
 export async function migrate(connection: SqliteConnection): Promise<void> {
-  const [row] = await connection.all('PRAGMA user_version', []);
+  const [row] = (await connection.run('PRAGMA user_version', [])).rows;
   const version = Number(row?.user_version);
   if (version > MIGRATIONS.length) throw new NewerLogbookError();
   for (let next = version; next < MIGRATIONS.length; next++) {

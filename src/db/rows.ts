@@ -40,9 +40,9 @@ async function insertValues(
   const statement = `WITH sent AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
     INSERT INTO ${table} (${columns})
     SELECT ${columns.map((_, index) => `cells ->> ${index}`)} FROM sent WHERE true
-    ON CONFLICT ${onConflict} RETURNING 1`;
-  const { rows } = await db.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(values)]));
-  if (rows.length > 0) changed.add(table);
+    ON CONFLICT ${onConflict}`;
+  const result = await db.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(values)]));
+  if (result.numAffectedRows) changed.add(table);
 }
 
 /** Rows must all have the same keys. One that exists is left alone. */

@@ -1,9 +1,10 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 type Row = Record<string, unknown>;
+type Value = string | number | null;
 
 type Database = {
-  all(sql: string, params: (string | number | null)[]): Promise<Row[]>;
+  run(sql: string, params: Value[]): Promise<{ rows: Row[]; changes: number }>;
   exec(sql: string): Promise<void>;
   close(): Promise<void>;
 };
@@ -17,11 +18,12 @@ export async function openDatabase(accountId: string): Promise<Database> {
   // statements and runs one at a time, so all are kept.
   const statements = new Map<string, SQLiteStatement>();
   return {
-    async all(sql, params) {
+    async run(sql, params) {
       const statement = statements.get(sql) ?? (await sqlite.prepareAsync(sql));
       statements.set(sql, statement);
       try {
-        return await (await statement.executeAsync<Row>(params)).getAllAsync();
+        const result = await statement.executeAsync<Row>(params);
+        return { rows: await result.getAllAsync(), changes: result.changes };
       } catch (error) {
         // A statement that failed gives the same error again when it is reset or finalized.
         statements.delete(sql);

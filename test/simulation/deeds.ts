@@ -45,11 +45,9 @@ const isOwnPhoto = ({ uploaderId }, { account }: Phone) =>
   account.role === 'adviser' || uploaderId === account.id;
 
 async function placeOn(action: Action, farmId: string, { random }: World) {
-  const plots = await action.db
-    .selectFrom('plot')
-    .select('id')
-    .where('farmId', '=', farmId)
-    .execute();
+  const plots = await action.query((db) =>
+    db.selectFrom('plot').select('id').where('farmId', '=', farmId).execute(),
+  );
   return random.pick([null, ...plots.map(({ id }) => id)]);
 }
 

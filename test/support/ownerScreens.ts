@@ -59,11 +59,13 @@ export async function setScene(world: World) {
   });
   await vet.act((action) => writeVisit(action, ranch, { buy: [[2, 'kg', product]] }));
   await owner.act(async (action) => {
-    const { id } = await action.db
-      .selectFrom('purchaseItem')
-      .select('id')
-      .where('product', '=', 'Cal')
-      .executeTakeFirstOrThrow();
+    const { id } = await action.query((db) =>
+      db
+        .selectFrom('purchaseItem')
+        .select('id')
+        .where('product', '=', 'Cal')
+        .executeTakeFirstOrThrow(),
+    );
     await action.update('purchaseItem', id, { boughtAt: action.now });
   });
   const task = await vet.act((action) =>

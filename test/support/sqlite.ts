@@ -7,12 +7,12 @@ export function sqliteConnection(source: string | Sqlite.Database = ':memory:'):
   const sqlite = typeof source === 'string' ? new Sqlite(source) : source;
   const prepared = new Map<string, Sqlite.Statement>();
   return {
-    async all(sql, params) {
+    async run(sql, params) {
       const statement = prepared.get(sql) ?? sqlite.prepare(sql);
       prepared.set(sql, statement);
-      if (statement.reader) return statement.all(params) as Record<string, unknown>[];
-      statement.run(params);
-      return [];
+      return statement.reader
+        ? { rows: statement.all(params) as Record<string, unknown>[], changes: 0 }
+        : { rows: [], changes: statement.run(params).changes };
     },
     exec: async (sql) => void sqlite.exec(sql),
     close: async () => void sqlite.close(),

@@ -6,6 +6,7 @@ export async function setBought(
   ids: readonly string[],
   bought: boolean,
 ): Promise<void> {
+  await action.preload('purchaseItem', ids);
   for (const id of ids) {
     await action.update('purchaseItem', id, { boughtAt: bought ? action.now : null });
   }

@@ -96,7 +96,7 @@ test('a correction makes no statement for a row that it leaves alone', async () 
   await dictate(`diagnosis rust, ${'buy 3 bags urea, remind in 2 days prune, '.repeat(100)}`);
   await confirm();
   const edits = changeRow(NO_EDITS, await idOf('rust'), { text: 'blight' });
-  const statements = jest.spyOn(sqlite, 'all');
+  const statements = jest.spyOn(sqlite, 'run');
   await confirm(edits);
   expect(statements.mock.calls.length).toBeLessThan(30);
 });

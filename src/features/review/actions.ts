@@ -24,8 +24,8 @@ export async function sortNow(action: Action, visitId: string): Promise<void> {
  * or cancelled. An edit that could not be confirmed gives way to what was dictated.
  */
 export async function keepUnsavedWork(action: Action, visitId: string): Promise<void> {
-  const notes = await readKey<Notes>(action.db, 'scratch', notesKey(visitId));
-  const edits = await readKey<Edits>(action.db, 'scratch', editsKey(visitId));
+  const notes = await action.query((db) => readKey<Notes>(db, 'scratch', notesKey(visitId)));
+  const edits = await action.query((db) => readKey<Edits>(db, 'scratch', editsKey(visitId)));
   const { draft } = await action.get('visit', visitId);
   if (edits && draft) {
     const rows = applyEdits(
@@ -88,26 +88,27 @@ async function savePurchases(
   { id: visitId, farmId }: Visit,
   rows: RowOf<'purchases'>[],
 ): Promise<Map<string, string>> {
-  const items = await action.db
-    .selectFrom('purchaseItem')
-    .select(['id', 'deletedAt', 'position', 'product', 'quantity', 'unit'])
-    .where('visitId', '=', visitId)
-    .execute();
+  const items = await action.query((db) =>
+    db
+      .selectFrom('purchaseItem')
+      .select(['id', 'deletedAt', 'position', 'product', 'quantity', 'unit'])
+      .where('visitId', '=', visitId)
+      .execute(),
+  );
   const stored = new Map(items.map((item) => [item.id, item]));
-  const itemIds = new Map<string, string>();
-  for (const [position, row] of rows.entries()) {
-    const id = purchaseIdFor(row.id, orderOf(row), stored);
+  const listed = rows.map((row) => ({ row, id: purchaseIdFor(row.id, orderOf(row), stored) }));
+  const kept = new Set(listed.map(({ id }) => id));
+  await action.preload('purchaseItem', [...kept, ...stored.keys()]);
+  for (const [position, { row, id }] of listed.entries()) {
     const { product, quantity, unit } = row;
     const item = { id, farmId, visitId, position, product, quantity, unit };
     const saved = stored.get(id) ?? (await action.create('purchaseItem', item));
     if (saved.position !== position) await action.update('purchaseItem', id, { position });
-    itemIds.set(row.id, id);
   }
-  const kept = new Set(itemIds.values());
   for (const { id, deletedAt } of items) {
     if (!deletedAt && !kept.has(id)) await action.remove('purchaseItem', id);
   }
-  return itemIds;
+  return new Map(listed.map(({ row, id }) => [row.id, id]));
 }
 
 /** A task that has been answered stays as it is. */
@@ -116,15 +117,21 @@ async function saveReminders(
   { id: visitId, farmId, placeId }: Visit,
   rows: RowOf<'reminders'>[],
 ): Promise<void> {
-  const open = await action.db
-    .selectFrom('task')
-    .select(['id', 'title', 'dueDate', 'recurrence'])
-    .where('visitId', '=', visitId)
-    .where('previousId', 'is', null)
-    .where('status', '=', 'open')
-    .where('deletedAt', 'is', null)
-    .execute();
+  const open = await action.query((db) =>
+    db
+      .selectFrom('task')
+      .select(['id', 'title', 'dueDate', 'recurrence'])
+      .where('visitId', '=', visitId)
+      .where('previousId', 'is', null)
+      .where('status', '=', 'open')
+      .where('deletedAt', 'is', null)
+      .execute(),
+  );
   const unlisted = new Map(open.map(({ id, ...plan }) => [id, plan]));
+  await action.preload(
+    'task',
+    [...rows, ...open].map(({ id }) => id),
+  );
   for (const { id, title, dueDate, recurrence } of rows) {
     const plan = { title, dueDate, recurrence };
     const before = unlisted.get(id);

@@ -66,11 +66,9 @@ export async function placeVisit(
   placeId: string | null,
 ): Promise<void> {
   const before = await action.get('visit', id);
-  const tasks = await action.db
-    .selectFrom('task')
-    .select(['id', 'placeId'])
-    .where('visitId', '=', id)
-    .execute();
+  const tasks = await action.query((db) =>
+    db.selectFrom('task').select(['id', 'placeId']).where('visitId', '=', id).execute(),
+  );
   await action.update('visit', id, { placeId });
   for (const task of tasks) {
     if (task.placeId === before.placeId) await action.update('task', task.id, { placeId });

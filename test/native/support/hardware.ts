@@ -30,9 +30,12 @@ jest.mock('expo-sqlite', () => {
   const { rm } = require('node:fs/promises');
   return {
     async openDatabaseAsync(name: string) {
-      const { all, exec, close } = globalThis.outside.sqliteConnection(`${mockPhone.disk}/${name}`);
+      const { run, exec, close } = globalThis.outside.sqliteConnection(`${mockPhone.disk}/${name}`);
       const prepareAsync = async (sql: string) => ({
-        executeAsync: async (params: []) => ({ getAllAsync: () => all(sql, params) }),
+        async executeAsync(params: []) {
+          const { rows, changes } = await run(sql, params);
+          return { changes, getAllAsync: async () => rows };
+        },
         async finalizeAsync() {},
       });
       return { prepareAsync, execAsync: exec, closeAsync: close };
