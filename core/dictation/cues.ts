@@ -220,15 +220,8 @@ function opensTitle({ tokens, current }: Spot, cue: Cue): boolean {
   return (!isApart(first) && endsWith(anotherDate, said)) || is(first, 'cueLink');
 }
 
-const CUE_TERMS: Term[] = ['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy'];
-const mayBeCue = canBeAny(CUE_TERMS);
-const mayEndPurchases = canBeAny([...CUE_TERMS, 'verb', 'verbOrNoun']);
-
 /** The cue whose own word is at `at`, if that word is a cue here. */
-export function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
-  const word = tokens[at];
-  const mayOpen = current.section === 'purchases' ? mayEndPurchases : mayBeCue;
-  if (!word || word.gap === 'glued' || !mayOpen(word.kind)) return null;
+function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
   const recent = tokens.slice(Math.max(current.body, at - LOOK_BACK), at + 1);
   const before = recent.slice(
     Math.max(
@@ -241,4 +234,26 @@ export function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
   const cue =
     nounCue(spot) ?? verbCue(spot) ?? looseCue(spot) ?? misheardCue(spot) ?? instructionCue(spot);
   return cue && !opensTitle(spot, cue) ? cue : null;
+}
+
+const CUE_TERMS: Term[] = ['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy'];
+const mayBeCue = canBeAny(CUE_TERMS);
+const mayEndPurchases = canBeAny([...CUE_TERMS, 'verb', 'verbOrNoun']);
+
+/** Every cue in spoken order, after the diagnosis that needs none. */
+export function findCues(tokens: Token[]): Cue[] {
+  let current: Cue = { section: 'diagnosis', start: 0, body: 0 };
+  let readTo = 0;
+  const cues = [current];
+  tokens.forEach(({ senses, gap, kind }, at) => {
+    if (at < readTo || !senses.length) return;
+    readTo = read('ordinary', tokens, at)?.end ?? at;
+    const mayOpen = current.section === 'purchases' ? mayEndPurchases : mayBeCue;
+    const cue = readTo === at && gap !== 'glued' && mayOpen(kind) && cueAt(tokens, at, current);
+    if (!cue) return;
+    cues.push(cue);
+    current = cue;
+    readTo = cue.body;
+  });
+  return cues;
 }

@@ -58,7 +58,7 @@ function asSaid(section: Section, text: string, { visitDate }: Setting): RowCont
 /** Reads words again under the section that the adviser moved them to, whatever their cues say. */
 export function readAs(section: Section, words: string, setting: Setting): RowContent[] {
   const tokens = tokenize(words, setting.language);
-  const body = tokens.slice(findPassages(tokens)[0]?.body);
+  const body = tokens.slice(findPassages(tokens)[0]?.cue.body);
   const rows = READERS[section](body, setting.visitDate).map(({ source, ...row }) => row);
   const text = words.trim();
   return rows.length || !text ? rows : [asSaid(section, text, setting)];

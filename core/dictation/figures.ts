@@ -4,6 +4,7 @@ import type { Vocabulary } from './vocabulary/terms';
 // What a run of digits and marks can mean. "10-30-10" means none of these, and so stays a name.
 
 const LONGEST_FIGURE = 30;
+const WHOLE = /^\d+$/;
 const DECIMAL = /^\d*[.,]?\d+$/;
 const ONE_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPS = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
@@ -20,6 +21,7 @@ const GLYPHS: Record<string, string> = {
 };
 
 function readDecimal(figure: string, { decimalMark }: Vocabulary): number | null {
+  if (WHOLE.test(figure)) return Number(figure);
   const isDecimal = ONE_GROUP.exec(figure)?.[1] === decimalMark;
   const thousandsMark = isDecimal ? undefined : GROUPS.exec(figure)?.[1];
   const plain = thousandsMark ? figure.replaceAll(thousandsMark, '') : figure;

@@ -1,12 +1,17 @@
+import { perKind } from './kinds';
 import type { Meanings, Term } from './lexicon';
 import {
-  chooser,
-  opening,
-  openingOf,
-  openingOfAny,
-  openingOfSequence,
-  withShortcuts,
-} from './shortcuts';
+  ANY_WORDS,
+  either,
+  goesOnWith,
+  inOrder,
+  NO_WORDS,
+  ONE_WORD,
+  optional,
+  outlineOfTerm,
+  type Outline,
+} from './outlines';
+import { shortlister } from './shortlist';
 import { isApart, type Token } from './tokens';
 
 // The few ways in which rules are put together. No rule calls itself and every repetition has a
@@ -24,10 +29,16 @@ type ValueOf<P> = P extends Rule<infer Value> ? Value : P extends Term ? Meaning
 type ValuesOf<Parts> = { [Index in keyof Parts]: ValueOf<Parts[Index]> };
 
 const NO_TOKENS: Token[] = [];
-const nothing = opening({ terms: [], isOptional: true }, (_, at) => ({
-  value: undefined,
-  end: at,
-}));
+const outlines = new WeakMap<Rule<unknown>, Outline>();
+
+/** A rule that is written by hand may read anything. */
+const outlineOf = (part: Part): Outline =>
+  typeof part === 'string' ? outlineOfTerm(part) : (outlines.get(part) ?? ANY_WORDS);
+
+function outlined<Value>(outline: Outline, rule: Rule<Value>): Rule<Value> {
+  outlines.set(rule, outline);
+  return rule;
+}
 
 export function read<P extends Part>(
   part: P,
@@ -36,8 +47,9 @@ export function read<P extends Part>(
 ): Match<ValueOf<P>> | null;
 export function read(part: Part, tokens: Token[], at: number): Match<unknown> | null {
   if (typeof part !== 'string') return part(tokens, at);
-  if (at >= tokens.length || !tokens[at]?.kind.terms.has(part)) return null;
-  for (const { term, value, length } of tokens[at].senses) {
+  const token = at < tokens.length && tokens[at];
+  if (!token) return null;
+  for (const { term, value, length } of token.senses) {
     if (term === part && at + length <= tokens.length) return { value, end: at + length };
   }
   return null;
@@ -48,17 +60,18 @@ export function sequence<const Parts extends Part[], Value = true>(
   parts: Parts,
   build?: (values: ValuesOf<Parts>) => Value | null,
 ): Rule<Value> {
-  return withShortcuts(openingOfSequence(parts), (tokens, start) => {
-    let values: unknown[] | undefined;
+  const outline = inOrder(parts.map(outlineOf));
+  const opens = perKind((word) => outline.mayEnd || goesOnWith(outline, word));
+  return outlined(outline, (tokens, start) => {
+    const first = start < tokens.length && tokens[start];
+    if (first ? !opens(first.kind) : !outline.mayEnd) return null;
+    const values = new Array<unknown>(parts.length);
     let end = start;
-    for (const part of parts) {
-      const match = read(
-        part,
-        end > start && tokens[end]?.gap === 'stop' ? NO_TOKENS : tokens,
-        end,
-      );
+    for (let index = 0; index < parts.length; index++) {
+      const isOver = end > start && end < tokens.length && tokens[end]?.gap === 'stop';
+      const match = read(parts[index] as Part, isOver ? NO_TOKENS : tokens, end);
       if (!match) return null;
-      (values ??= []).push(match.value);
+      values[index] = match.value;
       end = match.end;
     }
     const value = build ? build(values as ValuesOf<Parts>) : (true as Value);
@@ -68,27 +81,43 @@ export function sequence<const Parts extends Part[], Value = true>(
 
 /** The part that reads furthest. Of equals, the first. */
 export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf<Parts[number]>> {
-  const partsOpenedBy = chooser(parts);
-  return withShortcuts(openingOfAny(parts), (tokens, at) => {
-    let best: Match<ValueOf<Parts[number]>> | null = null;
-    for (const part of partsOpenedBy(tokens[at])) {
-      const match = read<Parts[number]>(part, tokens, at);
+  const partsAt = shortlister(parts.map((part) => ({ choice: part, outline: outlineOf(part) })));
+  // Rules often open with the same part, so it is asked the same thing many times running.
+  let last = {
+    tokens: NO_TOKENS,
+    at: -1,
+    count: 0,
+    best: null as Match<ValueOf<Parts[number]>> | null,
+  };
+
+  return outlined(either(parts.map(outlineOf)), (tokens, at) => {
+    const fitting = partsAt(tokens, at);
+    if (!fitting.length) return null;
+    if (at === last.at && tokens === last.tokens && tokens.length === last.count) return last.best;
+    let best: typeof last.best = null;
+    for (let index = 0; index < fitting.length; index++) {
+      const match = read(fitting[index] as Parts[number], tokens, at);
       if (match && (!best || match.end > best.end)) best = match;
     }
+    last = { tokens, at, count: tokens.length, best };
     return best;
   });
 }
 
 export function maybe<P extends Part>(part: P): Rule<ValueOf<P> | undefined> {
-  return opening(
-    openingOfAny([part, nothing]),
-    (tokens, at) => read(part, tokens, at) ?? nothing(tokens, at),
+  return outlined<ValueOf<P> | undefined>(
+    optional(outlineOf(part)),
+    (tokens, at) => read(part, tokens, at) ?? { value: undefined, end: at },
   );
 }
 
 /** The part from `least` to `most` times. */
 export function several<P extends Part>(part: P, least: number, most: number): Rule<ValueOf<P>[]> {
-  return opening(openingOfAny(least ? [part] : [part, nothing]), (tokens, start) => {
+  const once = outlineOf(part);
+  const outline = inOrder(
+    Array.from({ length: most }, (_, count) => (count < least ? once : optional(once))),
+  );
+  return outlined(outline, (tokens, start) => {
     const value: ValueOf<P>[] = [];
     let end = start;
     while (value.length < most && (end === start || tokens[end]?.gap !== 'stop')) {
@@ -106,7 +135,7 @@ export function where<P extends Part>(
   part: P,
   test: (value: ValueOf<P>) => boolean,
 ): Rule<ValueOf<P>> {
-  return opening(openingOf(part), (tokens, at) => {
+  return outlined(outlineOf(part), (tokens, at) => {
     const match = read(part, tokens, at);
     return match && test(match.value) ? match : null;
   });
@@ -114,14 +143,14 @@ export function where<P extends Part>(
 
 /** The part, with no punctuation before it. */
 export function close<P extends Part>(part: P): Rule<ValueOf<P>> {
-  return opening(openingOf(part), (tokens, at) =>
+  return outlined(outlineOf(part), (tokens, at) =>
     isApart(tokens[at]) ? null : read(part, tokens, at),
   );
 }
 
 /** The part, written on to the token before it. */
 export function glued<P extends Part>(part: P): Rule<ValueOf<P>> {
-  return opening(openingOf(part), (tokens, at) =>
+  return outlined(outlineOf(part), (tokens, at) =>
     tokens[at]?.gap === 'glued' ? read(part, tokens, at) : null,
   );
 }
@@ -129,9 +158,8 @@ export function glued<P extends Part>(part: P): Rule<ValueOf<P>> {
 /** Reads nothing, but only where one of the parts comes next. */
 export function followedBy(...parts: Part[]): Rule<true> {
   const wanted = oneOf(...parts);
-  const known = openingOf(wanted);
-  return opening(
-    known?.isOptional ? undefined : known,
+  return outlined(
+    inOrder([outlineOf(wanted), ANY_WORDS]),
     (tokens, at) => wanted(tokens, at) && { value: true, end: at },
   );
 }
@@ -139,12 +167,14 @@ export function followedBy(...parts: Part[]): Rule<true> {
 /** Reads nothing, but only where none of the parts comes next in the same clause. */
 export function notFollowedBy(...parts: Part[]): Rule<true> {
   const unwanted = close(followedBy(...parts));
-  return (tokens, at) => (unwanted(tokens, at) ? null : { value: true, end: at });
+  return outlined(NO_WORDS, (tokens, at) =>
+    unwanted(tokens, at) ? null : { value: true, end: at },
+  );
 }
 
 /** The part's value, and the tokens that it was read from. */
 export function withWords<P extends Part>(part: P): Rule<{ value: ValueOf<P>; words: Token[] }> {
-  return opening(openingOf(part), (tokens, at) => {
+  return outlined(outlineOf(part), (tokens, at) => {
     const match = read(part, tokens, at);
     return (
       match && { value: { value: match.value, words: tokens.slice(at, match.end) }, end: match.end }
@@ -152,12 +182,19 @@ export function withWords<P extends Part>(part: P): Rule<{ value: ValueOf<P>; wo
   });
 }
 
+/** The term, when it is written just so. */
+export function written(term: Term, spelling: RegExp): Rule<unknown> {
+  return outlined(outlineOf(term), (tokens, at) =>
+    spelling.test(tokens[at]?.word ?? '') ? read(term, tokens, at) : null,
+  );
+}
+
 /** Any one token that passes the test. */
 export function token(test: (token: Token) => boolean = () => true): Rule<Token> {
-  return (tokens, at) => {
+  return outlined(ONE_WORD, (tokens, at) => {
     const value = tokens[at];
     return value && test(value) ? { value, end: at + 1 } : null;
-  };
+  });
 }
 
 export const clauseEnd: Rule<true> = (tokens, at) =>

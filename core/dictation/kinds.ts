@@ -1,27 +1,42 @@
 import type { Sense, Term } from './lexicon';
 
-/** The terms that a word can be, numbered. Every word with the same terms is of the same kind. */
-export type Kind = { id: number; terms: Set<Term> };
+/** A set of terms, one bit each. */
+export type Terms = bigint;
 
+/** Words with the same senses, values apart, are of one kind. The grammar plans by kind. */
+export type Kind = { id: number; terms: Terms; senses: Sense[] };
+
+const bits = new Map<Term, Terms>();
 const kinds = new Map<string, Kind>();
-const known = new WeakMap<Sense[], Kind>();
+
+/** The first bit is in every kind, even that of a word with no senses. */
+export const ANY_WORD: Terms = 1n;
+
+export function bitOf(term: Term): Terms {
+  const bit = bits.get(term) ?? 2n << BigInt(bits.size);
+  bits.set(term, bit);
+  return bit;
+}
 
 export function kindOf(senses: Sense[]): Kind {
-  let kind = known.get(senses);
-  if (!kind) {
-    const terms = senses.map(({ term }) => term);
-    kind = kinds.get(terms.join()) ?? { id: kinds.size, terms: new Set(terms) };
-    kinds.set(terms.join(), kind);
-    known.set(senses, kind);
-  }
+  const key = senses.reduce((text, { term, length }) => text + term + length, '');
+  const kind = kinds.get(key) ?? {
+    id: kinds.size,
+    terms: senses.reduce((terms, { term }) => terms | bitOf(term), ANY_WORD),
+    senses,
+  };
+  kinds.set(key, kind);
   return kind;
 }
 
-/** Answers a question about a word's terms once for each kind of word. */
-export function perKind<Answer>(ask: (terms: Set<Term>) => Answer): (kind: Kind) => Answer {
+/** The kind of a word that is not in the vocabulary. */
+export const UNKNOWN = kindOf([]);
+
+/** Answers a question once for each kind of word. */
+export function perKind<Answer>(ask: (kind: Kind) => Answer): (kind: Kind) => Answer {
   const answers: Answer[] = [];
-  return ({ id, terms }) => (answers[id] ??= ask(terms));
+  return (kind) => (answers[kind.id] ??= ask(kind));
 }
 
 export const canBeAny = (wanted: Term[]): ((kind: Kind) => boolean) =>
-  perKind((terms) => wanted.some((term) => terms.has(term)));
+  perKind(({ senses }) => senses.some(({ term }) => wanted.includes(term)));

@@ -1,5 +1,6 @@
 import type { Language } from '@/core/languages';
 import { fold } from '@/core/text';
+import { kindOf, UNKNOWN, type Kind } from './kinds';
 import { VOCABULARIES } from './vocabulary';
 import type { Area, Phrases, Role, Values } from './vocabulary/terms';
 
@@ -21,7 +22,7 @@ export type Term = keyof Meanings;
 export type Sense = { term: Term; value: unknown; length: number };
 
 /** A tree of phrases, word by word. A node has the senses of its whole path, longest first. */
-export type Lexicon = { senses: Sense[]; next?: Map<string, Lexicon> };
+export type Lexicon = { senses: Sense[]; kind: Kind; next: Map<string, Lexicon> | null };
 
 const INNERMOST_CHOICE = /[([]([^()[\]]*)([)\]])/;
 
@@ -43,7 +44,7 @@ function choose(pattern: string): string[] {
 
 function build(language: Language): Lexicon {
   const { roles, values, measures, packs, areas } = VOCABULARIES[language];
-  const root: Lexicon = { senses: [] };
+  const root: Lexicon = { senses: [], kind: UNKNOWN, next: null };
 
   function add(term: string, phrases: Phrases, value: unknown): void {
     for (const phrase of new Set(spellOut(fold(phrases)))) {
@@ -65,7 +66,7 @@ function build(language: Language): Lexicon {
 
 function branch(node: Lexicon, word: string): Lexicon {
   node.next ??= new Map();
-  const child = node.next.get(word) ?? { senses: [] };
+  const child = node.next.get(word) ?? { senses: [], kind: UNKNOWN, next: null };
   node.next.set(word, child);
   return child;
 }
@@ -73,6 +74,7 @@ function branch(node: Lexicon, word: string): Lexicon {
 function inherit(node: Lexicon): void {
   node.next?.forEach((child) => {
     child.senses.push(...node.senses);
+    child.kind = kindOf(child.senses);
     inherit(child);
   });
 }

@@ -5,22 +5,24 @@ import { spanOf, textOf, type Token } from './tokens';
 
 // The two sections that are plain text.
 
-function note(section: 'diagnosis' | 'recommendations', tokens: Token[]): SortedRow[] {
-  const words = trim(tokens);
-  return words.length ? [{ section, text: textOf(words), doubts: [], source: spanOf(words) }] : [];
+function notes(section: 'diagnosis' | 'recommendations', parts: Token[][]): SortedRow[] {
+  return parts
+    .map((part) => trim(part))
+    .filter((words) => words.length)
+    .map((words) => ({ section, text: textOf(words), doubts: [], source: spanOf(words) }));
 }
 
-export const readDiagnosis = (tokens: Token[]): SortedRow[] => note('diagnosis', tokens);
+export const readDiagnosis = (tokens: Token[]): SortedRow[] => notes('diagnosis', [tokens]);
 
 /** Not "in addition to", nor an "also" that closes its sentence. */
 const also = sequence(['also', notFollowedBy('of', 'cueLink'), followedBy(token())]);
 const subjectAlso = sequence([oneOf('pronoun', person), oneOf(also, sequence(['modal', also]))]);
 const midClause = oneOf('pronoun', 'person', 'modal', 'linkingVerb');
 
-export function readRecommendations(tokens: Token[]): SortedRow[] {
-  const startsAnother = (at: number): boolean =>
-    tokens[at]?.gap === 'stop' ||
-    !!subjectAlso(tokens, at) ||
-    (!!also(tokens, at) && !endsWith(midClause, tokens.slice(Math.max(0, at - 3), at)));
-  return splitAt(tokens, startsAnother).flatMap((words) => note('recommendations', words));
-}
+const startsAnother = (tokens: Token[], at: number): boolean =>
+  tokens[at]?.gap === 'stop' ||
+  !!subjectAlso(tokens, at) ||
+  (!!also(tokens, at) && !endsWith(midClause, tokens.slice(Math.max(0, at - 3), at)));
+
+export const readRecommendations = (tokens: Token[]): SortedRow[] =>
+  notes('recommendations', splitAt(tokens, startsAnother));

@@ -9,6 +9,7 @@ import {
   token,
   type Part,
 } from './grammar';
+import { canBeAny } from './kinds';
 import { is, isApart, type Token } from './tokens';
 
 export const correction = oneOf('correction', 'looseCorrection');
@@ -31,9 +32,12 @@ const looseOpening = sequence([
 ]);
 const opening = oneOf(empty, looseOpening);
 
+const mayClose = canBeAny(['joiner', 'filler', 'looseFiller']);
+
 /** How many of the tokens before `end` only close the sentence, or lead on to the next. */
 function closingLength(tokens: Token[], start: number, end: number): number {
   const last = tokens.slice(Math.max(start, end - 6), end);
+  if (!last.some(({ kind }) => mayClose(kind))) return 0;
   const joiner = endingLength('joiner', last);
   const length = joiner || endingLength('filler', last) || endingLength('looseFiller', last);
   const [before, first] = [tokens[end - length - 1], tokens[end - length]];
@@ -43,10 +47,11 @@ function closingLength(tokens: Token[], start: number, end: number): number {
 }
 
 /** Without the fillers and joining words at either end, nor any `extra` at the start. */
-export function trim(tokens: Token[], extra: Part = opening): Token[] {
+export function trim(tokens: Token[], extra?: Part): Token[] {
   let start = 0;
   for (;;) {
-    const next = (read(opening, tokens, start) ?? read(extra, tokens, start))?.end ?? start;
+    const next =
+      (opening(tokens, start) ?? (extra ? read(extra, tokens, start) : null))?.end ?? start;
     if (next === start) break;
     start = next;
   }
@@ -57,11 +62,15 @@ export function trim(tokens: Token[], extra: Part = opening): Token[] {
 }
 
 /** Cuts the tokens before each one where `startsPart` holds. */
-export function splitAt(tokens: Token[], startsPart: (at: number) => boolean): Token[][] {
+export function splitAt(
+  tokens: Token[],
+  startsPart: (tokens: Token[], at: number) => boolean,
+): Token[][] {
   const parts: Token[][] = [];
-  tokens.forEach((token, at) => {
-    if (at === 0 || startsPart(at)) parts.push([]);
-    parts.at(-1)?.push(token);
-  });
+  for (let start = 0, at = 1; at <= tokens.length; at++) {
+    if (at < tokens.length && !startsPart(tokens, at)) continue;
+    parts.push(tokens.slice(start, at));
+    start = at;
+  }
   return parts;
 }

@@ -14,3 +14,10 @@ export type RowContent<S extends Section = Section> = {
 }[S];
 
 export type SortedRow<S extends Section = Section> = RowContent<S> & { source: Span };
+
+/** The rows of each part in turn. It is `flatMap`, which takes several times as long. */
+export function rowsOfAll<Part>(parts: Part[], rowsOf: (part: Part) => SortedRow[]): SortedRow[] {
+  const rows: SortedRow[] = [];
+  for (const part of parts) for (const row of rowsOf(part)) rows.push(row);
+  return rows;
+}

@@ -4,7 +4,7 @@ import type { Section } from '@/core/records/draft';
 import { readPurchases } from './amounts/purchases';
 import { readReminders } from './dates/reminders';
 import { readDiagnosis, readRecommendations } from './notes';
-import type { RowContent, Setting, SortedRow } from './rows';
+import { rowsOfAll, type RowContent, type Setting, type SortedRow } from './rows';
 import { findPassages, type Passage } from './sections';
 import { textOf, tokenize, type Token } from './tokens';
 
@@ -26,12 +26,12 @@ export const READERS: Record<Section, (tokens: Token[], visitDate: Day) => Sorte
   reminders: readReminders,
 };
 
-function readPassage(tokens: Token[], passage: Passage, visitDate: Day): SortedRow[] {
-  const rows = READERS[passage.section](tokens.slice(passage.body, passage.end), visitDate);
+function readPassage(tokens: Token[], { cue, end }: Passage, visitDate: Day): SortedRow[] {
+  const rows = READERS[cue.section](tokens.slice(cue.body, end), visitDate);
   const [first] = rows;
   // The cue is among the words that the first row came from.
-  if (first && passage.start < passage.body) first.source.start = tokens[passage.start]?.start ?? 0;
-  if (passage.isMisheard) first?.doubts.push('heardBy');
+  if (first && cue.start < cue.body) first.source.start = tokens[cue.start]?.start ?? 0;
+  if (cue.isMisheard) first?.doubts.push('heardBy');
   return rows;
 }
 
@@ -41,7 +41,9 @@ export function sortRows(
   room: number,
 ): SortedRow[] {
   const tokens = tokenize(transcript, language);
-  const rows = findPassages(tokens).flatMap((passage) => readPassage(tokens, passage, visitDate));
+  const rows = rowsOfAll(findPassages(tokens), (passage) =>
+    readPassage(tokens, passage, visitDate),
+  );
   const overflow = rows.length > room ? rows[room - 1] : undefined;
   if (!overflow) return rows;
   const source = { start: overflow.source.start, end: transcript.length };
@@ -50,27 +52,28 @@ export function sortRows(
 }
 
 /** Joins the passages of a diagnosis as sentences. */
-export function joinDiagnosis(texts: string[]): string {
-  const passages = texts.map((text) => text.trim()).filter(Boolean);
-  const isOpen = (text: string, index: number): boolean =>
-    index < passages.length - 1 && !/[.!?…;:,]$/.test(text);
-  return passages.map((text, index) => (isOpen(text, index) ? `${text}.` : text)).join(' ');
-}
+export const joinDiagnosis = (texts: string[]): string =>
+  texts
+    .map((text) => text.trim())
+    .filter(Boolean)
+    .map((text, at, all) => (at < all.length - 1 && !/[.!?…;:,]$/.test(text) ? `${text}.` : text))
+    .join(' ');
+
+const rowsOf = <S extends Section>(rows: SortedRow[], section: S) =>
+  rows.filter((row): row is Extract<SortedRow, { section: S }> => row.section === section);
 
 /** Sorts a dictated visit into its four sections. It needs no network and no clock. */
 export function sortDictation(dictation: Dictation): SortedVisit {
   const rows = sortRows(dictation, LIMITS.rowsPerVisit);
-  const rowsOf = <S extends Section>(section: S) =>
-    rows.filter((row): row is Extract<SortedRow, { section: S }> => row.section === section);
   return {
-    diagnosis: joinDiagnosis(rowsOf('diagnosis').map(({ text }) => text)),
-    recommendations: rowsOf('recommendations').map(({ text }) => text),
-    purchases: rowsOf('purchases').map(({ quantity, unit, product }) => ({
+    diagnosis: joinDiagnosis(rowsOf(rows, 'diagnosis').map(({ text }) => text)),
+    recommendations: rowsOf(rows, 'recommendations').map(({ text }) => text),
+    purchases: rowsOf(rows, 'purchases').map(({ quantity, unit, product }) => ({
       quantity,
       unit,
       product,
     })),
-    reminders: rowsOf('reminders').map(({ title, dueDate, recurrence }) => ({
+    reminders: rowsOf(rows, 'reminders').map(({ title, dueDate, recurrence }) => ({
       title,
       dueDate,
       recurrence,

@@ -1,7 +1,7 @@
 import type { Language } from '@/core/languages';
 import { fold } from '@/core/text';
 import { sensesOfFigure } from './figures';
-import { kindOf, type Kind } from './kinds';
+import { kindOf, UNKNOWN, type Kind } from './kinds';
 import { lexiconOf, type Lexicon, type Sense, type Term } from './lexicon';
 import type { Span } from './rows';
 import { VOCABULARIES } from './vocabulary';
@@ -26,13 +26,19 @@ export type Token = Span & {
 
 const FIGURE = String.raw`\d+(?:[.,:/–-]\d+)*|\B\.\d+|[½⅓⅔¼¾]`;
 const SIGNS = '/%&#$@×~°ºª+';
-const WORD = String.raw`[^\s\0\d.,;:!?¿¡…()[\]"“”«»*•–—½⅓⅔¼¾${SIGNS}-]+`;
-const TOKEN = new RegExp(`[(["“«¿]?(?:(${FIGURE})|(${WORD}|[${SIGNS}]))[)\\]"”»?]{0,3}`, 'g');
-const NO_SENSES: Sense[] = [];
-const PLAIN = /^[a-z]+$/;
+const LETTER = String.raw`[^\s\0\d.,;:!?¿¡…()[\]"“”«»*•–—½⅓⅔¼¾${SIGNS}-]`;
+/** Most words are already as they are looked up. */
+const PLAIN = `[a-z]+(?!${LETTER})`;
+const TOKEN = new RegExp(
+  `[(["“«¿]?(?:(${PLAIN})|(${FIGURE})|(${LETTER}+|[${SIGNS}]))[)\\]"”»?]{0,3}`,
+  'g',
+);
+const UNLISTED: Lexicon = { senses: [], kind: UNKNOWN, next: null };
 
-export const is = (token: Token | undefined, term: Term): boolean =>
-  token !== undefined && token.kind.terms.has(term);
+export function is(token: Token | undefined, term: Term): boolean {
+  if (token) for (const sense of token.senses) if (sense.term === term) return true;
+  return false;
+}
 
 /** Whether punctuation, or the end of the words, comes at this token. */
 export const isApart = (token: Token | undefined): boolean =>
@@ -50,14 +56,15 @@ export const spanOf = (tokens: Token[]): Span => ({
 
 function keyOf(word: string, { lookalikes }: Vocabulary): string {
   const lower = word.toLowerCase();
-  if (PLAIN.test(lower)) return lower;
+  if (/^[a-z]+$/.test(lower)) return lower;
   const marked = lower.normalize().replace(/[’‘]/g, "'");
   return lookalikes.includes(marked) ? marked : fold(marked).replaceAll("'", '');
 }
 
 function gapOf(between: string, previous: Token | undefined, text: string): Gap {
-  if (!previous || previous.text.endsWith('?')) return 'stop';
+  if (!previous || previous.text[previous.text.length - 1] === '?') return 'stop';
   if (between === ' ') return 'space';
+  if (between === ', ') return 'comma';
   if (between === '' || between === '-') return 'glued';
   // "Jan. 5" and "2 lb. of salt" go on; "2 lb. Spray early" does not.
   const goesOn =
@@ -67,17 +74,23 @@ function gapOf(between: string, previous: Token | undefined, text: string): Gap 
   return between.includes('\n') ? 'pause' : 'space';
 }
 
+/** The longest phrase that starts with the word at `at`, whose own entry is given. */
+function longestPhrase(entry: Lexicon, tokens: Token[], at: number): Lexicon {
+  const next = entry.next && at + 1 < tokens.length && tokens[at + 1];
+  const longer = next && next.gap !== 'stop' && entry.next?.get(next.word);
+  return longer ? longestPhrase(longer, tokens, at + 1) : entry;
+}
+
 /** Gives each word the senses of the longest phrase that starts at it, and of all shorter ones. */
-function findPhrases(tokens: Token[], lexicon: Lexicon): void {
+function findPhrases(tokens: Token[], entries: Lexicon[]): void {
   tokens.forEach((token, at) => {
-    let node = lexicon.next?.get(token.word);
-    const own = is(token, 'digits') ? token.senses : undefined;
-    while (node) {
-      token.senses = own ? [...node.senses, ...own] : node.senses;
-      const next = tokens[++at];
-      node = next && next.gap !== 'stop' ? node.next?.get(next.word) : undefined;
-    }
-    token.kind = kindOf(token.senses);
+    const entry = entries[at] ?? UNLISTED;
+    const { senses, kind } = longestPhrase(entry, tokens, at);
+    if (senses.length === entry.senses.length) return;
+    // A figure that opens a phrase ("3 in 1") is still a number.
+    const isFigure = is(token, 'digits');
+    token.senses = isFigure ? [...senses, ...token.senses] : senses;
+    token.kind = isFigure ? kindOf(token.senses) : kind;
   });
 }
 
@@ -86,34 +99,38 @@ export function tokenize(transcript: string, language: Language): Token[] {
   const vocabulary = VOCABULARIES[language];
   const lexicon = lexiconOf(language);
   const tokens: Token[] = [];
+  const entries: Lexicon[] = [];
+  let previous: Token | undefined;
   let end = 0;
   let skippedSpacing = '';
 
-  for (const match of transcript.matchAll(TOKEN)) {
-    const [text, figure, letters = ''] = match;
-    const word = figure ?? keyOf(letters, vocabulary);
-    const between = skippedSpacing.trim() ? skippedSpacing : transcript.slice(end, match.index);
-    end = match.index + text.length;
-    const senses = figure
-      ? sensesOfFigure(figure, vocabulary)
-      : (lexicon.next?.get(word)?.senses ?? NO_SENSES);
+  for (let match; (match = TOKEN.exec(transcript));) {
+    const { 0: text, 1: plain, 2: figure, 3: letters = '', index: start } = match;
+    const word = plain ?? figure ?? keyOf(letters, vocabulary);
+    const between = skippedSpacing || transcript.slice(end, start);
+    const entry = lexicon.next?.get(word) ?? UNLISTED;
+    const senses = figure ? sensesOfFigure(figure, vocabulary) : entry.senses;
+    end = start + text.length;
     const token: Token = {
-      start: match.index,
+      start,
       end,
       text,
       spacing: between === ' ' ? between : between.replace(/[\s\0]+/g, ' '),
-      gap: gapOf(between, tokens.at(-1), text),
+      gap: gapOf(between, previous, text),
       word,
-      isPlural: vocabulary.plural.test(word),
+      isPlural: word[word.length - 1] === 's' && vocabulary.plural.test(word),
       senses,
-      kind: kindOf(senses),
+      kind: figure ? kindOf(senses) : entry.kind,
     };
     // In capitals it is a name: "EM", "ER".
     const isHesitation =
       is(token, 'hesitation') && token.gap !== 'glued' && text !== text.toUpperCase();
-    skippedSpacing = isHesitation ? between : '';
-    if (!isHesitation) tokens.push(token);
+    skippedSpacing = isHesitation && between.trim() ? between : '';
+    if (isHesitation) continue;
+    tokens.push(token);
+    entries.push(entry);
+    previous = token;
   }
-  findPhrases(tokens, lexicon);
+  findPhrases(tokens, entries);
   return tokens;
 }

@@ -10,6 +10,7 @@ import {
   token,
   where,
   withWords,
+  written,
   type Rule,
 } from '../grammar';
 import type { Unit } from '../lexicon';
@@ -28,12 +29,21 @@ export type Amount = {
   area?: Area;
 };
 
-const count = sequence([several('about', 0, 2), extent], ([, { low, high }]): Amount => ({
-  quantity: high,
-  isRange: low < high,
-}));
+const amountOf = (quantity: number, unit?: Amount['unit'], isRange = false): Amount => ({
+  quantity,
+  unit,
+  isRange,
+});
 
-const unit = sequence([withWords('unit')], ([{ value, words }]) => ({ ...value, words }));
+const count = sequence([several('about', 0, 2), extent], ([, { low, high }]) =>
+  amountOf(high, undefined, low < high),
+);
+
+const unit = sequence([withWords('unit')], ([{ value, words }]) => ({
+  name: value.name,
+  isPack: value.isPack,
+  words,
+}));
 const pack = where(unit, ({ isPack }) => isPack);
 const measure = where(unit, ({ isPack }) => !isPack);
 
@@ -48,11 +58,12 @@ export const perDose = sequence(['per', maybe(number), oneOf(measure, 'doseBasis
 /** What may follow a count and make more of it. */
 const afterCount: Rule<(amount: Amount) => Amount | null> = oneOf(
   // "2 liters", "2 more bags", "a kilo and a half"
-  sequence([maybe('more'), unit, maybe(andFraction)], ([, unit, part = 0]) => (amount: Amount) => ({
-    ...amount,
-    quantity: amount.quantity + part,
-    unit,
-  })),
+  sequence(
+    [maybe('more'), unit, maybe(andFraction)],
+    ([, unit, part = 0]) =>
+      ({ quantity, isRange }: Amount) =>
+        amountOf(quantity + part, unit, isRange),
+  ),
   // "half a liter", "un cuarto de kilo", "a dozen of bottles"
   sequence(
     [maybe('of'), maybe('article'), unit],
@@ -73,7 +84,7 @@ const spokenHundreds = where('number', (value) => value < 10);
 const single: Rule<Amount> = oneOf(
   sequence([count, close(afterCount)], ([amount, extend]) => extend(amount)),
   // "litro y medio"
-  sequence([unit, andFraction], ([unit, part]) => ({ quantity: 1 + part, unit })),
+  sequence([unit, andFraction], ([unit, part]) => amountOf(1 + part, unit)),
   // "two fifty ml"
   sequence(
     [
@@ -82,7 +93,7 @@ const single: Rule<Amount> = oneOf(
       close(smallNumber),
       where(measure, ({ name }) => name === 'ml' || name === 'g'),
     ],
-    ([hundreds, , rest, unit]) => ({ quantity: hundreds * 100 + rest, unit }),
+    ([hundreds, , rest, unit]) => amountOf(hundreds * 100 + rest, unit),
   ),
   count,
 );
@@ -94,10 +105,9 @@ const twoEnded = sequence([single, 'upTo', single], ([low, , high]) =>
     : null,
 );
 
-const stated = sequence([oneOf(single, twoEnded), maybe(perArea)], ([amount, area]): Amount => ({
-  ...amount,
-  area,
-}));
+const stated = sequence([oneOf(single, twoEnded), maybe(perArea)], ([amount, area]): Amount =>
+  area ? { ...amount, area } : amount,
+);
 
 export const isUsable = ({ quantity }: Amount): boolean =>
   quantity >= 1e-6 && quantity <= LIMITS.quantity;
@@ -141,8 +151,5 @@ export const numberedName = oneOf(
   sequence(['beforeName', close(smallNumber), followedBy(amountWithUnit)]),
   sequence([number, close('afterName')]),
   sequence([where(smallNumber, (value) => value <= 65), grade, grade, notFollowedBy('unit')]),
-  sequence([
-    token(({ word }) => word === '2,4' || word === '2.4'),
-    token(({ word }) => word === 'd'),
-  ]),
+  sequence([written('digits', /^2[.,]4$/), token(({ word }) => word === 'd')]),
 );

@@ -7,8 +7,8 @@ import {
   oneOf,
   sequence,
   several,
-  token,
   where,
+  written,
   type Rule,
 } from '../grammar';
 
@@ -23,10 +23,7 @@ const smallWords = oneOf(
 
 /** "1 000 000". "2 500 ml bottles" is not one of them. */
 const spacedDigits = sequence(
-  [
-    where('digits', (value) => value < 1000),
-    several(close(token(({ word }) => word === '000')), 1, 2),
-  ],
+  [where('digits', (value) => value < 1000), several(close(written('digits', /^000$/)), 1, 2)],
   ([head, groups]) => head * 1000 ** groups.length,
 );
 

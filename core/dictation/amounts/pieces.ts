@@ -64,7 +64,7 @@ function readJoint(tokens: Token[], at: number): Match<Joint> {
 
 /** The amount to buy that starts here, if the number is one. */
 function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Amount> | null {
-  const [before, first] = [tokens[at - 1], tokens[at]];
+  const [before, first] = [at ? tokens[at - 1] : undefined, tokens[at]];
   // "B12", "for 20 cows", "or 2 liters of neem"
   const governor = is(before, 'determiner') && at > 1 ? tokens[at - 2] : before;
   const isBound = first?.gap === 'glued' || is(governor, 'preposition') || is(before, 'or');

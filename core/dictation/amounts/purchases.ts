@@ -11,12 +11,15 @@ type Line = {
   words: Token[];
   product: Token[];
   /** The piece that gave it its amount. */
-  counted?: Piece & { amount: Amount };
+  counted?: Counted;
   productFirst?: boolean;
   /** The amount was just corrected, so the product may be said again. */
   isRestated?: boolean;
 };
 
+type Counted = Piece & { amount: Amount };
+
+const isCounted = (piece: Piece): piece is Counted => !!piece.amount;
 const isTight = (piece?: Piece): boolean => piece?.joint === 'none' || piece?.joint === 'pause';
 
 /** Whether the words name a product. "Of urea" does; "for the maize" and "of 50 kg" do not. */
@@ -74,7 +77,7 @@ function wordsStartLine(line: Line, { piece, next, closing }: Place): boolean {
   );
 }
 
-function addAmount(line: Line, piece: Piece & { amount: Amount }): void {
+function addAmount(line: Line, piece: Counted): void {
   const { counted } = line;
   if (!counted) {
     line.productFirst = line.product.length > 0 && !qualifier(line.product, 0);
@@ -93,7 +96,7 @@ function addAmount(line: Line, piece: Piece & { amount: Amount }): void {
 
 function addWords(line: Line, piece: Piece): void {
   if (line.isRestated && namesProduct(piece)) line.product = [];
-  for (const word of [...piece.jointWords, ...piece.words]) line.product.push(word);
+  for (const word of piece.jointWords.concat(piece.words)) line.product.push(word);
   line.isRestated = false;
 }
 
@@ -101,16 +104,15 @@ function readLines(pieces: Piece[]): Line[] {
   const closing = findClosingAmounts(pieces);
   const lines: Line[] = [];
   pieces.forEach((piece, at) => {
-    const { amount } = piece;
-    const startsLine = amount ? amountStartsLine : wordsStartLine;
+    const startsLine = piece.amount ? amountStartsLine : wordsStartLine;
     let line = lines.at(-1);
     if (!line || startsLine(line, { piece, next: pieces[at + 1], closing })) {
       line = { words: [], product: [] };
       lines.push(line);
-      piece = { ...piece, jointWords: [] };
+      piece.jointWords = [];
     }
-    for (const word of [...piece.jointWords, ...piece.words]) line.words.push(word);
-    if (amount) addAmount(line, { ...piece, amount });
+    for (const word of piece.jointWords.concat(piece.words)) line.words.push(word);
+    if (isCounted(piece)) addAmount(line, piece);
     else addWords(line, piece);
   });
   return lines;
@@ -158,7 +160,9 @@ function toRow(line: Line): SortedRow<'purchases'> {
   return {
     section,
     source,
-    quantity: Number(amount.quantity.toFixed(6)),
+    quantity: Number.isInteger(amount.quantity)
+      ? amount.quantity
+      : Number(amount.quantity.toFixed(6)),
     unit: area ? `${name}/${area}` : name,
     product: textOf([...packSize, ...(packIsProduct ? unit.words : []), ...product]),
     doubts,

@@ -12,9 +12,13 @@ const MOST_DAYS = 3660;
 
 export const inDays = ({ days, months }: Length): number => days + months * DAYS_IN_MONTH;
 
-export function times(count: number, period: Length): Length {
+export function times(count: number, period: Length, isGuess = false): SpokenLength {
   const months = Math.floor(count * period.months);
-  return { months, days: count * period.days + (count * period.months - months) * DAYS_IN_MONTH };
+  return {
+    months,
+    days: count * period.days + (count * period.months - months) * DAYS_IN_MONTH,
+    isGuess,
+  };
 }
 
 /** The vocabulary's word for a period of exactly this many days. */
@@ -30,14 +34,11 @@ const counted: Rule<SpokenLength> = oneOf(
   // "15 days", "10 to 15 days", "half a year", "a month and a half"
   sequence(
     [maybe('about'), extent, maybe(oneOf('article', 'more')), 'period', maybe(andFraction)],
-    ([, { low, high }, , period, part = 0]) => ({
-      ...times(low + part, period),
-      isGuess: low < high,
-    }),
+    ([, { low, high }, , period, part = 0]) => times(low + part, period, low < high),
   ),
   // "mes y medio"
   sequence(['period', andFraction], ([period, part]) => times(1 + part, period)),
-  sequence(['few', 'period'], ([, period]) => ({ ...times(FEW, period), isGuess: true })),
+  sequence(['few', 'period'], ([, period]) => times(FEW, period, true)),
 );
 
 /** "A week or two", "10 days to 2 weeks". */

@@ -8,7 +8,6 @@ import {
   notFollowedBy,
   oneOf,
   sequence,
-  token,
   where,
   type Rule,
 } from '../grammar';
@@ -66,8 +65,7 @@ const yearNumber = where(
   (value) => value >= 2000 && value < 2200 && Number.isInteger(value),
 );
 
-const slash = token(({ word }) => word === '/');
-const link = oneOf('of', 'inMonth', slash);
+const link = oneOf('of', 'inMonth', 'slash');
 
 const year = oneOf(
   sequence(
@@ -168,7 +166,7 @@ const dayAndMonth: Rule<SpokenDate> = oneOf(
     [
       maybe('inMonth'),
       month,
-      maybe(oneOf('on', slash)),
+      maybe(oneOf('on', 'slash')),
       numberedDay,
       notAnAmount,
       notFollowedBy('counted'),

@@ -11,7 +11,7 @@ import {
   several,
 } from '../grammar';
 import { correction, splitAt, trim } from '../prose';
-import type { SortedRow } from '../rows';
+import { rowsOfAll, type SortedRow } from '../rows';
 import { is, isApart, spanOf, textOf, type Token } from '../tokens';
 import { days } from '../vocabulary/terms';
 import { plus } from './calendar';
@@ -90,8 +90,8 @@ function completes(
   nextHasWords: boolean,
 ): boolean {
   if (!dated && !repeated) return true;
-  if (phrase.isStart && repeated) return true;
-  if ((phrase.day && dated) || (phrase.period && repeated)) return false;
+  if (phrase.timing.isStart && repeated) return true;
+  if ((phrase.day && dated) || (phrase.timing.period && repeated)) return false;
   const isTitled = hasTitle(title.slice(0, LONGEST_SHARED_TITLE));
   const isParted = between.some((_, at) => partingAt(between, at) > 1);
   if (!hasTitle(between)) return !(nextHasWords && isParted && isTitled);
@@ -107,8 +107,8 @@ function append(reminder: Reminder, words: Token[], isTitle = true): void {
 
 function addPhrase(reminder: Reminder, phrase: Phrase, words: Token[]): void {
   if (phrase.day) reminder.dated = phrase;
-  if (phrase.period) reminder.repeated = phrase;
-  append(reminder, words, !!phrase.isKept);
+  if (phrase.timing.period) reminder.repeated = phrase;
+  append(reminder, words, !!phrase.timing.isKept);
 }
 
 /** Shares the words out among the date phrases. Each title may stand before or after its date. */
@@ -147,7 +147,7 @@ function group(tokens: Token[], phrases: Phrase[]): Reminder[] {
 
 function dueDateOf({ dated, repeated }: Reminder, visitDate: Day): Day {
   if (dated?.day) return dated.day;
-  const period = repeated?.period ?? DEFAULT_WAIT;
+  const period = repeated?.timing.period ?? DEFAULT_WAIT;
   const recurrence = recurrenceOf(period);
   const day =
     recurrence === 'none'
@@ -158,10 +158,11 @@ function dueDateOf({ dated, repeated }: Reminder, visitDate: Day): Day {
 
 function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
   const { dated, repeated, words } = reminder;
-  const recurrence = repeated?.period ? recurrenceOf(repeated.period) : 'none';
+  const period = repeated?.timing.period;
+  const recurrence = period ? recurrenceOf(period) : 'none';
   const doubts: Doubt[] = [];
   if (!dated && !repeated) doubts.push('defaultDate');
-  if (dated?.date?.isGuess || repeated?.period?.isGuess) doubts.push('dateGuess');
+  if (dated?.timing.date?.isGuess || period?.isGuess) doubts.push('dateGuess');
   if (repeated && recurrence === 'none') doubts.push('oddRepeat');
   const dueDate = dueDateOf(reminder, visitDate);
   return {
@@ -185,9 +186,10 @@ function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
     const own = titles[index] ?? [];
     if (own.length) shared = own;
     // "Every Monday and Thursday" repeats on both days.
-    const { dated, repeated } = reminders[index - 1] ?? {};
-    const sharesTitle = !own.length || !titles[index - 1]?.length;
-    if (sharesTitle && dated === repeated) reminder.repeated ??= repeated;
+    if (index > 0 && !(own.length && titles[index - 1]?.length)) {
+      const { dated, repeated } = reminders[index - 1] ?? {};
+      if (dated === repeated) reminder.repeated ??= repeated;
+    }
     return toRow(
       reminder,
       own.length || shared.length > LONGEST_SHARED_TITLE ? own : shared,
@@ -199,14 +201,14 @@ function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
 /** A sentence that gives a new order after a whole one is a task of its own, dated or not. */
 export function readReminders(tokens: Token[], visitDate: Day): SortedRow[] {
   let hasOrder = false;
-  const parts = splitAt(tokens, (at) => {
+  const parts = splitAt(tokens, (_, at) => {
     hasOrder ||= isVerb(tokens[at - 1]);
     if (tokens[at]?.gap !== 'stop') return false;
     const startsAnother = hasOrder && isVerb(titleOf(tokens.slice(at, at + 6))[0]);
     hasOrder = false;
     return startsAnother;
   });
-  return parts.flatMap((part) => readTasks(part, visitDate));
+  return rowsOfAll(parts, (part) => readTasks(part, visitDate));
 }
 
 export const defaultDueDate = (visitDate: Day): Day =>

@@ -141,6 +141,7 @@ export const en: Vocabulary = {
       ppm, way, in 1, in one, hectare[s], ha, acre[s], day[s], week[s], month[s], year[s], hour[s], times,
       dollars, degrees`,
 
+    slash: '/',
     on: 'on, by, for, due [on|by], (no|not) later than, on or before, come',
     roughlyOn: 'before, around, about, sometime, some time, towards, on or (about|around)',
     starting: `(starting|beginning|commencing) [on|from|with], from, as (of|from), (start|begin) on,

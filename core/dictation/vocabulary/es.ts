@@ -127,6 +127,7 @@ export const es: Vocabulary = {
       pulgada[s], mm, cm, milímetro[s], centímetro[s], micras, hp, voltios, mg, ui, ppm, vías, hectárea[s],
       ha, manzana[s], día[s], semana[s], mes[es], año[s], hora[s], veces, pesos, dólares, grados`,
 
+    slash: '/',
     on: 'para, a más tardar, el día [de]',
     roughlyOn: 'antes (de|del), hacia, alrededor (de|del), como, por ahí, cerca del',
     starting: `a partir (de|del), desde, (empezando|comenzando|iniciando|arrancando) [desde|a partir de],

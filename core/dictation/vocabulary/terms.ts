@@ -83,6 +83,7 @@ export type Role =
   | 'beforeName' // triple (15)
   | 'afterName' // (80) WP
   // Dates
+  | 'slash' // (3) / (March)
   | 'on'
   | 'roughlyOn' // before (Friday)
   | 'starting'
