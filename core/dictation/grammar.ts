@@ -155,13 +155,15 @@ export function glued<P extends Part>(part: P): Rule<ValueOf<P>> {
   );
 }
 
-/** Reads nothing, but only where one of the parts comes next. */
-export function followedBy(...parts: Part[]): Rule<true> {
+/** Reads nothing, but only where one of the parts comes next. It gives that part's value. */
+export function followedBy<const Parts extends Part[]>(
+  ...parts: Parts
+): Rule<ValueOf<Parts[number]>> {
   const wanted = oneOf(...parts);
-  return outlined(
-    inOrder([outlineOf(wanted), ANY_WORDS]),
-    (tokens, at) => wanted(tokens, at) && { value: true, end: at },
-  );
+  return outlined(inOrder([outlineOf(wanted), ANY_WORDS]), (tokens, at) => {
+    const match = wanted(tokens, at);
+    return match && { value: match.value, end: at };
+  });
 }
 
 /** Reads nothing, but only where none of the parts comes next in the same clause. */

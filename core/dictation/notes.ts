@@ -1,5 +1,6 @@
 import { endsWith, followedBy, notFollowedBy, oneOf, sequence, token } from './grammar';
-import { person, splitAt, trim } from './prose';
+import { person } from './people';
+import { splitAt, trim } from './prose';
 import type { SortedRow } from './rows';
 import { spanOf, textOf, type Token } from './tokens';
 

@@ -6,15 +6,13 @@ import {
   read,
   sequence,
   several,
-  token,
   type Part,
 } from './grammar';
 import { canBeAny } from './kinds';
+import { person } from './people';
 import { is, isApart, type Token } from './tokens';
 
 export const correction = oneOf('correction', 'looseCorrection');
-
-export const person = oneOf('person', sequence(['honorific', token()]));
 
 /** "I would", "you need to", "the owner should", "hay que". */
 export const subjectAndModal = oneOf(
@@ -46,19 +44,21 @@ function closingLength(tokens: Token[], start: number, end: number): number {
   return is(before, 'filler') || is(before, 'joiner') ? length : 0;
 }
 
-/** Without the fillers and joining words at either end, nor any `extra` at the start. */
-export function trim(tokens: Token[], extra?: Part): Token[] {
-  let start = 0;
-  for (;;) {
-    const next =
-      (opening(tokens, start) ?? (extra ? read(extra, tokens, start) : null))?.end ?? start;
-    if (next === start) break;
-    start = next;
-  }
+/** Without the fillers and joining words at the end, and from `start` on. */
+export function trimEnd(tokens: Token[], start = 0): Token[] {
   let end = tokens.length;
   for (let length = 1; length > 0 && end > start; end -= length)
     length = closingLength(tokens, start, end);
   return tokens.slice(start, end);
+}
+
+/** Without the fillers and joining words at either end, nor any `extra` at the start. */
+export function trim(tokens: Token[], extra?: Part): Token[] {
+  for (let start = 0; ;) {
+    const skipped = opening(tokens, start) ?? (extra && read(extra, tokens, start));
+    if (!skipped || skipped.end === start) return trimEnd(tokens, start);
+    start = skipped.end;
+  }
 }
 
 /** Cuts the tokens before each one where `startsPart` holds. */

@@ -1,6 +1,7 @@
 import type { Language } from '@/core/languages';
 import type { Section } from '@/core/records/draft';
-import { findCues, type Cue } from './cues';
+import { findCues } from './cues/find';
+import type { Cue } from './cues/spots';
 import type { Span } from './rows';
 import { tokenize, type Token } from './tokens';
 

@@ -73,6 +73,11 @@ test.each([
   ['fifteen hundredths of a liter', 0.15, 'liter'],
   ['2L/ha', 2, 'liter/ha'],
   ['2 liters no 3', 3, 'liter'],
+  ['one fifty kilos', 150, 'kg'],
+  ['two twenty five doses', 225, 'dose'],
+  ['one fifty kilo bag', 1, 'bag'],
+  ['three out of four liters', 0.75, 'liter'],
+  ['5 kilos or so', 5, 'kg'],
   ['99999999999 kg', 1, 'unit'],
 ])('amount: %s', (words, quantity, unit) => {
   expect(sort(`buy ${words} of urea`).purchases).toMatchObject([{ quantity, unit }]);
@@ -93,6 +98,9 @@ test.each([
 
 test.each([
   ['buy gloves', 'noAmount'],
+  ['remind the second Sunday to spray', 'dateGuess'],
+  ['remind to spray 3 days before Friday', 'dateGuess'],
+  ['remind every 7 working days to spray', 'oddRepeat'],
   ['buy 4 to 5 bales of hay', 'amountRange'],
   ['by 2 liters copper', 'heardBy'],
   ['remind to spray', 'defaultDate'],
@@ -100,6 +108,106 @@ test.each([
   ['remind to water every 3 days', 'oddRepeat'],
 ])('doubt: %s', (words, doubt) => {
   expect(sort(words).rows).toMatchObject([{ doubts: [doubt] }]);
+});
+
+test.each([
+  ['en', 'buy', 'two fifty kg of urea'],
+  ['en', 'buy', 'one fifty of urea'],
+  ['en', 'buy', 'three out of four bags of urea'],
+  ['es', 'comprar', 'uno cincuenta litros de cobre'],
+  ['es', 'comprar', 'tres de cada cuatro bultos de urea'],
+])(
+  'an amount with two readings is kept as said and marked: %s, %s %s',
+  (language, cue, product) => {
+    expect(sort(`${cue} ${product}`, language).rows).toMatchObject([
+      { quantity: 1, unit: 'unit', product, doubts: ['noAmount'] },
+    ]);
+  },
+);
+
+test.each([
+  ['buy 2 bags of urea and 3 of lime', ['bag', 'bag']],
+  ['buy 2 bags of urea and a dozen of eggs', ['bag', 'unit']],
+  ['buy 2 bags of urea and 2 of those traps', ['bag', 'unit']],
+  ['buy 2 bags of urea at 30 dollars a bag', ['bag']],
+  ["he doesn't want to buy 2 bags of urea", []],
+  ['he was going to buy 2 bags of urea', []],
+])('units: %s', (words, units) => {
+  expect(sort(words).purchases.map(({ unit }) => unit)).toEqual(units);
+});
+
+test.each([
+  ['en', 'remind to spray 18 Dec 28', 'spray', ['2028-12-18']],
+  ['en', 'remind Dec 18 28 spray', 'spray', ['2028-12-18']],
+  ['en', 'remind 18 Dec 28 calves to wean', '28 calves to wean', ['2027-12-18']],
+  ['en', 'remind to spray 18 Dec 75', 'spray 18 Dec 75', ['2027-01-13']],
+  ['es', 'recordar el 18 de diciembre del veintiocho podar', 'podar', ['2028-12-18']],
+  ['en', 'remind second Sunday spray', 'spray', ['2027-01-10']],
+  ['en', 'remind second Sunday of March spray', 'spray', ['2027-03-14']],
+  ['en', 'remind the second Sunday from now to spray', 'spray', ['2027-01-17']],
+  ['en', 'remind the second Monday after March 3 to spray', 'spray', ['2027-03-15']],
+  ['es', 'recordar el tercer domingo podar', 'podar', ['2027-01-17']],
+  ['en', 'remind in 3 working days to call', 'call', ['2027-01-11']],
+  ['en', 'remind in 10 business days to call', 'call', ['2027-01-20']],
+  ['en', 'remind 2 working days before March 1 to call', 'call', ['2027-02-25']],
+  ['en', 'remind the last working day of the month to call', 'call', ['2027-01-29']],
+  ['en', 'remind the first working day of May to call', 'call', ['2027-05-03']],
+  ['es', 'recordar en cuatro días hábiles llamar', 'llamar', ['2027-01-12']],
+  ['en', 'remind to spray March 3, 10 and 17', 'spray', ['2027-03-03', '2027-03-10', '2027-03-17']],
+  ['en', 'remind on March 3 and 17 spray', 'spray', ['2027-03-03', '2027-03-17']],
+  ['en', 'remind to spray on the 3rd and 17th of March', 'spray', ['2027-03-03', '2027-03-17']],
+  ['es', 'recordar podar el 3 y el 17 de marzo', 'podar', ['2027-03-03', '2027-03-17']],
+  ['en', 'remind to check plot 3 May 5', 'check plot 3', ['2027-05-05']],
+  ['en', 'remind on Monday 15 cows to dip', '15 cows to dip', ['2027-01-11']],
+  ['en', 'remind to dip weekly, until the end of May', 'dip, until the end of May', ['2027-01-13']],
+  ['es', 'recordar podar cada semana hasta fin de mes', 'podar hasta fin de mes', ['2027-01-13']],
+])('reminder in %s: %s', (language, words, title, dueDates) => {
+  expect(sort(words, language).reminders).toMatchObject(
+    dueDates.map((dueDate) => ({ title, dueDate })),
+  );
+});
+
+test('two days of each month are two monthly tasks', () => {
+  expect(sort('remind to dip on the 1st and 15th of every month').reminders).toEqual([
+    { title: 'dip', dueDate: '2027-02-01', recurrence: 'monthly' },
+    { title: 'dip', dueDate: '2027-01-15', recurrence: 'monthly' },
+  ]);
+});
+
+describe('names', () => {
+  test.each([
+    ['en', 'rust pedro should buy', 'rust'],
+    ['en', 'rust Mary Otieno needs to buy', 'rust'],
+    ['en', 'rust on the leaves Wanjiru should buy', 'rust on the leaves'],
+    ['es', 'roya juan carlos tiene que comprar', 'roya'],
+    ['es', 'Hay roya. Wilmer debe comprar', 'Hay roya'],
+    ['en', 'Fusarium should buy', 'Fusarium'],
+    ['en', 'it is Fusarium should buy', 'it is Fusarium'],
+    ['en', 'burn from spraying Roundup should buy', 'burn from spraying Roundup'],
+    ['en', 'I talked with Pedro should buy', 'I talked with Pedro'],
+    ['es', 'roya en café Castillo debe comprar', 'roya en café Castillo'],
+    ['es', 'mastitis en la vaca María debe comprar', 'mastitis en la vaca María'],
+  ])('only a buyer is left out: %s, %s', (language, words, diagnosis) => {
+    expect(sort(`${words} 2 kg cal`, language)).toMatchObject({
+      diagnosis,
+      purchases: [{ product: 'cal' }],
+    });
+  });
+
+  test.each([
+    ['en', 'remind Pedro in 3 days to spray', 'spray'],
+    ['es', 'recordarle a Ana que pode', 'pode'],
+    ['en', 'remind Agrovet to deliver', 'Agrovet to deliver'],
+  ])('only the one reminded is left out: %s, %s', (language, words, title) => {
+    expect(sort(words, language).reminders).toMatchObject([{ title }]);
+  });
+
+  test('an instruction keeps whom it is for', () => {
+    expect(sort('buy 2 kg lime and Pedro should spread it')).toMatchObject({
+      purchases: [{ product: 'lime' }],
+      recommendations: ['Pedro should spread it'],
+    });
+  });
 });
 
 describe('whatever is said', () => {

@@ -22,6 +22,8 @@ import { andFraction, extent, number, smallNumber } from './numbers';
 export type Amount = {
   quantity: number;
   isRange?: boolean;
+  /** It has two readings, so the line is kept as said. */
+  isUnclear?: boolean;
   /** None for a plain count: "3 (pruning shears)". */
   unit?: Unit & { words: Token[] };
   /** What was said of the pack between count and unit: "two 5 liter cans". */
@@ -79,22 +81,49 @@ const afterCount: Rule<(amount: Amount) => Amount | null> = oneOf(
   ),
 );
 
-const spokenHundreds = where('number', (value) => value < 10);
+const spokenOnes = where('number', (value) => value < 10);
+const spokenTens = sequence(
+  [followedBy(where('number', (value) => value >= 20)), close(smallNumber)],
+  ([, value]) => value,
+);
+const plural = followedBy(close(token(({ isPlural }) => isPlural)));
+
+/** Numbers said with a word left out, as in "one fifty". */
+const shorthand: Rule<Amount> = oneOf(
+  // "Two fifty ml"
+  sequence(
+    [spokenOnes, spokenTens, where(measure, ({ name }) => name === 'ml' || name === 'g')],
+    ([hundreds, rest, unit]) => amountOf(hundreds * 100 + rest, unit),
+  ),
+  // "One fifty kilos", "one fifty seedlings"
+  sequence(['impliedHundred', spokenTens, plural, maybe(unit)], ([hundreds, rest, , unit]) =>
+    amountOf(hundreds + rest, unit),
+  ),
+  // "Three out of four liters"
+  sequence(
+    [smallNumber, 'outOf', smallNumber, maybe('of'), maybe('article'), measure],
+    ([above, , below, , , unit]) => (above < below ? amountOf(above / below, unit) : null),
+  ),
+);
+
+/** "Two fifty kg" is 250 kg or two bags, and "three out of four bags" is a share. */
+const unclear = sequence(
+  [
+    oneOf(
+      sequence([spokenOnes, spokenTens, followedBy('unit', 'of')]),
+      sequence([smallNumber, 'outOf', smallNumber]),
+    ),
+    maybe(unit),
+  ],
+  ([, unit]): Amount => ({ ...amountOf(1, unit), isUnclear: true }),
+);
 
 const single: Rule<Amount> = oneOf(
   sequence([count, close(afterCount)], ([amount, extend]) => extend(amount)),
   // "litro y medio"
   sequence([unit, andFraction], ([unit, part]) => amountOf(1 + part, unit)),
-  // "two fifty ml"
-  sequence(
-    [
-      spokenHundreds,
-      followedBy(where('number', (value) => value >= 20)),
-      close(smallNumber),
-      where(measure, ({ name }) => name === 'ml' || name === 'g'),
-    ],
-    ([hundreds, , rest, unit]) => amountOf(hundreds * 100 + rest, unit),
-  ),
+  shorthand,
+  unclear,
   count,
 );
 
@@ -105,8 +134,9 @@ const twoEnded = sequence([single, 'upTo', single], ([low, , high]) =>
     : null,
 );
 
-const stated = sequence([oneOf(single, twoEnded), maybe(perArea)], ([amount, area]): Amount =>
-  area ? { ...amount, area } : amount,
+const stated = sequence(
+  [oneOf(single, twoEnded), maybe(close('orSo')), maybe(perArea)],
+  ([amount, , area]): Amount => (area ? { ...amount, area } : amount),
 );
 
 export const isUsable = ({ quantity }: Amount): boolean =>

@@ -89,7 +89,9 @@ function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Am
     : null;
 }
 
-const keptWhole = oneOf(numberedName, dose, sequence(['some', notFollowedBy(number)]));
+/** "30 dollars a bag". */
+const price = sequence([number, 'money', 'per', 'unit', notFollowedBy('of')]);
+const keptWhole = oneOf(numberedName, dose, price, sequence(['some', notFollowedBy(number)]));
 
 export function readPieces(tokens: Token[]): Piece[] {
   const pieces: Piece[] = [];

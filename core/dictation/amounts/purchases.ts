@@ -115,7 +115,16 @@ function readLines(pieces: Piece[]): Line[] {
     if (isCounted(piece)) addAmount(line, piece);
     else addWords(line, piece);
   });
+  lines.forEach((line, at) => at > 0 && shareUnit(line, lines[at - 1]));
   return lines;
+}
+
+/** "(2 bags of urea and) 3 of lime" leaves its unit out. "A dozen of eggs" and "2 of those" do not. */
+function shareUnit(line: Line, before?: Line): void {
+  const { counted, product } = line;
+  if (!counted || counted.amount.unit || counted.words.some((word) => is(word, 'dozen'))) return;
+  if (is(product[0], 'of') && !is(product[1], 'determiner') && is(before?.product[0], 'of'))
+    counted.amount = { ...counted.amount, unit: before?.counted?.amount.unit };
 }
 
 /** Applies a "per" said after the product: an area makes a rate, anything else a dose. */
@@ -140,7 +149,7 @@ function toRow(line: Line): SortedRow<'purchases'> {
   const { amount, product = [] } = line.counted
     ? applyPer(line.counted.amount, trim(line.product, 'of'))
     : {};
-  if (!amount)
+  if (!amount || amount.isUnclear)
     return {
       section,
       source,

@@ -12,7 +12,22 @@ import type { Edge, Length } from '../vocabulary/terms';
 /** Finds a day from the day of the visit. */
 export type Finder = (visit: Day) => Day;
 
-export function plus(day: Day, { days, months }: Length, sign = 1): Day {
+export const SATURDAY = 5;
+
+/** Holidays differ from place to place, so only weekends are skipped. */
+function plusWorkingDays(start: Day, count: number, sign: number): Day {
+  // Any seven days hold five working ones.
+  const weeks = Math.max(0, Math.ceil(count / 5) - 1);
+  let day = plusDays(start, sign * 7 * weeks);
+  for (let left = count - 5 * weeks; left > 0;) {
+    day = plusDays(day, sign);
+    if (day < inWeekOf(day, SATURDAY)) left--;
+  }
+  return day;
+}
+
+export function plus(day: Day, { days, months, isWorking }: Length, sign = 1): Day {
+  if (isWorking) return plusWorkingDays(day, Math.floor(days), sign);
   return plusDays(months ? plusMonths(day, sign * months) : day, sign * Math.floor(days));
 }
 
@@ -48,6 +63,9 @@ export const lastWeekday =
   (first) =>
     weekdayAfter(plusDays(lastOfMonth(first), -7), weekday);
 
+export const firstWorkingDay: DayOfMonth = (first) => plusWorkingDays(plusDays(first, -1), 1, 1);
+export const lastWorkingDay: DayOfMonth = (first) => plusWorkingDays(plusMonths(first, 1), 1, -1);
+
 /** The months that a date may fall in: the first of them, and the step to the next, if any. */
 export type Months = { first: Finder; step?: number };
 
@@ -65,6 +83,14 @@ export const namedMonth = (month: number, year?: (visitYear: number) => number):
   },
   step: year ? undefined : 12,
 });
+
+/** A year of two digits that is further off than this was some other number. */
+const MOST_YEARS_AHEAD = 10;
+
+export function isNearYear(year: number, visit: Day): boolean {
+  const ahead = year - Number(visit.slice(0, 4));
+  return ahead >= 0 && ahead <= MOST_YEARS_AHEAD;
+}
 
 /** Any weekday meets any day of the month within this many months. */
 const MOST_TRIES = 24;

@@ -1,12 +1,13 @@
 import { plusDays, type Day } from '@/core/days';
-import { smallNumber } from '../amounts/numbers';
+import { ordinal, smallNumber } from '../amounts/numbers';
 import { maybe, notFollowedBy, oneOf, sequence, where, type Rule } from '../grammar';
 import type { Edge } from '../vocabulary/terms';
-import { inWeekOf, plus, weekdayAfter } from './calendar';
+import { inWeekOf, plus, SATURDAY, weekdayAfter } from './calendar';
 import { DAY, inDays, length, times, WEEK, YEAR, type SpokenLength } from './lengths';
-import { edge, monthDay, stepsAhead, type SpokenDate } from './monthDays';
+import { monthDay, type SpokenDate } from './monthDays';
+import { stepsAhead } from './months';
+import { edge, nth } from './places';
 
-const SATURDAY = 5;
 /** A working week's Monday, Wednesday and Friday. */
 const WEEKDAY_AT: Record<Edge, number> = { start: 0, middle: 2, end: 4 };
 const DATE_AT: Record<Edge, string> = { start: '01-01', middle: '07-01', end: '12-31' };
@@ -46,7 +47,10 @@ const theWeekday = sequence(
   [maybe(oneOf('the', 'this', 'coming')), maybe(DAY), weekday],
   ([, , day]) => day,
 );
-const weeks = where(length, ({ days, months }) => months === 0 && days % 7 === 0);
+const weeks = where(
+  length,
+  ({ days, months, isWorking }) => !months && !isWorking && days % 7 === 0,
+);
 
 /** "Next week", "in two weeks". */
 const weeksAhead = oneOf(
@@ -65,11 +69,11 @@ const dayOfWeek: Rule<SpokenDate> = oneOf(
   ),
   sequence([theWeekday, weeksAhead], ([day, count]) => weekdayIn(count, day)),
   sequence([weeksAhead, maybe('on'), theWeekday], ([count, , day]) => weekdayIn(count, day)),
-  // "Two Fridays from now"
+  // "Two Fridays from now", "the second Friday from now"
   sequence(
     [
-      maybe('in'),
-      where(smallNumber, (count) => count >= 1 && count <= 52),
+      maybe(oneOf('in', 'the')),
+      where(oneOf(smallNumber, ordinal), (count) => count >= 1 && count <= 52),
       oneOf('weekdays', 'weekday'),
       'fromNow',
     ],
@@ -169,6 +173,10 @@ const offset: Rule<SpokenDate> = oneOf(
   ),
   sequence(['from', nearDay, 'daysOn', length], ([, date, , by]) =>
     moved(date, (day) => plus(day, by)),
+  ),
+  // "The second Monday after March 3"
+  sequence([maybe('the'), nth, 'weekday', 'after', anchor], ([, count, weekday, , date]) =>
+    moved(date, (day) => plusDays(weekdayAfter(day, weekday), 7 * (count - 1))),
   ),
   // "The Monday after March 3"
   sequence([theWeekday, direction, anchor], ([weekday, sign, date]) =>

@@ -18,12 +18,13 @@ export function times(count: number, period: Length, isGuess = false): SpokenLen
     months,
     days: count * period.days + (count * period.months - months) * DAYS_IN_MONTH,
     isGuess,
+    isWorking: period.isWorking,
   };
 }
 
 /** The vocabulary's word for a period of exactly this many days. */
 export const periodOf = (days: number): Rule<Length> =>
-  where('period', (period) => inDays(period) === days);
+  where('period', (period) => inDays(period) === days && !period.isWorking);
 
 export const DAY = periodOf(1);
 export const WEEK = periodOf(7);
@@ -54,7 +55,9 @@ export const length = where(
   oneOf(
     counted,
     sequence([counted, several(smallerPart, 1, 2)], ([large, rest]) =>
-      rest.every((small) => inDays(small) < inDays(large)) ? rest.reduce(add, large) : null,
+      rest.every((small) => inDays(small) < inDays(large) && !small.isWorking)
+        ? rest.reduce(add, large)
+        : null,
     ),
     // "10 no sorry 12 days", "10 days I mean 12"
     sequence([oneOf(counted, extent), correction, maybe('in'), counted], ([, , , meant]) => meant),

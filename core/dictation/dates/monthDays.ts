@@ -1,5 +1,4 @@
-import { lastOfMonth, plusDays, type Day } from '@/core/days';
-import { ordinal, smallNumber, whole } from '../amounts/numbers';
+import { lastOfMonth, type Day } from '@/core/days';
 import {
   clauseEnd,
   close,
@@ -8,24 +7,34 @@ import {
   notFollowedBy,
   oneOf,
   sequence,
+  several,
+  token,
   where,
   type Rule,
 } from '../grammar';
-import { correction } from '../prose';
 import {
   anyMonth,
-  edgeOfMonth,
   findDay,
   inWeekOf,
-  lastWeekday,
-  monthsAhead,
+  isNearYear,
   namedMonth,
   nthWeekday,
   numbered,
   type DayOfMonth,
   type Months,
 } from './calendar';
-import { DAY, MONTH, WEEK, YEAR } from './lengths';
+import { DAY, MONTH } from './lengths';
+import {
+  endOfDate,
+  link,
+  month,
+  monthByName,
+  notAnAmount,
+  shortYear,
+  year,
+  yearNumber,
+} from './months';
+import { cardinalDay, dayNumber, nth, numberedDay, ordinalDay, place, type Place } from './places';
 
 // Dates that name a place in a month: "March third", "the 18th", "the end of next month".
 
@@ -35,128 +44,40 @@ export type SpokenDate = {
   isGuess?: boolean;
 };
 
-type Place = { dayOf: DayOfMonth; isGuess?: boolean };
-
 const dateIn = (months: Months, { dayOf, isGuess }: Place): SpokenDate => ({
   find: (visit) => findDay(visit, months, dayOf),
   isGuess,
 });
 
-/** 0 for "this month", 1 for "next month", 2 for "the month after next". */
-export const stepsAhead = (noun: Rule<unknown>): Rule<number> =>
-  oneOf(
-    sequence([oneOf('next', 'coming'), noun], () => 1),
-    sequence(
-      [maybe(oneOf('the', 'this')), noun, 'nextAfterNoun', notFollowedBy('period', 'weekday')],
-      () => 1,
-    ),
-    sequence([maybe('the'), noun, 'afterNext', notFollowedBy('period', 'weekday')], () => 2),
-    sequence(['this', noun], () => 0),
-  );
+/** "The second Sunday" of no month is most likely the next one that is its month's second. */
+const inSomeMonth = (count: number, weekday: number): SpokenDate =>
+  dateIn(anyMonth, { dayOf: nthWeekday(count, weekday), isGuess: true });
 
-/** What shows a number to be an amount or an hour, and no day or year. */
-const notAnAmount = notFollowedBy('unit', 'clock', 'afterName', 'period');
+const inShortYear = (day: Place, month: number, year: number): SpokenDate => ({
+  find: (visit) =>
+    isNearYear(year, visit)
+      ? findDay(
+          visit,
+          namedMonth(month, () => year),
+          day.dayOf,
+        )
+      : null,
+  isGuess: day.isGuess,
+});
 
-const yearNumber = where(
-  oneOf(
-    whole,
-    sequence([where('number', (value) => value === 20), smallNumber], ([, rest]) => 2000 + rest),
-  ),
-  (value) => value >= 2000 && value < 2200 && Number.isInteger(value),
-);
-
-const link = oneOf('of', 'inMonth', 'slash');
-
-const year = oneOf(
-  sequence(
-    [maybe(link), maybe('the'), maybe(YEAR), yearNumber, notAnAmount],
-    ([, , , value]) =>
-      () =>
-        value,
-  ),
-  sequence(
-    [maybe(link), stepsAhead(YEAR)],
-    ([, steps]) =>
-      (visitYear: number) =>
-        visitYear + steps,
-  ),
-);
-
-const monthByName = sequence(
-  [
-    maybe(oneOf('this', 'next', 'coming', sequence([maybe('the'), MONTH, 'of']))),
-    'month',
-    maybe('nextAfterNoun'),
-    maybe(year),
-  ],
-  ([, month, , year]) => namedMonth(month, year),
-);
-const monthFromNow = sequence([stepsAhead(MONTH)], ([steps]) => monthsAhead(steps));
-const month = oneOf(monthByName, monthFromNow);
-
-const isDayNumber = (value: number): boolean =>
-  Number.isInteger(value) && value >= 1 && value <= 31;
-
-/** A day's number as the speaker left it: "3rd no sorry the 4th". */
-function dayBy(number: Rule<number>): Rule<number> {
-  const restated = sequence([correction, maybe('the'), number], ([, , meant]) => meant);
-  const day = sequence([number, maybe(restated)], ([said, meant]) => meant ?? said);
-  return where(day, isDayNumber);
-}
-
-const ordinalDay = dayBy(ordinal);
-const cardinalDay = dayBy(smallNumber);
-const dayNumber = oneOf(ordinalDay, cardinalDay);
-
-/** "The 3rd", "el día 3", and the earlier end of "3 to 5". */
-const numberedDay: Rule<Place> = oneOf(
-  sequence([maybe('the'), maybe(DAY), dayNumber], ([, , day]) => ({ dayOf: numbered(day) })),
-  sequence(
-    [maybe(oneOf('from', 'between')), maybe('the'), dayNumber, 'upTo', maybe('the'), dayNumber],
-    ([, , day, , , far]) => (day < far ? { dayOf: numbered(day), isGuess: true } : null),
-  ),
-  sequence(['between', maybe('the'), dayNumber, 'and', maybe('the'), dayNumber], ([, , day]) => ({
-    dayOf: numbered(day),
-    isGuess: true,
-  })),
-  sequence([maybe('the'), where('digitRange', (ends) => ends.every(isDayNumber))], ([, [day]]) => ({
-    dayOf: numbered(day),
-    isGuess: true,
-  })),
-);
-
-export const edge = sequence(
-  [maybe(oneOf('atAge', 'preposition')), maybe('the'), 'edge'],
-  ([, , value]) => value,
-);
-
-const nth = where(ordinal, (value) => value <= 5);
-
-/** A day that needs its month said: "the first Friday", "the last day", "the middle". */
-const describedDay: Rule<Place> = oneOf(
-  sequence([maybe('the'), nth, 'weekday'], ([, count, weekday]) => ({
-    dayOf: nthWeekday(count, weekday),
-  })),
-  sequence([maybe('the'), 'last', 'weekday'], ([, , weekday]) => ({ dayOf: lastWeekday(weekday) })),
-  sequence([maybe('the'), ordinalDay, DAY], ([, day]) => ({ dayOf: numbered(day) })),
-  sequence([maybe('the'), 'last', DAY], () => ({ dayOf: lastOfMonth })),
-  sequence([maybe('inMonth'), maybe('the'), nth, WEEK], ([, , count]) => ({
-    dayOf: numbered(7 * count - 6),
-    isGuess: true,
-  })),
-  sequence([maybe('inMonth'), maybe('the'), 'last', WEEK], () => ({
-    dayOf: (first: Day) => plusDays(lastOfMonth(first), -6),
-    isGuess: true,
-  })),
-  sequence([edge], ([value]) => ({ dayOf: edgeOfMonth(value), isGuess: value !== 'end' })),
-);
-
-const place = oneOf(numberedDay, describedDay);
+const listedDay = sequence([maybe('the'), dayNumber]);
+/** "(The 3rd,) 10th and 17th of": the month that comes next is that of them all. */
+const restOfList = sequence([several(listedDay, 0, 3), 'and', listedDay, link]);
+const monthOfList = sequence([restOfList, month, notFollowedBy(dayNumber)], ([, months]) => months);
 
 /** "The 5th of every month", "cada fin de mes". */
 export const monthlyDay = oneOf(
   sequence([place, maybe(link), 'every', MONTH], ([day]) => dateIn(anyMonth, day)),
   sequence(['every', place, link, maybe('the'), MONTH], ([, day]) => dateIn(anyMonth, day)),
+  sequence([numberedDay, followedBy(sequence([restOfList, 'every', MONTH]))], ([day]) =>
+    dateIn(anyMonth, day),
+  ),
+  sequence(['every', nth, 'weekday'], ([, count, weekday]) => inSomeMonth(count, weekday)),
 );
 
 /** "March third", "the 20th of next month", "the end of the month", "3/15". */
@@ -175,6 +96,12 @@ const dayAndMonth: Rule<SpokenDate> = oneOf(
   ),
   sequence(['month', numberedDay, year], ([month, day, year]) =>
     dateIn(namedMonth(month, year), day),
+  ),
+  sequence([numberedDay, maybe(link), 'month', shortYear], ([day, , month, year]) =>
+    inShortYear(day, month, year),
+  ),
+  sequence(['month', numberedDay, shortYear], ([month, day, year]) =>
+    inShortYear(day, month, year),
   ),
   sequence([yearNumber, 'month', numberedDay], ([year, month, day]) =>
     dateIn(
@@ -203,8 +130,7 @@ const dayAndMonth: Rule<SpokenDate> = oneOf(
 
 const monthEnd = sequence([maybe('the'), MONTH, where('edge', (value) => value === 'end')]);
 
-const endOfDate = followedBy(clauseEnd, 'joiner', 'verb', 'cueLink', 'pronoun', 'correction');
-const standsAlone = sequence([notAnAmount, notFollowedBy('counted', 'month')]);
+const standsAlone = sequence([notAnAmount, notFollowedBy('counted', 'month', monthOfList)]);
 
 /** "On the 18th", "el 18". "The second" is a date only where it cannot be "the second dose". */
 const dayAlone = oneOf(
@@ -214,12 +140,36 @@ const dayAlone = oneOf(
   sequence([maybe('the'), where(ordinalDay, (day) => day > 5), standsAlone], ([, day]) => day),
 );
 
+/** Not the number of "(Monday) 15 cows". */
+const uncountedDay = sequence(
+  [cardinalDay, notFollowedBy(token(({ isPlural, senses }) => isPlural && !senses.length))],
+  ([day]) => day,
+);
+
+const order = sequence([maybe('cueLink'), oneOf('verb', 'verbOrNoun')]);
+
+/** "(March 3 and) the 17th", counted from the day before it in the list. */
+export const furtherDay = sequence(
+  [
+    maybe('on'),
+    maybe('the'),
+    oneOf(
+      sequence([ordinalDay, standsAlone], ([day]) => day),
+      sequence([cardinalDay, followedBy(clauseEnd, 'joiner', order)], ([day]) => day),
+    ),
+  ],
+  ([, , day]) => dateIn(anyMonth, { dayOf: numbered(day) }),
+);
+
 /** "Monday the 21st": the next day that is both. */
 const weekdayAndDay = oneOf(
-  sequence(['weekday', maybe('the'), dayNumber, standsAlone], ([weekday, , day]) => ({
-    weekday,
-    day,
-  })),
+  sequence(
+    ['weekday', maybe('the'), oneOf(ordinalDay, uncountedDay), standsAlone],
+    ([weekday, , day]) => ({
+      weekday,
+      day,
+    }),
+  ),
   sequence([dayAlone, maybe('on'), maybe('article'), 'weekday'], ([day, , , weekday]) => ({
     weekday,
     day,
@@ -245,6 +195,12 @@ export const monthDay: Rule<SpokenDate> = oneOf(
   sequence([maybe(oneOf('the', 'this', 'next', 'coming')), weekdayAndDay], ([, { weekday, day }]) =>
     dateIn(anyMonth, { dayOf: onWeekday(weekday, numbered(day)) }),
   ),
+  // "Spray first Monday" may be "spray first, Monday".
+  sequence(
+    [maybe('the'), nth, close('weekday'), notFollowedBy('after', 'before')],
+    ([the, count, weekday]) => (the || count > 1 ? inSomeMonth(count, weekday) : null),
+  ),
+  sequence([numberedDay, followedBy(monthOfList)], ([day, months]) => dateIn(months, day)),
   sequence([monthEnd], () => ({ find: lastOfMonth })),
   sequence([dayAlone], ([day]) => dateIn(anyMonth, { dayOf: numbered(day) })),
   sequence(

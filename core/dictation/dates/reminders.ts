@@ -10,7 +10,7 @@ import {
   sequence,
   several,
 } from '../grammar';
-import { correction, splitAt, trim } from '../prose';
+import { correction, splitAt, trim, trimEnd } from '../prose';
 import { rowsOfAll, type SortedRow } from '../rows';
 import { is, isApart, spanOf, textOf, type Token } from '../tokens';
 import { days } from '../vocabulary/terms';
@@ -60,6 +60,8 @@ function partingAt(words: Token[], at: number): number {
   return word?.gap === 'pause' || (is(word, 'verb') && !isBound) ? 1 : 0;
 }
 
+const isPartedWithin = (words: Token[]): boolean => words.some((_, at) => partingAt(words, at) > 1);
+
 /** Where the words between two dates pass from one task to the next. Null if they do not. */
 function findParting(
   current: Reminder,
@@ -93,9 +95,11 @@ function completes(
   if (phrase.timing.isStart && repeated) return true;
   if ((phrase.day && dated) || (phrase.timing.period && repeated)) return false;
   const isTitled = hasTitle(title.slice(0, LONGEST_SHARED_TITLE));
-  const isParted = between.some((_, at) => partingAt(between, at) > 1);
+  const isParted = isPartedWithin(between);
   if (!hasTitle(between)) return !(nextHasWords && isParted && isTitled);
-  return !isParted && !nextHasWords && !(isTitled && isVerb(between[0]));
+  // In "tomorrow to spray and then every week" the joining words lead to no other task.
+  const repeatsIt = !!phrase.timing.period && !phrase.day && !isPartedWithin(trimEnd(between));
+  return (!isParted || repeatsIt) && !nextHasWords && !(isTitled && isVerb(between[0]));
 }
 
 function append(reminder: Reminder, words: Token[], isTitle = true): void {
@@ -162,9 +166,10 @@ function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
   const recurrence = period ? recurrenceOf(period) : 'none';
   const doubts: Doubt[] = [];
   if (!dated && !repeated) doubts.push('defaultDate');
-  if (dated?.timing.date?.isGuess || period?.isGuess) doubts.push('dateGuess');
-  if (repeated && recurrence === 'none') doubts.push('oddRepeat');
   const dueDate = dueDateOf(reminder, visitDate);
+  if (dueDate < visitDate || dated?.timing.date?.isGuess || period?.isGuess)
+    doubts.push('dateGuess');
+  if (repeated && recurrence === 'none') doubts.push('oddRepeat');
   return {
     section: 'reminders',
     title: textOf(title),

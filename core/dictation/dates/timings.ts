@@ -1,10 +1,23 @@
 import type { Recurrence } from '@/core/records/fields';
 import { ordinal, smallNumber } from '../amounts/numbers';
-import { maybe, notFollowedBy, oneOf, sequence, token, where, type Rule } from '../grammar';
+import {
+  close,
+  followedBy,
+  maybe,
+  notFollowedBy,
+  oneOf,
+  sequence,
+  token,
+  where,
+  type Rule,
+} from '../grammar';
 import { days, months, type Length } from '../vocabulary/terms';
+import { SATURDAY } from './calendar';
 import { after, date, nextWeekday } from './dates';
 import { inDays, length, times, type SpokenLength } from './lengths';
 import { monthlyDay, type SpokenDate } from './monthDays';
+import { notAnAmount } from './months';
+import { dayNumber } from './places';
 
 /** What one phrase says about when a task is due. */
 export type Timing = {
@@ -15,6 +28,8 @@ export type Timing = {
   isStart?: boolean;
   /** The date counts from the reminder before: "10 days later". */
   isLater?: boolean;
+  /** The date is the next such day after the one before: "(March 3 and) 17". */
+  isListed?: boolean;
   /** The phrase says more than a task can hold, so it stays in the title. */
   isKept?: boolean;
 };
@@ -27,7 +42,7 @@ const RECURRENCE_BY_DAYS: Record<number, Recurrence> = {
 };
 
 export const recurrenceOf = (period: Length): Recurrence =>
-  RECURRENCE_BY_DAYS[inDays(period)] ?? 'none';
+  (!period.isWorking && RECURRENCE_BY_DAYS[inDays(period)]) || 'none';
 
 const occasions = oneOf(
   'timesWord',
@@ -62,7 +77,7 @@ const repeat: Rule<Timing> = oneOf(
   sequence([period], ([value]) => ({ period: value, isKept: recurrenceOf(value) === 'none' })),
   sequence([maybe('on'), 'weekdays'], ([, day]) => ({ period: days(7), date: nextWeekday(day) })),
   sequence(['every', 'weekday'], ([, day]) => ({ period: days(7), date: nextWeekday(day) })),
-  sequence(['every', 'weekend'], () => ({ period: days(7), date: nextWeekday(5) })),
+  sequence(['every', 'weekend'], () => ({ period: days(7), date: nextWeekday(SATURDAY) })),
   sequence(['everyOther', oneOf('weekday', 'weekdays')], ([, day]) => ({
     period: days(14),
     date: nextWeekday(day),
@@ -74,7 +89,7 @@ const today = after(days(0));
 
 export const timing: Rule<Timing> = oneOf(
   repeat,
-  sequence([date], ([date]) => ({ date })),
+  sequence([date, maybe(close('orSo'))], ([date]) => ({ date })),
   sequence(['starting', date], ([, date]) => ({ date, isStart: true })),
   sequence([maybe('atAge'), length, 'later', notFollowedBy('of', 'cropEvent')], ([, wait]) => ({
     date: after(wait),
@@ -99,5 +114,12 @@ export const noTiming = oneOf(
   'noDate',
   sequence(['lasting', length, notFollowedBy('fromNow')]),
   sequence(['beforeNoDate', date]),
+  // "Plot 3 (May 5)"
+  sequence([
+    'beforeName',
+    smallNumber,
+    followedBy('and', sequence(['month', dayNumber, notAnAmount])),
+  ]),
+  sequence([ordinal, 'weekday', oneOf('after', 'before')]),
   sequence([length, oneOf('after', 'before'), token()]),
 );

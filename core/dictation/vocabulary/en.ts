@@ -1,7 +1,9 @@
-import { counting, days, months, type Vocabulary } from './terms';
+import { GIVEN_NAMES } from './names';
+import { counting, days, months, WORKING_DAY, type Vocabulary } from './terms';
 
 const ADVISE = '(recommend|suggest|advise)';
 const THEM = '(him|her|them|you)';
+const MUST = '[also|really|still] (should|must|will|ought to|needs to|has [got] to|is going to)';
 const WEEKDAY = '(monday|tuesday|wednesday|thursday|friday|saturday|sunday)';
 
 export const en: Vocabulary = {
@@ -40,6 +42,13 @@ export const en: Vocabulary = {
       the (worker[s]|staff|team|crew|caretaker|herdsman|herder|shepherd|stockman|milker|operator),
       the (supervisor|irrigator|beekeeper|tenant|family|son|daughter|wife|husband)`,
     honorific: 'mr, mrs, ms, mister, don',
+    givenName: GIVEN_NAMES,
+    beforeNamesake:
+      'saint, st, san, variety, called, named, cow, heifer, calf, bull, mare, horse, dog',
+    toPerson: '',
+    personLink: 'to, that, about',
+    personalModal: MUST,
+    needsSubject: MUST,
     modal: `would, will, should, must, shall, ought to, need[s] to, (have|has) [got] to, got to, gotta,
        [am|is|are] going to, gonna,
       (you|he|she|we|they|i) (can|could|may|might) [want to], (i|we) want to, like to,
@@ -79,8 +88,11 @@ export const en: Vocabulary = {
     beforeOrdinaryVerb: `as, when[ever], where[ver], if, unless, whether, whatever, who,
       (before|until|once) (you|we|they), (they|we|i|people) (usually|normally|often|always|sometimes),
       didnt, did [not], couldnt, could not, cant, cannot, (used|forgot|afford|refused|failed|had) to,
+      (doesnt|does not|dont|do not|didnt|did not) (want|plan) to, whether to,
+      (was|were) going to,
       the, a, his, their, of`,
-    beforeDoubtfulVerb: 'to, that, which, they, people, farmers',
+    beforeDoubtfulVerb: `[he|she|they] (want[s]|plan[s]|agreed|decided|would like) to,
+      to, that, which, they, people, farmers`,
     beforeOrdinaryNoun: `of, on, with, without, to, from, in, per, after, before, by, about, until,
       pending, confirm[s|ed|ing], follow[s|ed|ing], ignor(e|es|ed|ing), (wait|waiting|lab|sample[s]) for,
       await[ing], need[s], get, got, give, gave, made, do, repeat, review, check, keep, send, sent,
@@ -113,11 +125,13 @@ export const en: Vocabulary = {
     looksLikePoint: '',
     zeroDigit: 'oh, o',
     dividedBy: 'over',
+    outOf: 'out of',
     thousandSign: 'k',
     ordinalEnding: 'st, nd, rd, th',
     couple: '[a] couple [of]',
     about: `about, around, approx[imately], roughly, maybe, like, say, at least, some, another, just, only,
       exactly, nearly, almost, up to, a total of, an (extra|additional), a further, a good, ~`,
+    orSo: 'or so, more or less, or thereabouts, give or take',
     from: 'from',
     between: 'between',
     upTo: 'to, or, through, thru, till',
@@ -128,6 +142,7 @@ export const en: Vocabulary = {
     some: 'some, a few, a little [bit], a bit, a lot, lots, several, more, enough, plenty',
     need: 'get, need[s], pick up, grab, order, add, as well as, along with, together with',
     per: 'per, /, a, an, (for|to|on|in|per) (each|every), to the, each',
+    money: 'dollar[s], bucks, euro[s], shilling[s], rupee[s], peso[s], rand, naira, cents',
     atRate: 'at, at (a|the) (rate|dose) of, @',
     doseBasis: `plant, tree, bush, vine, palm, hole, animal, head, cow, calf, heifer, pig, sow, sheep, ewe,
       goat, horse, bird, hen, hive, pump, tank, knapsack, backpack, sprayer, square (meter|metre), quarter`,
@@ -174,8 +189,8 @@ export const en: Vocabulary = {
     counted: `dose[s], application, plot[s], row[s], round, lot, field, paddock, block, pen, batch, group,
       floor, terrace, bed, leaf, node, cutting, flush, week, month, year, time, one, half, stage, pass,
       tree[s], line, greenhouse, pond, tank, shot, injection, day (after|of (treatment|age)), rain[s]`,
-    beforeNoDate:
-      'until, till, since, last, past, through, (planted|sown|born|taken|done|applied) [on|in]',
+    beforeNoDate: `until, till, since, last, past, through, not,
+      (planted|sown|born|taken|done|applied|calved|farrowed|lambed|died|rained|arrived) [on|in]`,
     noDate: `(the|in|full|direct|of|from|to|and) sun, sun (dry|dried|drying|burn|scald),
       (for|during|over) the (next|coming|following) (week|month|year|fortnight), ${WEEKDAY} market`,
     every: 'every, each, once every, every single',
@@ -216,6 +231,7 @@ export const en: Vocabulary = {
       'a single': 1,
     },
     hundred: { hundred: 100 },
+    impliedHundred: counting(100, 'one, two, three, four, five, six, seven, eight, nine', 100),
     thousand: { thousand: 1e3 },
     million: { million: 1e6, billion: 1e9, 'lakh[s]': 1e5 },
     dozen: { 'dozen[s], doz': 12, 'bakers dozen': 13, score: 20 },
@@ -267,6 +283,7 @@ export const en: Vocabulary = {
     period: {
       'hour[s], hr[s], h': days(1 / 24),
       'day[s], d, night[s]': days(1),
+      '(working|business|work) day[s], workday[s]': WORKING_DAY,
       'week[s], wk[s], w': days(7),
       'fortnight[s]': days(14),
       'month[s], mo[s], mth[s]': months(1),

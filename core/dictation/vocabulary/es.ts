@@ -1,4 +1,5 @@
-import { counting, days, months, type Vocabulary } from './terms';
+import { GIVEN_NAMES } from './names';
+import { counting, days, months, WORKING_DAY, type Vocabulary } from './terms';
 
 const IT = '[lo|la|los|las|le|les|se|selo|sela]';
 const ADVISE = '(recomiendo|sugiero|aconsejo|recomendamos|sugerimos|aconsejamos)';
@@ -41,6 +42,13 @@ export const es: Vocabulary = {
     pronoun: 'yo, usted[es], él, ella, ellos, nosotros, tú',
     person: `(el|la|al|a la) ${PERSON}, (el|al) señor, [a] la señora, [a] los trabajadores`,
     honorific: '[a] (don|doña)',
+    givenName: GIVEN_NAMES,
+    beforeNamesake: `san[ta|to], finca, hacienda, rancho, vereda, villa, variedad, llama[da|do], vaca, novilla,
+      terner(o|a), toro, yegua, caballo`,
+    toPerson: 'a',
+    personLink: 'que, lo de',
+    personalModal: '[también] (debe[rá|ría]|(tiene|tendrá|tendría) que|necesita|va a|puede)',
+    needsSubject: '',
     modal: `(hay|habrá|habría|tiene[s|n]|tenemos|tengo|tendrá|tendría[n]|tendrán|tener) que, toca[r|rá|ría], necesitar,
       debe[s|n|mos|ría|rían|rá] [de], necesita[s|n|mos], necesito, (va|vas|van|vamos|voy) a, puede[s|n],
       (es|será|sería) (necesario|importante|mejor|bueno|conveniente), hace falta, conviene, quiero,
@@ -66,7 +74,8 @@ export const es: Vocabulary = {
       recomendaci(ón|ones) de la (etiqueta|visita), compra[s] (anterior[es]|pasada[s]|del (año|mes)),
       (hace|hizo|hacen) recordar, (me|nos|no|le) recuerda, recuerda a, recuerde que`,
     beforeOrdinaryVerb: `como, cuando, donde, si, según, (antes|después) de [que], al, sin, pudo, pudieron,
-      quiso, suele[n], olvidó, tuvo que, alcanzó a, (logra|logró|puedo|difícil de)`,
+      quiso, no (quiere|piensa)[n], iba[n] a,
+      suele[n], olvidó, tuvo que, alcanzó a, (logra|logró|puedo|difícil de)`,
     beforeDoubtfulVerb: 'que, para, de, a, por, quiere[n], piensa[n], planea',
     beforeOrdinaryNoun: `de, del, al, a, con, sin, en, por, según, hasta, tras, confirm(ar|a|e|ó),
       segu(ir|imos), sig(a|ue|uió|uiendo), esper(ar|e|ando), hacer[le|les], hizo, haga, realizar, pedir,
@@ -100,11 +109,13 @@ export const es: Vocabulary = {
     looksLikePoint: 'con',
     zeroDigit: '',
     dividedBy: 'sobre',
+    outOf: 'de cada',
     thousandSign: '',
     ordinalEnding: 'º, °, ª, o, ro, ero, er, do, to, mo, vo, no',
     couple: 'un par de',
     about: `unos, unas, como, aprox[imadamente], más o menos, alrededor de, cerca de, (por lo|al) menos,
       mínimo, otros, otras, solo, casi, tal vez, quizá[s], por ahí, un total de`,
+    orSo: 'más o menos',
     from: 'de, del, desde',
     between: 'entre',
     upTo: 'a, al, o, u, ó, hasta',
@@ -115,6 +126,7 @@ export const es: Vocabulary = {
     some: 'un poco, un poquito, algo de, algun(os|as), vari(os|as), unos, unas, bastante, más',
     need: 'necesita[s|n|mos], (consiga|conseguir|traer|traiga|pedir|pida), hace[n] falta, junto con',
     per: 'por, por cada, /, x, (para|en|a) cada, cada, a la, al, la',
+    money: 'pesos, dólares, euros, soles, quetzales, colones, lempiras, córdobas, bolivianos',
     atRate: 'a, a razón de, (en|a) dosis de, a una dosis de',
     doseBasis: `planta, árbol, mata, palma, palo, hoyo, sitio, animal, cabeza, vaca, terner(o|a), novilla,
       cerd(o|a), oveja, cabra, caballo, ave, gallina, colmena, bomba[da], tanque, mochila, metro cuadrado`,
@@ -160,7 +172,8 @@ export const es: Vocabulary = {
     onOrdinalDay: '[el] día',
     onCardinalDay: '[para] el [día|próximo], (a partir|antes) del [día], día',
     counted: 'dosis, aplicación, lote, corte, semana, mes, vez, pase, abono, riego',
-    beforeNoDate: 'hasta, pasado, don, señor, (sembrad|nacid|aplicad)(o|a)[s]',
+    beforeNoDate: `hasta, pasado, último, don, señor, (sembrad|nacid|aplicad)(o|a)[s], parió, nació,
+      murió, llovió`,
     noDate: `(la|cada|una|media|de) mañana [temprano], (el|del|de) mar, a domingo, a julio,
       (lunes|martes|miércoles|jueves|viernes|sábado|domingo) pasado, durante (la próxima|el próximo)`,
     every: 'cada, todos los, todas las, una vez cada',
@@ -207,6 +220,7 @@ export const es: Vocabulary = {
       setecient(o|a)s, ochocient(o|a)s, novecient(o|a)s`,
       100,
     ),
+    impliedHundred: {},
     thousand: { mil: 1e3 },
     million: { 'millón, millones': 1e6 },
     dozen: {
@@ -258,6 +272,7 @@ export const es: Vocabulary = {
     period: {
       'hora[s], h': days(1 / 24),
       'día[s], diita[s]': days(1),
+      'día[s] (hábil[es]|laborable[s]|laboral[es])': WORKING_DAY,
       'semana[s], semanita[s]': days(7),
       'quincena[s]': days(15),
       'mes[es], mesecito': months(1),

@@ -32,7 +32,13 @@ export type Role =
   | 'pronoun'
   | 'person' // the owner
   | 'honorific' // Mr (Otieno)
+  | 'givenName'
+  | 'beforeNamesake' // San (Pedro) is no person
+  | 'toPerson' // (recordar) a (Pedro)
+  | 'personLink' // (remind Pedro) to
   | 'modal'
+  | 'personalModal' // (Pedro) should
+  | 'needsSubject' // a modal that is not said without one
   | 'negation'
   | 'heading' // as for (the purchases)
   | 'my'
@@ -62,10 +68,12 @@ export type Role =
   | 'looksLikePoint' // (dos) con (cinco kilos)
   | 'zeroDigit' // (point) oh (five)
   | 'dividedBy'
+  | 'outOf' // (three) out of (four)
   | 'thousandSign' // (2)k
   | 'ordinalEnding'
   | 'couple'
   | 'about'
+  | 'orSo' // (ten days) or so
   | 'from'
   | 'between'
   | 'upTo'
@@ -76,6 +84,7 @@ export type Role =
   | 'some'
   | 'need' // (he also) needs (2 bags)
   | 'per'
+  | 'money'
   | 'atRate'
   | 'doseBasis' // (per) plant
   | 'qualifier' // goes on about the same product: preferably, each
@@ -120,7 +129,12 @@ export type Role =
   | 'dayPart'; // (every) morning
 
 /** A length of time. Months are kept apart because their lengths differ. */
-export type Length = { days: number; months: number };
+export type Length = {
+  days: number;
+  months: number;
+  /** Only Monday to Friday count. */
+  isWorking?: boolean;
+};
 
 export type Edge = 'start' | 'middle' | 'end';
 export type Area = 'ha' | 'acre';
@@ -134,6 +148,8 @@ export type Values = {
   /** Below a hundred. */
   number: number;
   hundred: number;
+  /** "One (fifty)". */
+  impliedHundred: number;
   thousand: number;
   million: number;
   dozen: number;
@@ -182,6 +198,7 @@ export type Vocabulary = {
 };
 
 export const days = (count: number): Length => ({ days: count, months: 0 });
+export const WORKING_DAY: Length = { ...days(1), isWorking: true };
 export const months = (count: number): Length => ({ days: 0, months: count });
 
 /** Numbers a list of phrases: `first`, `first + step` and so on. */

@@ -1,0 +1,96 @@
+import { amount, numberedName } from '../amounts/amounts';
+import { openingTiming, timing } from '../dates/timings';
+import {
+  endsWith,
+  followedBy,
+  maybe,
+  notFollowedBy,
+  oneOf,
+  sequence,
+  several,
+  token,
+} from '../grammar';
+import { canBeAny } from '../kinds';
+import type { Term } from '../lexicon';
+import { subjectLength } from '../people';
+import { is, isApart, type Token } from '../tokens';
+import { instructionCue } from './instructions';
+import { advice, dropLast, type Cue, type Spot } from './spots';
+import { looseCue, misheardCue, nounCue, verbCue } from './words';
+
+const LOOK_BACK = 12;
+
+const untitled = several(
+  oneOf(openingTiming, 'cueLink', 'joiner', 'filler', 'correction', 'modal', 'pronoun'),
+  0,
+  10,
+);
+const anotherDate = sequence([
+  oneOf('joiner', followedBy(token(isApart))),
+  timing,
+  maybe('cueLink'),
+]);
+
+/** "Remind him (in a week) to buy diesel": the cue word opens the reminder's title. */
+function opensTitle({ tokens, current }: Spot, cue: Cue): boolean {
+  if (current.section !== 'reminders' || cue.section === 'reminders') return false;
+  const first = tokens[cue.start];
+  const said = tokens.slice(Math.max(current.body, cue.start - LOOK_BACK), cue.start);
+  if (first?.gap === 'stop') return false;
+  if (said.length === cue.start - current.body && untitled(said, 0)?.end === said.length)
+    return cue.section !== 'diagnosis' || !said.length;
+  if (cue.section !== 'purchases') return false;
+  return (!isApart(first) && endsWith(anotherDate, said)) || is(first, 'cueLink');
+}
+
+/** The lead-in takes in a name: "Pedro should buy". */
+function withSubject({ tokens, at, before }: Spot, cue: Cue): Cue {
+  const length = subjectLength(dropLast(before, at - cue.start), tokens[cue.start]);
+  if (!length) return cue;
+  const start = cue.start - length;
+  return cue.body === cue.start ? advice(start) : { ...cue, start };
+}
+
+/** The cue whose own word is at `at`, if that word is a cue here. */
+function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
+  const recent = tokens.slice(Math.max(current.body, at - LOOK_BACK), at + 1);
+  const before = recent.slice(
+    Math.max(
+      0,
+      recent.findLastIndex(({ gap }) => gap === 'stop'),
+    ),
+    -1,
+  );
+  const spot = { tokens, at, before, current };
+  const cue =
+    nounCue(spot) ?? verbCue(spot) ?? looseCue(spot) ?? misheardCue(spot) ?? instructionCue(spot);
+  return cue && !opensTitle(spot, cue) ? withSubject(spot, cue) : null;
+}
+
+/** "The purchase order", and the verb of "make that 3 liters". */
+const noCue = oneOf(
+  'ordinary',
+  sequence(['correction', notFollowedBy(numberedName), followedBy(amount)]),
+);
+
+const CUE_TERMS: Term[] = ['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy'];
+const mayBeCue = canBeAny(CUE_TERMS);
+const mayEndPurchases = canBeAny([...CUE_TERMS, 'verb', 'verbOrNoun']);
+
+/** Every cue in spoken order, after the diagnosis that needs none. */
+export function findCues(tokens: Token[]): Cue[] {
+  let current: Cue = { section: 'diagnosis', start: 0, body: 0 };
+  let readTo = 0;
+  const cues = [current];
+  tokens.forEach(({ senses, gap, kind }, at) => {
+    if (at < readTo || !senses.length) return;
+    readTo = noCue(tokens, at)?.end ?? at;
+    const mayOpen = current.section === 'purchases' ? mayEndPurchases : mayBeCue;
+    const cue = readTo === at && gap !== 'glued' && mayOpen(kind) && cueAt(tokens, at, current);
+    if (!cue) return;
+    cues.push(cue);
+    current = cue;
+    readTo = cue.body;
+  });
+  return cues;
+}

@@ -1,0 +1,124 @@
+import { amount, amountWithUnit } from '../amounts/amounts';
+import { qualifier } from '../amounts/pieces';
+import { timing } from '../dates/timings';
+import {
+  close,
+  endingLength,
+  endsWith,
+  followedBy,
+  maybe,
+  notFollowedBy,
+  oneOf,
+  read,
+  sequence,
+  several,
+  token,
+} from '../grammar';
+import { subjectAndModal } from '../prose';
+import { is, isApart } from '../tokens';
+import {
+  advice,
+  dropLast,
+  isAfter,
+  negatedLeadIn,
+  open,
+  opensClause,
+  verbLeadIn,
+  type Cue,
+  type Spot,
+} from './spots';
+
+// Whether a cue word is a cue where it stands, or only in ordinary use.
+
+const nounLeadIn = sequence([
+  maybe(sequence([subjectAndModal, 'heading'])),
+  maybe(oneOf('my', 'determiner')),
+  several('cueAdjective', 0, 2),
+]);
+const announcement = close(sequence([maybe('cueFor'), 'cueIs']));
+const headingEnd = sequence([close('cueFor'), followedBy(token(isApart))]);
+const pastEnding = close('afterOrdinary');
+const ordinaryEnding = oneOf(pastEnding, close('cueIs'));
+const beforeOrdinary = oneOf(
+  'pronoun',
+  'determiner',
+  'negation',
+  'preposition',
+  'beforeOrdinaryVerb',
+);
+export function verbCue(spot: Spot): Cue | null {
+  const { tokens, at, before } = spot;
+  const match = read('cueVerb', tokens, at);
+  if (!match || ordinaryEnding(tokens, match.end)) return null;
+  const leadIn = endingLength(verbLeadIn, before);
+  if ([0, leadIn].some((length) => isAfter('beforeOrdinaryVerb', spot, length))) return null;
+
+  const negated = isApart(tokens[at]) ? 0 : endingLength(negatedLeadIn, before);
+  if (negated > leadIn) {
+    const isAdvice = match.value === 'purchases' || match.value === 'recommendations';
+    return isAdvice && !isAfter('beforeOrdinaryVerb', spot, negated) ? advice(at - negated) : null;
+  }
+  const doubtful = isApart(tokens[at])
+    ? 0
+    : endingLength('beforeDoubtfulVerb', leadIn > 1 ? dropLast(before, leadIn) : before);
+  if (!doubtful && !isAfter('beforeDoubtfulVerb', spot, leadIn))
+    return open(match.value, spot, leadIn, match.end);
+  const whole = Math.max(leadIn, doubtful);
+  const isCue =
+    amountWithUnit(tokens, match.end) ||
+    (opensClause(spot, whole) && !is(tokens[at - 1], 'pronoun'));
+  return isCue ? open(match.value, spot, whole, match.end) : null;
+}
+
+export function nounCue(spot: Spot): Cue | null {
+  const { tokens, at, before } = spot;
+  const match = read('cueNoun', tokens, at);
+  if (!match) return null;
+  const leadIn = isApart(tokens[at]) ? 0 : endingLength(nounLeadIn, before);
+  const lead = tokens.slice(at - leadIn, at);
+  const announced = announcement(tokens, match.end);
+  const end = announced?.end ?? headingEnd(tokens, match.end)?.end ?? match.end;
+  const cue = open(match.value, spot, leadIn, end);
+  if (tokens[end]?.spacing.includes(':')) return cue;
+
+  if (pastEnding(tokens, match.end)) return null;
+  // Unlike the other nouns, a bare "reminder" is hardly ever talked about.
+  if (match.value === 'reminders' && !leadIn) return cue;
+  if (isAfter('beforeOrdinaryNoun', spot, leadIn) || endsWith('beforeOrdinaryNoun', lead))
+    return null;
+  const isMentioned = is(lead[0], 'determiner') && !announced && !opensClause(spot, leadIn);
+  return isMentioned && !amountWithUnit(tokens, end) ? null : cue;
+}
+
+export function looseCue(spot: Spot): Cue | null {
+  const { tokens, at, before, current } = spot;
+  const match = read('looseCue', tokens, at);
+  if (match) {
+    const isCounted = amount(tokens, match.end) && !endsWith(beforeOrdinary, before);
+    return opensClause(spot, 0) || isCounted ? open(match.value, spot, 0, match.end) : null;
+  }
+  const buying = read('buying', tokens, at);
+  if (!buying || current.section !== 'recommendations') return null;
+  const isAdvised = at === current.body || (opensClause(spot, 0) && amount(tokens, buying.end));
+  return isAdvised ? open('purchases', spot, 0, buying.end) : null;
+}
+
+const purchaseLine = sequence([
+  amountWithUnit,
+  maybe('of'),
+  notFollowedBy(qualifier, 'joiner', 'cueVerb', 'cueNoun', timing),
+  close(token()),
+]);
+
+/** "By 2 liters fungicide". */
+export function misheardCue(spot: Spot): Cue | null {
+  const { tokens, at, before } = spot;
+  if (!is(tokens[at], 'misheardBuy') || !purchaseLine(tokens, at + 1)) return null;
+  const leadIn = endingLength(verbLeadIn, before);
+  const clause = before.slice(Math.max(before.findLastIndex(isApart), before.length - 6, 0));
+  if (!leadIn && !opensClause(spot, 0) && clause.some((word) => is(word, 'change'))) return null;
+  const negated = endingLength(negatedLeadIn, before);
+  return negated > leadIn
+    ? advice(at - negated)
+    : { ...open('purchases', spot, leadIn, at + 1), isMisheard: true };
+}
