@@ -31,4 +31,9 @@ const native = (platform) => ({
   },
 });
 
-module.exports = { projects: [node, native('ios'), native('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [node, native('ios'), native('android')],
+  testTimeout: 60_000,
+  // Compiling the app swells a worker to 2 GB, which takes longer to free than Jest waits at exit.
+  workerIdleMemoryLimit: '600MB',
+};
