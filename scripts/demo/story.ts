@@ -1,6 +1,7 @@
 import type { SignedIn } from '@/core/accounts';
 import { mondayOf, plusDays, toDay, type Day } from '@/core/days';
 import type { Action } from '@/db/action';
+import type { Database } from '@/db/schema';
 import { setBought } from '@/features/purchases/actions';
 import { answerTask } from '@/features/tasks/actions';
 import { planVisit, rescheduleVisit } from '@/features/visits/actions';
@@ -26,14 +27,16 @@ async function fillFarm(action: Action, farmId: string, farm: DemoFarm, today: D
 
 /** Answers the tasks and buys the purchases that earlier weeks would have seen to. */
 async function catchUp(action: Action, today: Day): Promise<void> {
-  const overdue = action.db
-    .selectFrom('task')
-    .select('id')
-    .where('status', '=', 'open')
-    .where('dueDate', '<', mondayOf(today))
-    .orderBy('dueDate');
+  const firstOverdue = (db: Database) =>
+    db
+      .selectFrom('task')
+      .select('id')
+      .where('status', '=', 'open')
+      .where('dueDate', '<', mondayOf(today))
+      .orderBy('dueDate')
+      .executeTakeFirst();
   // Answering a repeating task makes its next instance, which may be overdue as well.
-  for (let count = 1, task; (task = await overdue.executeTakeFirst()); count++) {
+  for (let count = 1, task; (task = await action.query(firstOverdue)); count++) {
     if (count % 6) await answerTask(action, task.id, 'done');
     else await answerTask(action, task.id, 'could_not', 'It rained all week');
   }
