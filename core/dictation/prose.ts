@@ -21,14 +21,14 @@ export const subjectAndModal = oneOf(
   sequence([person, several('modal', 1, 5)]),
 );
 
-const empty = oneOf('filler', 'joiner');
+export const connective = oneOf('filler', 'joiner');
 
 /** "Well, …" and "well the maize…", but not "well water". */
 const looseOpening = sequence([
   'looseFiller',
-  followedBy(clauseEnd, empty, 'pronoun', 'determiner'),
+  followedBy(clauseEnd, connective, 'pronoun', 'determiner'),
 ]);
-const opening = oneOf(empty, looseOpening);
+const opening = oneOf(connective, looseOpening);
 
 const mayClose = canBeAny(['joiner', 'filler', 'looseFiller']);
 

@@ -35,7 +35,10 @@ function readPassage(tokens: Token[], { cue, end }: Passage, visitDate: Day): So
   return rows;
 }
 
-/** At most `room` rows. What does not fit is kept, unsorted, in the last. */
+/**
+ * Sorts a dictation, with no network and no clock, into at most `room` rows. What does not fit is
+ * kept, unsorted, in the last.
+ */
 export function sortRows(
   { transcript, visitDate, language }: Dictation,
   room: number,
@@ -62,7 +65,7 @@ export const joinDiagnosis = (texts: string[]): string =>
 const rowsOf = <S extends Section>(rows: SortedRow[], section: S) =>
   rows.filter((row): row is Extract<SortedRow, { section: S }> => row.section === section);
 
-/** Sorts a dictated visit into its four sections. It needs no network and no clock. */
+/** The rows of `sortRows` by section, as `npm run sort` prints them. */
 export function sortDictation(dictation: Dictation): SortedVisit {
   const rows = sortRows(dictation, LIMITS.rowsPerVisit);
   return {

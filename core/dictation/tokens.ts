@@ -40,6 +40,9 @@ export function is(token: Token | undefined, term: Term): boolean {
   return false;
 }
 
+export const isVerb = (token: Token | undefined): boolean =>
+  is(token, 'verb') || is(token, 'verbOrNoun');
+
 /** Whether punctuation, or the end of the words, comes at this token. */
 export const isApart = (token: Token | undefined): boolean =>
   !token || token.gap === 'comma' || token.gap === 'stop';
@@ -82,7 +85,7 @@ function longestPhrase(entry: Lexicon, tokens: Token[], at: number): Lexicon {
 }
 
 /** Gives each word the senses of the longest phrase that starts at it, and of all shorter ones. */
-function findPhrases(tokens: Token[], entries: Lexicon[]): void {
+function lookUpPhrases(tokens: Token[], entries: Lexicon[]): void {
   tokens.forEach((token, at) => {
     const entry = entries[at] ?? UNLISTED;
     const { senses, kind } = longestPhrase(entry, tokens, at);
@@ -131,6 +134,6 @@ export function tokenize(transcript: string, language: Language): Token[] {
     entries.push(entry);
     previous = token;
   }
-  findPhrases(tokens, entries);
+  lookUpPhrases(tokens, entries);
   return tokens;
 }

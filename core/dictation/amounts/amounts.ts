@@ -122,6 +122,7 @@ const single: Rule<Amount> = oneOf(
   sequence([count, close(afterCount)], ([amount, extend]) => extend(amount)),
   // "litro y medio"
   sequence([unit, andFraction], ([unit, part]) => amountOf(1 + part, unit)),
+  sequence(['another', followedBy('of')], () => amountOf(1)),
   shorthand,
   unclear,
   count,
@@ -179,7 +180,7 @@ export const numberedName = oneOf(
     notFollowedBy('unit', 'hundred', 'thousand', smallNumber),
   ]),
   sequence(['beforeName', close(smallNumber), followedBy(amountWithUnit)]),
-  sequence([number, close('afterName')]),
+  sequence([number, notFollowedBy('notAfterName'), close('afterName')]),
   sequence([where(smallNumber, (value) => value <= 65), grade, grade, notFollowedBy('unit')]),
   sequence([written('digits', /^2[.,]4$/), token(({ word }) => word === 'd')]),
 );

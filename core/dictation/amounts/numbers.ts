@@ -114,7 +114,7 @@ const plain = oneOf(
   sequence([whole, maybe(remainder)], ([count, part = 0]) => count + part),
   decimals,
   fraction,
-  sequence(['couple'], () => 2),
+  sequence(['couple', notFollowedBy('paired')], () => 2),
 );
 
 const multiplier = sequence(

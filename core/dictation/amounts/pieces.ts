@@ -9,7 +9,7 @@ import {
   where,
   type Match,
 } from '../grammar';
-import { correction, subjectAndModal } from '../prose';
+import { connective, correction, subjectAndModal } from '../prose';
 import { is, isApart, type Token } from '../tokens';
 import { amount, amountWithUnit, isUsable, numberedName, perDose, type Amount } from './amounts';
 import { number } from './numbers';
@@ -41,7 +41,7 @@ export const qualifier = oneOf('preposition', 'qualifier', 'or');
 /** Words that open a line though they hold no amount to buy. */
 export const vagueAmount = oneOf('some', dose);
 
-const connective = several(oneOf('joiner', 'filler'), 1, 4);
+const connectives = several(connective, 1, 4);
 /** "He will also need", "get". */
 const need = oneOf(
   sequence([subjectAndModal, 'need']),
@@ -51,7 +51,7 @@ const mend = oneOf('correction', sequence([correction, followedBy(amountWithUnit
 
 function readJoint(tokens: Token[], at: number): Match<Joint> {
   const gap = tokens[at]?.gap;
-  const joined = connective(tokens, at)?.end ?? at;
+  const joined = connectives(tokens, at)?.end ?? at;
   const mended = at > 0 ? (mend(tokens, at) ?? mend(tokens, joined)) : null;
   if (mended) return { value: 'correction', end: mended.end };
   const needed = need(tokens, joined);

@@ -46,9 +46,9 @@ function findClosingAmounts(pieces: Piece[]): Set<Piece | undefined> {
 }
 
 /** A piece, with what the pieces after it say about it. */
-type Place = { piece: Piece; next?: Piece; closing: Set<Piece | undefined> };
+type Outlook = { piece: Piece; next?: Piece; closing: Set<Piece | undefined> };
 
-function amountStartsLine(line: Line, { piece, next, closing }: Place): boolean {
+function amountStartsLine(line: Line, { piece, next, closing }: Outlook): boolean {
   const hasProduct = namesProduct(next);
   if (piece.joint === 'correction') return false;
   if (!line.counted) {
@@ -61,7 +61,7 @@ function amountStartsLine(line: Line, { piece, next, closing }: Place): boolean 
   return !!piece.amount?.unit?.isPack && !line.productFirst;
 }
 
-function wordsStartLine(line: Line, { piece, next, closing }: Place): boolean {
+function wordsStartLine(line: Line, { piece, next, closing }: Outlook): boolean {
   const { joint, words } = piece;
   const hasAmount =
     !!next?.amount && (isTight(next) || next.joint === 'comma') && closing.has(next);

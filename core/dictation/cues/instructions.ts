@@ -9,7 +9,7 @@ import {
   sequence,
   token,
 } from '../grammar';
-import { is } from '../tokens';
+import { is, isVerb } from '../tokens';
 import {
   advice,
   isAfter,
@@ -34,12 +34,7 @@ const instructionLeadIn = oneOf(verbLeadIn, negatedLeadIn);
 export function instructionCue(spot: Spot): Cue | null {
   const { tokens, at, before, current } = spot;
   const word = tokens[at];
-  if (
-    current.section !== 'purchases' ||
-    at === current.body ||
-    !(is(word, 'verb') || is(word, 'verbOrNoun'))
-  )
-    return null;
+  if (current.section !== 'purchases' || at === current.body || !isVerb(word)) return null;
   if (
     is(word, 'cueVerb') ||
     (is(word, 'need') && amount(tokens, read('need', tokens, at)?.end ?? at))

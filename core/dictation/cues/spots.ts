@@ -2,7 +2,7 @@ import type { Section } from '@/core/records/draft';
 import { timing } from '../dates/timings';
 import { endsWith, followedBy, maybe, oneOf, read, sequence, several, type Part } from '../grammar';
 import { namedPerson, person } from '../people';
-import { subjectAndModal } from '../prose';
+import { connective, subjectAndModal } from '../prose';
 import { isApart, type Token } from '../tokens';
 
 /** Where a section opens. Its cue and lead-in run from `start` to `body`. */
@@ -13,7 +13,6 @@ export type Spot = { tokens: Token[]; at: number; before: Token[]; current: Cue 
 
 export const verbLeadIn = sequence([maybe('preamble'), subjectAndModal]);
 export const negatedLeadIn = sequence([verbLeadIn, 'negation', several('modal', 0, 3)]);
-const connective = oneOf('joiner', 'filler');
 
 const addressee = oneOf(
   'addressee',

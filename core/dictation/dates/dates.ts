@@ -58,6 +58,13 @@ const weeksAhead = oneOf(
   sequence(['in', weeks, maybe('fromNow')], ([, { days }]) => days / 7),
 );
 
+/** "(The end of) the week", "(the end of) next week". */
+const thisOrAhead = (noun: Rule<unknown>): Rule<number> =>
+  oneOf(
+    stepsAhead(noun),
+    sequence([maybe('the'), noun], () => 0),
+  );
+
 const dayOfWeek: Rule<SpokenDate> = oneOf(
   sequence([theWeekday], ([day]) => nextWeekday(day)),
   sequence(['next', maybe(DAY), weekday], ([, , day]) => weekdayIn(1, day)),
@@ -67,6 +74,7 @@ const dayOfWeek: Rule<SpokenDate> = oneOf(
   sequence([theWeekday, maybe(oneOf('of', 'inMonth')), weeksAhead], ([day, , count]) =>
     weekdayIn(count, day),
   ),
+  // "Friday in two weeks", where the "in" belongs to the weeks
   sequence([theWeekday, weeksAhead], ([day, count]) => weekdayIn(count, day)),
   sequence([weeksAhead, maybe('on'), theWeekday], ([count, , day]) => weekdayIn(count, day)),
   // "Two Fridays from now", "the second Friday from now"
@@ -80,16 +88,8 @@ const dayOfWeek: Rule<SpokenDate> = oneOf(
     ([, count, day]) =>
       moved(nextWeekday(day), (first) => plusDays(first, 7 * (Math.floor(count) - 1))),
   ),
-  sequence(
-    [
-      edge,
-      maybe('of'),
-      oneOf(
-        stepsAhead(WEEK),
-        sequence([maybe('the'), WEEK], () => 0),
-      ),
-    ],
-    ([part, , count]) => guess(weekdayIn(count, WEEKDAY_AT[part])),
+  sequence([edge, maybe('of'), thisOrAhead(WEEK)], ([part, , count]) =>
+    guess(weekdayIn(count, WEEKDAY_AT[part])),
   ),
   sequence([maybe('later'), where(stepsAhead(WEEK), (count) => count === 0)], () =>
     guess(nextWeekday(WEEKDAY_AT.end)),
@@ -97,14 +97,7 @@ const dayOfWeek: Rule<SpokenDate> = oneOf(
 );
 
 const partOfYear = sequence(
-  [
-    edge,
-    maybe('of'),
-    oneOf(
-      stepsAhead(YEAR),
-      sequence([maybe('the'), YEAR], () => 0),
-    ),
-  ],
+  [edge, maybe('of'), thisOrAhead(YEAR)],
   ([part, , count]): SpokenDate => ({
     find: (visit) => `${Number(visit.slice(0, 4)) + count}-${DATE_AT[part]}`,
     isGuess: part !== 'end',

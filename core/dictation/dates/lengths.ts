@@ -23,7 +23,7 @@ export function times(count: number, period: Length, isGuess = false): SpokenLen
 }
 
 /** The vocabulary's word for a period of exactly this many days. */
-export const periodOf = (days: number): Rule<Length> =>
+const periodOf = (days: number): Rule<Length> =>
   where('period', (period) => inDays(period) === days && !period.isWorking);
 
 export const DAY = periodOf(1);

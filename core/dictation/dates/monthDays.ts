@@ -34,7 +34,15 @@ import {
   year,
   yearNumber,
 } from './months';
-import { cardinalDay, dayNumber, nth, numberedDay, ordinalDay, place, type Place } from './places';
+import {
+  cardinalDay,
+  dayNumber,
+  nth,
+  numberedDay,
+  ordinalDay,
+  place,
+  type MonthPlace,
+} from './places';
 
 // Dates that name a place in a month: "March third", "the 18th", "the end of next month".
 
@@ -44,7 +52,7 @@ export type SpokenDate = {
   isGuess?: boolean;
 };
 
-const dateIn = (months: Months, { dayOf, isGuess }: Place): SpokenDate => ({
+const dateIn = (months: Months, { dayOf, isGuess }: MonthPlace): SpokenDate => ({
   find: (visit) => findDay(visit, months, dayOf),
   isGuess,
 });
@@ -53,7 +61,7 @@ const dateIn = (months: Months, { dayOf, isGuess }: Place): SpokenDate => ({
 const inSomeMonth = (count: number, weekday: number): SpokenDate =>
   dateIn(anyMonth, { dayOf: nthWeekday(count, weekday), isGuess: true });
 
-const inShortYear = (day: Place, month: number, year: number): SpokenDate => ({
+const inShortYear = (day: MonthPlace, month: number, year: number): SpokenDate => ({
   find: (visit) =>
     isNearYear(year, visit)
       ? findDay(

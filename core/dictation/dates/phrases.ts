@@ -9,6 +9,7 @@ import { noTiming, openingTiming, timing, type Timing } from './timings';
 /** A timing where it was said, with its date worked out. */
 export type Phrase = { timing: Timing; start: number; end: number; day?: Day };
 
+/** Words that only look like a timing are passed over, when they read further than it. */
 const skipped = sequence([noTiming], () => undefined);
 const openingPhrase = oneOf(openingTiming, skipped);
 const laterPhrase = oneOf(timing, skipped);

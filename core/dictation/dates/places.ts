@@ -16,7 +16,7 @@ import { DAY, WEEK } from './lengths';
 
 // A place in a month that is not yet named: "the 18th", "the first Friday", "the end".
 
-export type Place = { dayOf: DayOfMonth; isGuess?: boolean };
+export type MonthPlace = { dayOf: DayOfMonth; isGuess?: boolean };
 
 const isDayNumber = (value: number): boolean =>
   Number.isInteger(value) && value >= 1 && value <= 31;
@@ -33,7 +33,7 @@ export const cardinalDay = dayBy(smallNumber);
 export const dayNumber = oneOf(ordinalDay, cardinalDay);
 
 /** "The 3rd", "el día 3", and the earlier end of "3 to 5". */
-export const numberedDay: Rule<Place> = oneOf(
+export const numberedDay: Rule<MonthPlace> = oneOf(
   sequence([maybe('the'), maybe(DAY), dayNumber], ([, , day]) => ({ dayOf: numbered(day) })),
   sequence(
     [maybe(oneOf('from', 'between')), maybe('the'), dayNumber, 'upTo', maybe('the'), dayNumber],
@@ -61,7 +61,7 @@ export const nth = where(ordinal, (value) => value <= 5);
 const workingDay = where('period', ({ isWorking }) => !!isWorking);
 
 /** A day that needs its month said: "the first Friday", "the last day", "the middle". */
-const describedDay: Rule<Place> = oneOf(
+const describedDay: Rule<MonthPlace> = oneOf(
   sequence([maybe('the'), nth, 'weekday'], ([, count, weekday]) => ({
     dayOf: nthWeekday(count, weekday),
   })),

@@ -12,7 +12,7 @@ import {
 } from '../grammar';
 import { correction, splitAt, trim, trimEnd } from '../prose';
 import { rowsOfAll, type SortedRow } from '../rows';
-import { is, isApart, spanOf, textOf, type Token } from '../tokens';
+import { is, isApart, isVerb, spanOf, textOf, type Token } from '../tokens';
 import { days } from '../vocabulary/terms';
 import { plus } from './calendar';
 import { inDays } from './lengths';
@@ -42,8 +42,6 @@ const titleLeadIn = oneOf(
 const firstLeadIn = sequence([followedBy(titleLeadIn), notFollowedBy(timing), titleLeadIn]);
 const titleOf = (tokens: Token[]): Token[] => trim(tokens, titleLeadIn);
 const hasTitle = (tokens: Token[]): boolean => titleOf(tokens).length > 0;
-
-const isVerb = (token?: Token): boolean => is(token, 'verb') || is(token, 'verbOrNoun');
 
 /** How surely a new task starts at this word. 0 when nothing says so. */
 function partingAt(words: Token[], at: number): number {

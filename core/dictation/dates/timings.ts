@@ -73,9 +73,20 @@ const period: Rule<SpokenLength> = oneOf(
   sequence(['preposition', 'intervals', 'of', length], ([, , , value]) => value),
 );
 
+const inWeeks = where(period, (value) => ['weekly', 'biweekly'].includes(recurrenceOf(value)));
+
 const repeat: Rule<Timing> = oneOf(
   sequence([period], ([value]) => ({ period: value, isKept: recurrenceOf(value) === 'none' })),
   sequence([maybe('on'), 'weekdays'], ([, day]) => ({ period: days(7), date: nextWeekday(day) })),
+  // "On Mondays every two weeks", and the other way round
+  sequence([maybe('on'), 'weekdays', inWeeks], ([, day, period]) => ({
+    period,
+    date: nextWeekday(day),
+  })),
+  sequence([inWeeks, maybe('on'), 'weekdays'], ([period, , day]) => ({
+    period,
+    date: nextWeekday(day),
+  })),
   sequence(['every', 'weekday'], ([, day]) => ({ period: days(7), date: nextWeekday(day) })),
   sequence(['every', 'weekend'], () => ({ period: days(7), date: nextWeekday(SATURDAY) })),
   sequence(['everyOther', oneOf('weekday', 'weekdays')], ([, day]) => ({
@@ -114,6 +125,7 @@ export const noTiming = oneOf(
   'noDate',
   sequence(['lasting', length, notFollowedBy('fromNow')]),
   sequence(['beforeNoDate', date]),
+  sequence(['negation', date, 'butRather']),
   // "Plot 3 (May 5)"
   sequence([
     'beforeName',

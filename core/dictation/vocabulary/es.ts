@@ -3,6 +3,7 @@ import { counting, days, months, WORKING_DAY, type Vocabulary } from './terms';
 
 const IT = '[lo|la|los|las|le|les|se|selo|sela]';
 const ADVISE = '(recomiendo|sugiero|aconsejo|recomendamos|sugerimos|aconsejamos)';
+const WEEKDAY = '(lunes|martes|miércoles|jueves|viernes|sábado|domingo)';
 const PERSON = `(dueñ(o|a)|productor[a]|agricultor[a]|ganadero|cliente|encargad(o|a)|mayordomo|
   administrador|propietari(o|a)|capataz|finquero|vaquero|pastor|ordeñador|operario|caficultor)`;
 
@@ -72,7 +73,8 @@ export const es: Vocabulary = {
     ordinary: `diagnóstico (de (gestación|preñez|embarazo|laboratorio)|del (laboratorio|veterinario)),
       diagnóstico (diferencial|anterior), recomendaci(ón|ones) (anterior[es]|del (fabricante|laboratorio)),
       recomendaci(ón|ones) de la (etiqueta|visita), compra[s] (anterior[es]|pasada[s]|del (año|mes)),
-      (hace|hizo|hacen) recordar, (me|nos|no|le) recuerda, recuerda a, recuerde que`,
+      (hace|hizo|hacen) recordar, (nos|no|le) recuerda, me recuerda (a|al|mucho|un|una|lo|el caso),
+      recuerda a, recuerde que`,
     beforeOrdinaryVerb: `como, cuando, donde, si, según, (antes|después) de [que], al, sin, pudo, pudieron,
       quiso, no (quiere|piensa)[n], iba[n] a,
       suele[n], olvidó, tuvo que, alcanzó a, (logra|logró|puedo|difícil de)`,
@@ -112,6 +114,8 @@ export const es: Vocabulary = {
     outOf: 'de cada',
     thousandSign: '',
     ordinalEnding: 'º, °, ª, o, ro, ero, er, do, to, mo, vo, no',
+    paired: 'guantes, botas, gafas, tijeras',
+    another: 'otr(o|a)',
     couple: 'un par de',
     about: `unos, unas, como, aprox[imadamente], más o menos, alrededor de, cerca de, (por lo|al) menos,
       mínimo, otros, otras, solo, casi, tal vez, quizá[s], por ahí, un total de`,
@@ -133,6 +137,7 @@ export const es: Vocabulary = {
     qualifier: `cada un(o|a), preferiblemente, ojalá, que, si, porque, pero, no, solo, en total, más,
       (el|la) mism(o|a), aproximadamente`,
     numberedName: '(2|dos) (4|cuatro) d, tres en uno, medio de cultivo, media sombra',
+    notAfterName: '',
     beforeName: `triple, vitamina, número, no, #, talla, calibre, grado, tipo, modelo, fórmula, npk, omega,
       lote, potrero, parcela, corral, galpón, invernadero, vaca, fase, etapa, $`,
     afterName: `%, por ciento, porciento, wp, ec, sc, sl, wg, wdg, sp, sg, df, cs, ew, od, fs, ph, ce,
@@ -172,10 +177,10 @@ export const es: Vocabulary = {
     onOrdinalDay: '[el] día',
     onCardinalDay: '[para] el [día|próximo], (a partir|antes) del [día], día',
     counted: 'dosis, aplicación, lote, corte, semana, mes, vez, pase, abono, riego',
-    beforeNoDate: `hasta, pasado, último, don, señor, (sembrad|nacid|aplicad)(o|a)[s], parió, nació,
-      murió, llovió`,
+    beforeNoDate: 'hasta, pasado, don, señor, (sembrad|nacid|aplicad)(o|a)[s]',
+    butRather: 'sino',
     noDate: `(la|cada|una|media|de) mañana [temprano], (el|del|de) mar, a domingo, a julio,
-      (lunes|martes|miércoles|jueves|viernes|sábado|domingo) pasado, durante (la próxima|el próximo)`,
+      ${WEEKDAY} pasado, el último ${WEEKDAY}, durante (la próxima|el próximo)`,
     every: 'cada, todos los, todas las, una vez cada',
     everyOther: '',
     intervals: 'de intervalo',
@@ -202,7 +207,7 @@ export const es: Vocabulary = {
     looseCue: {
       'sugerencia[s]': 'recommendations',
       'compra, cómprale': 'purchases',
-      recuerda: 'reminders',
+      '[me] recuerda': 'reminders',
     },
     number: {
       ...counting(

@@ -72,6 +72,8 @@ export type Role =
   | 'thousandSign' // (2)k
   | 'ordinalEnding'
   | 'couple'
+  | 'paired' // (un par de) guantes is one pair
+  | 'another' // another (of lime)
   | 'about'
   | 'orSo' // (ten days) or so
   | 'from'
@@ -91,6 +93,7 @@ export type Role =
   | 'numberedName' // a name that sounds like an amount: two four D
   | 'beforeName' // triple (15)
   | 'afterName' // (80) WP
+  | 'notAfterName' // (300) day old chicks
   // Dates
   | 'slash' // (3) / (March)
   | 'on'
@@ -120,6 +123,7 @@ export type Role =
   | 'onCardinalDay' // el (18)
   | 'counted' // (on the second) plot
   | 'beforeNoDate' // until (Friday)
+  | 'butRather' // (not tomorrow) but
   | 'noDate' // (por) la mañana
   | 'every'
   | 'everyOther'
