@@ -81,7 +81,8 @@ export function sequence<const Parts extends Part[], Value = true>(
 
 /** The part that reads furthest. Of equals, the first. */
 export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf<Parts[number]>> {
-  const partsAt = shortlister(parts.map((part) => ({ choice: part, outline: outlineOf(part) })));
+  const outlinesOfParts = parts.map(outlineOf);
+  const partsAt = shortlister(parts, outlinesOfParts);
   // Rules often open with the same part, so it is asked the same thing many times running.
   let last = {
     tokens: NO_TOKENS,
@@ -90,7 +91,7 @@ export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf
     best: null as Match<ValueOf<Parts[number]>> | null,
   };
 
-  return outlined(either(parts.map(outlineOf)), (tokens, at) => {
+  return outlined(either(outlinesOfParts), (tokens, at) => {
     const fitting = partsAt(tokens, at);
     if (!fitting.length) return null;
     if (at === last.at && tokens === last.tokens && tokens.length === last.count) return last.best;

@@ -1,11 +1,7 @@
 import { ANY_WORD, bitOf, type Kind, type Terms } from './kinds';
 import type { Term } from './lexicon';
 
-/**
- * The terms that a rule reads, without its tests of value and punctuation. Words that do not fit
- * the outline cannot match the rule, so it need not be tried.
- */
-export type Outline = {
+type Form = {
   /** What the next word may be. */
   next: Terms;
   /** Whether it may also stop here. */
@@ -17,19 +13,34 @@ export type Outline = {
   | { shape: 'pair'; first: Outline; second: Outline }
 );
 
-export const NO_WORDS: Outline = { shape: 'word', next: 0n, mayEnd: true };
-export const ONE_WORD: Outline = { shape: 'word', next: ANY_WORD, mayEnd: false };
-export const ANY_WORDS: Outline = { shape: 'word', next: ANY_WORD, mayEnd: true };
+/**
+ * The terms that a rule reads, without its tests of value and punctuation. Words that do not fit
+ * the outline cannot match the rule, so it need not be tried. Equal outlines are one object.
+ */
+export type Outline = Form & { id: number };
 
-export function outlineOfTerm(term: Term): Outline {
-  return { shape: 'term', next: bitOf(term), mayEnd: false, term };
+const made = new Map<string, Outline>();
+
+function named(name: string, form: Form): Outline {
+  const outline = made.get(name) ?? Object.assign(form, { id: made.size });
+  made.set(name, outline);
+  return outline;
 }
 
-export function either(choices: Outline[]): Outline {
-  if (choices[0] && choices.every((choice) => choice === choices[0])) return choices[0];
+export const NO_WORDS = named('no words', { shape: 'word', next: 0n, mayEnd: true });
+export const ONE_WORD = named('one word', { shape: 'word', next: ANY_WORD, mayEnd: false });
+export const ANY_WORDS = named('any words', { shape: 'word', next: ANY_WORD, mayEnd: true });
+
+export const outlineOfTerm = (term: Term): Outline =>
+  named(term, { shape: 'term', next: bitOf(term), mayEnd: false, term });
+
+export function either(outlines: Outline[]): Outline {
+  const choices = [...new Set(outlines)];
+  if (choices[0] && choices.length === 1) return choices[0];
   const next = choices.reduce((terms, choice) => terms | choice.next, 0n);
   const mayEnd = choices.some((choice) => choice.mayEnd);
-  return { shape: 'either', next, mayEnd, choices, rests: new Map() };
+  const name = choices.map(({ id }) => id).join('|');
+  return named(name, { shape: 'either', next, mayEnd, choices, rests: new Map() });
 }
 
 export const optional = (outline: Outline): Outline => either([outline, NO_WORDS]);
@@ -37,7 +48,13 @@ export const optional = (outline: Outline): Outline => either([outline, NO_WORDS
 function pair(first: Outline, second: Outline): Outline {
   if (first === NO_WORDS) return second;
   if (first === ANY_WORDS || second === NO_WORDS) return first;
-  const both: Outline = { shape: 'pair', next: first.next, mayEnd: false, first, second };
+  const both = named(`${first.id} ${second.id}`, {
+    shape: 'pair',
+    next: first.next,
+    mayEnd: false,
+    first,
+    second,
+  });
   return first.mayEnd ? either([both, second]) : both;
 }
 

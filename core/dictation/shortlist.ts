@@ -1,16 +1,16 @@
 import { UNKNOWN, type Kind } from './kinds';
-import { goesOnWith, restOf, type Outline } from './outlines';
+import { goesOnWith, NO_WORDS, restOf, type Outline } from './outlines';
 import type { Token } from './tokens';
 
 // A rule with many choices looks at the words ahead and tries only the choices that fit them.
-// This changes no result. A list is worked out once for each run of kinds of word that is met.
+// This changes no result. The lists are the states of an automaton, made as they are first needed.
 
-/** A choice, and what is left of its outline after the words so far. */
-type Candidate<Choice> = { choice: Choice; outline: Outline };
+/** A choice by its place among the others, and what is left of its outline after the words so far. */
+type Candidate = { place: number; outline: Outline };
 
 type Shortlist<Choice> = {
   choices: Choice[];
-  candidates: Candidate<Choice>[];
+  candidates: Candidate[];
   /** No further word can rule a choice out. */
   isFinal: boolean;
   /** The shorter lists, by the kind of the next word. */
@@ -18,42 +18,48 @@ type Shortlist<Choice> = {
 };
 
 /** Bounds the memory of a server that runs for months. Past it, longer lists are used. */
-const MOST_LISTS = 20_000;
+const MOST_LISTS = 30_000;
 let listsMade = 0;
 
-const listOf = <Choice>(candidates: Candidate<Choice>[]): Shortlist<Choice> => ({
-  choices: candidates.map(({ choice }) => choice),
-  candidates,
-  isFinal: candidates.every(({ outline }) => outline.mayEnd),
-  narrowed: [],
-});
-
-const EMPTY = listOf<never>([]);
-
-function narrow<Choice>({ candidates }: Shortlist<Choice>, word: Kind): Shortlist<Choice> {
-  const fitting = candidates.filter(({ outline }) => outline.mayEnd || goesOnWith(outline, word));
-  if (!fitting.length) return EMPTY;
-  listsMade++;
-  return listOf(
-    fitting.map(({ choice, outline }) => ({
-      choice,
-      outline: outline.mayEnd ? outline : restOf(outline, word),
-    })),
-  );
+/** The candidates that are left after a word. One that has fitted to its end stays. */
+function fitting(candidates: Candidate[], word: Kind): Candidate[] {
+  return candidates
+    .filter(({ outline }) => outline.mayEnd || goesOnWith(outline, word))
+    .map(({ place, outline }) => {
+      const rest = outline.mayEnd ? outline : restOf(outline, word);
+      return { place, outline: rest.mayEnd ? NO_WORDS : rest };
+    });
 }
 
 /** Finds the choices whose outline fits the words from `at` on. */
 export function shortlister<Choice>(
-  candidates: Candidate<Choice>[],
+  choices: Choice[],
+  outlines: Outline[],
 ): (tokens: Token[], at: number) => Choice[] {
-  const all = listOf(candidates);
+  const lists = new Map<string, Shortlist<Choice>>();
+
+  function listOf(candidates: Candidate[]): Shortlist<Choice> {
+    const name = candidates.map(({ place, outline }) => `${place} ${outline.id}`).join();
+    const known = lists.get(name);
+    if (known) return known;
+    const list: Shortlist<Choice> = {
+      choices: choices.filter((_, at) => candidates.some(({ place }) => place === at)),
+      candidates,
+      isFinal: candidates.every(({ outline }) => outline.mayEnd),
+      narrowed: [],
+    };
+    lists.set(name, list);
+    listsMade++;
+    return list;
+  }
+
+  const all = listOf(outlines.map((outline, place) => ({ place, outline })));
   return (tokens, at) => {
     let list = all;
     while (!list.isFinal) {
       const word = (at < tokens.length && tokens[at++]?.kind) || UNKNOWN;
-      const known = list.narrowed[word.id];
-      if (!known && listsMade >= MOST_LISTS) break;
-      list = known ?? (list.narrowed[word.id] = narrow(list, word));
+      if (!list.narrowed[word.id] && listsMade >= MOST_LISTS) break;
+      list = list.narrowed[word.id] ??= listOf(fitting(list.candidates, word));
     }
     return list.choices;
   };
