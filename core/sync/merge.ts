@@ -17,7 +17,8 @@ export const stampOf = (record: Copy, field: string): Instant =>
 export function overwrite(record: Copy, fields: Fields, stamp: Instant): Copy {
   const stamps = { ...(record.stamps ?? { created: record.updatedAt }) };
   for (const field of Object.keys(fields)) stamps[field] = later(stamp, stampOf(record, field));
-  return { ...record, ...fields, stamps, updatedAt: later(stamp, record.updatedAt) };
+  // Several times faster than a spread that adds a key.
+  return Object.assign({}, record, fields, { stamps, updatedAt: later(stamp, record.updatedAt) });
 }
 
 /** Last write wins, field by field, and a tie goes to this write. A delete wins and is final. */

@@ -12,6 +12,10 @@ function hiddenFields(entity: Entity, record: Copy, actor: Actor): readonly stri
   return (actor.role === 'owner' && RULES[entity].hiddenFromOwner?.(record)) || [];
 }
 
+/** Whether `shownTo` can blank anything in records of this entity. */
+export const mayHide = ({ role }: Actor, entity: Entity): boolean =>
+  entity === 'user' || (role === 'owner' && !!RULES[entity].hiddenFromOwner);
+
 /** What each field holds when nothing was given for it. */
 const BLANKS: Partial<Record<Entity, Fields>> = {
   user: SCHEMAS.user.pick({ voiceAssistant: true }).parse({}),

@@ -4,11 +4,10 @@ import { ENTITIES, type Entity } from '@/core/records/entities';
 import type { Actor } from '@/core/sync/permissions';
 import type { Copy, Fields } from '@/core/sync/protocol';
 import { REFERENCES } from '@/core/sync/rules';
-import { toCopy } from './pull';
-import { loadMany, type Stored, type Writer } from './store';
+import { copyJson, loadRows, type Place, type Stored, type Writer } from './store';
 
 /** A record with its stamps, and the farm and people that it belongs to. */
-export type Held = Omit<Stored, 'record' | 'stamps'> & { copy: Copy };
+export type Held = Place & { copy: Copy };
 
 const UUID = /^[0-9a-f-]{36}$/;
 
@@ -49,9 +48,9 @@ export class Desk {
 
   private async fetch(ids: string[]): Promise<void> {
     for (const id of ids) this.read.set(id, undefined);
-    for (const stored of await loadMany(this.writer.db, ids)) {
-      const { record, stamps, ...place } = stored;
-      this.read.set(record.id, { ...place, copy: toCopy(stored) });
+    for (const row of await loadRows(this.writer.db, ids)) {
+      const { id, entity, farmId, ownerId, adviserId } = row;
+      this.read.set(id, { entity, farmId, ownerId, adviserId, copy: JSON.parse(copyJson(row)) });
     }
   }
 
@@ -108,7 +107,10 @@ export class Desk {
 
   save(): Promise<void> {
     const stored = [...this.accepted.values()].map(
-      ({ copy: { stamps = {}, ...record }, ...place }) => ({ ...place, record, stamps }) as Stored,
+      ({ entity, farmId, ownerId, adviserId, copy }) => {
+        const { stamps = {}, ...record } = copy;
+        return { entity, farmId, ownerId, adviserId, record, stamps } as Stored;
+      },
     );
     return this.writer.save(...stored);
   }

@@ -1,18 +1,16 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Entity } from '@/core/records/entities';
-import { shownTo, type Actor } from '@/core/sync/permissions';
+import { mayHide, shownTo, type Actor } from '@/core/sync/permissions';
 import type { Copy, Page } from '@/core/sync/protocol';
 import type { Db } from '@/server/db/tables';
 import { cursorAt, readCursor, readHead, sealOf } from './history';
-import { toStored, type Head, type Stored } from './store';
+import { copyJson, type Head } from './store';
 import { PARTY_COLUMNS, type RecordRow } from './tables';
 
 /** A page ends at the first end of a transaction past either bound, so no action is split. */
 const PAGE = { records: 2_000, bytes: 1_500_000 };
 
-export function toCopy({ record, stamps }: Stored): Copy {
-  return stamps.created ? { ...record, stamps } : record;
-}
+type Row = Pick<RecordRow, 'entity' | 'data' | 'stamps'>;
 
 /** A record as it is sent to this person. */
 export function sendable(head: Head, actor: Actor, entity: Entity, copy: Copy): Copy {
@@ -45,10 +43,10 @@ async function pageEnd(db: Db, actor: Actor, since: number): Promise<number | nu
 }
 
 /** One statement, and so one moment in the database's history. */
-function readRows(db: Db, actor: Actor, since: number, end: number | null): Promise<RecordRow[]> {
+function readRows(db: Db, actor: Actor, since: number, end: number | null): Promise<Row[]> {
   const range = db
     .selectFrom('records')
-    .selectAll()
+    .select(['entity', 'data', 'stamps'])
     .where('seq', '>', since)
     .where('seq', '<=', end ?? Number.MAX_SAFE_INTEGER);
   return range
@@ -57,25 +55,33 @@ function readRows(db: Db, actor: Actor, since: number, end: number | null): Prom
     .execute();
 }
 
-function group(head: Head, actor: Actor, rows: RecordRow[]): Page['records'] {
-  const records: Page['records'] = {};
+/** `Page['records']` as JSON. Most records are sent as they are stored, without being parsed. */
+function recordsJson(head: Head, actor: Actor, rows: Row[]): string {
+  const groups: Partial<Record<Entity, string[]>> = {};
   for (const row of rows) {
-    (records[row.entity] ??= []).push(sendable(head, actor, row.entity, toCopy(toStored(row))));
+    const { entity } = row;
+    const stored = copyJson(row);
+    (groups[entity] ??= []).push(
+      entity === 'farm' || mayHide(actor, entity)
+        ? JSON.stringify(sendable(head, actor, entity, JSON.parse(stored)))
+        : stored,
+    );
   }
-  return records;
+  return `{${Object.entries(groups).map(([entity, copies]) => `"${entity}":[${copies}]`)}}`;
 }
 
+/** Gives the records as JSON. */
 export async function readPage(
   db: Db,
   actor: Actor,
   cursors: { since?: string; mark?: string },
-): Promise<Pick<Page, 'records' | 'cursor' | 'more'>> {
+): Promise<Pick<Page, 'cursor' | 'more'> & { records: string }> {
   const head = await readHead(db);
   await readCursor(db, head, cursors.mark);
   const since = await readCursor(db, head, cursors.since);
   const end = await pageEnd(db, actor, since);
   return {
-    records: group(head, actor, await readRows(db, actor, since, end)),
+    records: recordsJson(head, actor, await readRows(db, actor, since, end)),
     // What another process has committed since the head was read comes again with the next pull.
     cursor: cursorAt(head, Math.min(end ?? head.seq, head.seq)),
     more: end !== null,
@@ -84,5 +90,5 @@ export async function readPage(
 
 /** All that this person can see, unpaged. */
 export async function readEverything(db: Db, actor: Actor): Promise<Page['records']> {
-  return group(await readHead(db), actor, await readRows(db, actor, 0, null));
+  return JSON.parse(recordsJson(await readHead(db), actor, await readRows(db, actor, 0, null)));
 }

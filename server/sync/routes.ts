@@ -42,11 +42,13 @@ export const syncRoutes: Routes = async (app, { db, files, clock }) => {
   app.get(
     '/sync',
     { schema: { summary: 'A page of the records changed since a cursor', querystring: pullInput } },
-    async ({ caller, query }): Promise<Page> => ({
-      ...(await readPage(db, caller, query)),
-      me: await loadAccount(db, caller.id),
-      serverTime: toInstant(clock()),
-    }),
+    async ({ caller, query }, reply) => {
+      const { records, ...place } = await readPage(db, caller, query);
+      const me = await loadAccount(db, caller.id);
+      const rest: Omit<Page, 'records'> = { ...place, me, serverTime: toInstant(clock()) };
+      reply.type('application/json');
+      return `{"records":${records},${JSON.stringify(rest).slice(1)}`;
+    },
   );
 
   app.post(

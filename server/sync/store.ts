@@ -3,10 +3,10 @@ import type { Stamps } from '@/core/sync/protocol';
 import type { Db } from '@/server/db/tables';
 import type { RecordRow } from './tables';
 
-export type Stored<E extends Entity = Entity> = Pick<
-  RecordRow,
-  'farmId' | 'ownerId' | 'adviserId'
-> & {
+/** The farm and people that a record belongs to. */
+export type Place = Pick<RecordRow, 'entity' | 'farmId' | 'ownerId' | 'adviserId'>;
+
+export type Stored<E extends Entity = Entity> = Place & {
   entity: E;
   record: RecordOf<E>;
   stamps: Stamps;
@@ -32,17 +32,14 @@ export function* inChunks<Item>(items: readonly Item[]): Generator<Item[]> {
   }
 }
 
-export const toStored = ({ id, seq, data, stamps, ...place }: RecordRow): Stored => ({
-  ...place,
-  record: JSON.parse(data),
-  stamps: JSON.parse(stamps),
-});
+/** A record as it travels: with its stamps, once it has any. */
+export const copyJson = ({ data, stamps }: Pick<RecordRow, 'data' | 'stamps'>): string =>
+  stamps === '{}' ? data : `${data.slice(0, -1)},"stamps":${stamps}}`;
 
-export async function loadMany(db: Db, ids: readonly string[]): Promise<Stored[]> {
-  const found: Stored[] = [];
+export async function loadRows(db: Db, ids: readonly string[]): Promise<RecordRow[]> {
+  const found: RecordRow[] = [];
   for (const chunk of inChunks(ids)) {
-    const rows = await db.selectFrom('records').selectAll().where('id', 'in', chunk).execute();
-    found.push(...rows.map(toStored));
+    found.push(...(await db.selectFrom('records').selectAll().where('id', 'in', chunk).execute()));
   }
   return found;
 }
@@ -52,8 +49,17 @@ export async function load<E extends Entity>(
   entity: E,
   id: string,
 ): Promise<Stored<E> | undefined> {
-  const [stored] = await loadMany(db, [id]);
-  return stored?.entity === entity ? (stored as Stored<E>) : undefined;
+  const [row] = await loadRows(db, [id]);
+  if (row?.entity !== entity) return undefined;
+  const { farmId, ownerId, adviserId, data, stamps } = row;
+  return {
+    entity,
+    farmId,
+    ownerId,
+    adviserId,
+    record: JSON.parse(data),
+    stamps: JSON.parse(stamps),
+  };
 }
 
 /**
@@ -69,9 +75,12 @@ export function write<Result>(db: Db, work: (writer: Writer) => Promise<Result>)
       .executeTakeFirstOrThrow();
 
     async function save(...stored: Stored[]): Promise<void> {
-      const rows = stored.map(({ record, stamps, ...place }) => ({
-        ...place,
+      const rows = stored.map(({ entity, farmId, ownerId, adviserId, record, stamps }) => ({
         id: record.id,
+        entity,
+        farmId,
+        ownerId,
+        adviserId,
         seq: head.seq,
         data: JSON.stringify(record),
         stamps: JSON.stringify(stamps),

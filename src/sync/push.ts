@@ -54,10 +54,12 @@ export async function push({ logbook, calls, onFault }: Round): Promise<void> {
       else if (isRefusal(status)) await refuse(writer, action, readProblem(problem));
       else isSettled = false;
     }
+    const corrected = new Set(answer.results.map(({ record }) => record?.id));
     await dequeue(
       writer,
       accepted,
       (base, change) => results.get(change.id)?.record ?? layOver(base, change),
+      accepted.map(({ recordId }) => recordId).filter((id) => !corrected.has(id)),
     );
     await saveProgress(writer, { mark: answer.mark });
     return isSettled;

@@ -71,24 +71,35 @@ export async function rebase(writer: Writer, bases: ServerCopy[]): Promise<void>
   }
 }
 
-/** Takes changes out of the queue. `outcome` gives the server's version after each one. */
+/**
+ * Takes changes out of the queue. `outcome` gives the server's version after each one. `asShown`
+ * names the records whose changes here all applied just as this phone shows them.
+ */
 export async function dequeue(
   writer: Writer,
   changes: Queued[],
   outcome: (base: Copy | null, change: Queued) => Copy | null,
+  asShown: string[] = [],
 ): Promise<void> {
+  const { db, changed } = writer;
+  await db
+    .deleteFrom('pendingChange')
+    .where('position', 'in', anyOf(changes.map(({ position }) => position)))
+    .execute();
+  changed.add('pendingChange');
+  // With nothing more pending, such a row is the server's version already.
+  await db
+    .deleteFrom('serverCopy')
+    .where('recordId', 'in', anyOf(asShown))
+    .where('recordId', 'not in', db.selectFrom('pendingChange').select('recordId'))
+    .execute();
   const bases = await readServerCopies(
-    writer.db,
+    db,
     changes.map(({ recordId }) => recordId),
   );
   for (const change of changes) {
     const base = bases.get(keyOf(change));
     if (base) base.copy = outcome(base.copy, change);
   }
-  await writer.db
-    .deleteFrom('pendingChange')
-    .where('position', 'in', anyOf(changes.map(({ position }) => position)))
-    .execute();
-  writer.changed.add('pendingChange');
   await rebase(writer, [...bases.values()]);
 }
