@@ -90,6 +90,7 @@ export default ({ config }: ConfigContext): ExpoConfig =>
       allowBackup: false,
     },
     web: { output: 'single', lang: 'en', favicon: './assets/logo.png', themeColor: CRIMSON },
+    experiments: { reactCompiler: true },
     plugins: firebase.hasFirebase ? [...PLUGINS, ...FIREBASE_PLUGINS] : PLUGINS,
     extra: {
       ...config.extra,

@@ -20,6 +20,13 @@ const native = (platform) => ({
   testMatch: ['<rootDir>/test/native/**/*.test.tsx'],
   testEnvironment: '<rootDir>/test/native/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/native/support/hardware.ts'],
+  // The preset's own rule, plus the React Compiler that the app is built with.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|nativewind|standard-navigation|@shopify|uuid))',
     '/node_modules/@react-native/babel-preset/',

@@ -1,4 +1,9 @@
-import { addDays, addMonths, endOfMonth, getDaysInMonth, setDate, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { setDate } from 'date-fns/setDate';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A calendar day, `YYYY-MM-DD`. It is the same day in every time zone, and sorts as text. */
 export type Day = string;

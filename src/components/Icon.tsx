@@ -1,17 +1,27 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { TINTS, useScale, type Ink, type Tone } from '@/theme/scale';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 type Props = { name: IconName; ink?: Ink; size?: number; color?: string };
 
+/** The app waits for this before it draws, so that no icon has to. */
+export const ICON_FONT = Ionicons.font;
+
 /** Decoration only: the words beside it, or its control's label, carry the meaning. */
 export function Icon({ name, ink = 'plain', size, color }: Props): ReactElement {
   const scale = useScale();
+  const look = {
+    fontFamily: Ionicons.getFontFamily(),
+    fontSize: size ?? scale.icon,
+    color: color ?? scale.ink[ink],
+  };
   return (
-    <Ionicons aria-hidden name={name} size={size ?? scale.icon} color={color ?? scale.ink[ink]} />
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={look}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 }
 

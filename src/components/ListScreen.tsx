@@ -1,22 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AddButton } from './AddButton';
 import { Heading } from './Heading';
 import { Loaded, type Reading } from './Loaded';
+import { LongList } from './LongList';
 import { ScreenFrame, usePullToRefresh, type FrameProps } from './ScreenFrame';
 
 type Props<Item> = FrameProps & {
   query: Reading<readonly Item[]> & { loadMore?(): void };
-  /**
-   * Cells are recycled, so keep a row's state outside it or key it by the item's id. While this
-   * stays the same function, only the rows that changed are redrawn.
-   */
+  /** Cells are recycled, so keep a row's state outside it or key it by the item's id. */
   renderItem(item: Item): ReactElement;
   /** The heading that an item stands under. Items of one group must be adjacent. */
   groupOf?(item: Item): { id: string; title: string };
   header?: ReactNode;
-  footer?: ReactNode;
   empty: ReactNode;
   add?: { label: string; onPress(): void };
   columns?: number;
@@ -39,7 +35,6 @@ export function ListScreen<Item extends { id: string }>({
   renderItem,
   groupOf,
   header,
-  footer,
   empty,
   add,
   columns = 1,
@@ -59,16 +54,12 @@ export function ListScreen<Item extends { id: string }>({
     <ScreenFrame {...frame}>
       {(title) => (
         <>
-          <FlashList
+          <LongList
             data={items}
             numColumns={columns}
-            keyExtractor={(item) => item.id}
             renderItem={renderCell}
             onEndReached={query.loadMore}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            // FlashList would otherwise hold its place and hide a new first row.
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: add ? 88 : 16 }}
             ListHeaderComponent={
               <View className="gap-3 px-1 py-3">
@@ -81,7 +72,6 @@ export function ListScreen<Item extends { id: string }>({
                 <Loaded query={query}>{() => empty}</Loaded>
               </View>
             }
-            ListFooterComponent={<View className="gap-3 px-1">{footer}</View>}
           />
           {add && <AddButton {...add} />}
         </>

@@ -11,13 +11,39 @@ type FilledIcon = {
 
 type Tab = { name: string; label: string; icon: FilledIcon };
 
+type ButtonProps = { tab: Tab; selected: boolean; onOpen(name: string): void };
+
+function TabButton({ tab: { name, label, icon }, selected, onOpen }: ButtonProps): ReactElement {
+  const scale = useScale();
+  const ink = selected ? 'brand' : 'quiet';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      onPress={() => onOpen(name)}
+      className={`grow items-center justify-center py-1.5 active:bg-quiet-tint ${scale.target}`}
+    >
+      <Icon name={selected ? icon : `${icon}-outline`} ink={ink} size={scale.icon + 4} />
+      {/* A bar cannot wrap, so its labels keep their size when text is enlarged. */}
+      <Text
+        variant="tag"
+        ink={ink}
+        allowFontScaling={false}
+        style={scale.large ? { fontSize: 20, lineHeight: 26 } : { fontSize: 12, lineHeight: 16 }}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
 function TabBar({
   tabs,
   state,
   navigation,
   insets,
 }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
-  const scale = useScale();
   const current = state.routes[state.index]?.name;
   return (
     <View
@@ -26,33 +52,14 @@ function TabBar({
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="flex-row">
-        {tabs.map(({ name, label, icon }) => {
-          const selected = name === current;
-          const ink = selected ? 'brand' : 'quiet';
-          return (
-            <Pressable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              className={`grow items-center justify-center py-1.5 active:bg-quiet-tint ${scale.target}`}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} ink={ink} size={scale.icon + 4} />
-              {/* A bar cannot wrap, so its labels keep their size when text is enlarged. */}
-              <Text
-                variant="tag"
-                ink={ink}
-                allowFontScaling={false}
-                style={
-                  scale.large ? { fontSize: 20, lineHeight: 26 } : { fontSize: 12, lineHeight: 16 }
-                }
-              >
-                {label}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            selected={tab.name === current}
+            onOpen={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

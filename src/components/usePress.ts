@@ -2,7 +2,10 @@ import { useRef, useState } from 'react';
 
 export type PressHandler = () => unknown;
 
-/** Ignores further taps, and reports `busy`, until a handler's promise has settled. */
+/** Most writes end sooner than this, and a spinner would only flicker. */
+const PATIENCE_MS = 200;
+
+/** Ignores further taps until a handler's promise has settled, and reports `busy` if it is slow. */
 export function usePress(onPress: PressHandler): { busy: boolean; press: () => void } {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -12,8 +15,9 @@ export function usePress(onPress: PressHandler): { busy: boolean; press: () => v
     const result = onPress();
     if (!(result instanceof Promise)) return;
     running.current = true;
-    setBusy(true);
+    const timer = setTimeout(setBusy, PATIENCE_MS, true);
     void result.finally(() => {
+      clearTimeout(timer);
       running.current = false;
       setBusy(false);
     });

@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 type Row = Record<string, unknown>;
 type Value = string | number | null;
@@ -14,6 +15,8 @@ const fileOf = (accountId: string): string => `${accountId}.db`;
 /** Each account has a file of its own, so that the next one to sign in sees nothing of it. */
 export async function openDatabase(accountId: string): Promise<Database> {
   const sqlite = await openDatabaseAsync(fileOf(accountId));
+  // A browser's SQLite has no shared memory, so it keeps a write-ahead log only for a sole user.
+  if (Platform.OS === 'web') await sqlite.execAsync('PRAGMA locking_mode = EXCLUSIVE');
   // Preparing and finalizing are each a trip to another thread. The app has few distinct
   // statements and runs one at a time, so all are kept.
   const statements = new Map<string, SQLiteStatement>();

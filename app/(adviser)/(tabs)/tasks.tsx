@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/Blank';
 import { Chips } from '@/components/Chips';
@@ -22,10 +22,7 @@ export default function Tasks(): ReactElement {
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');
   const [search, setSearch] = useState('');
   const choices = STATUSES.map((value) => ({ value, label: t(`tasks.status.${value}`) }));
-  const renderTask = useCallback(
-    (task: FarmTask) => <TaskRow task={task} today={today} />,
-    [today],
-  );
+  const renderTask = (task: FarmTask): ReactElement => <TaskRow task={task} today={today} />;
   return (
     <ListScreen
       root

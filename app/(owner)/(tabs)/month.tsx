@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/ListScreen';
 import { MonthItem } from '@/features/answers/components/MonthItem';
@@ -11,11 +11,8 @@ export default function ThisMonth(): ReactElement {
   const { t } = useTranslation();
   const mayWrite = useGate();
   const [excused, setExcused] = useState<MonthTask>();
-  const renderRow = useCallback(
-    (row: MonthRow) => (
-      <MonthItem row={row} onCouldNot={(task) => mayWrite() && setExcused(task)} />
-    ),
-    [mayWrite],
+  const renderRow = (row: MonthRow): ReactElement => (
+    <MonthItem row={row} onCouldNot={(task) => mayWrite() && setExcused(task)} />
   );
   return (
     <>

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/Blank';
 import { Callout } from '@/components/Callout';
@@ -17,21 +17,18 @@ export default function ToBuy(): ReactElement {
   const farms = useOwnFarms().data;
   const lines = list.data ?? [];
   const firstOldId = lines.find(({ isOld }) => isOld)?.id;
-  const renderLine = useCallback(
-    (line: Line) => (
-      <>
-        {line.id === firstOldId && (
-          <>
-            <Heading>{t('buying.old', { days: FRESH_DAYS })}</Heading>
-            <Callout tone="warn" text={t('buying.oldHint')} />
-          </>
-        )}
-        <PurchaseCard key={line.id} line={line} farms={farms ?? []}>
-          <AskedBy line={line} farms={farms ?? []} />
-        </PurchaseCard>
-      </>
-    ),
-    [farms, firstOldId, t],
+  const renderLine = (line: Line): ReactElement => (
+    <>
+      {line.id === firstOldId && (
+        <>
+          <Heading>{t('buying.old', { days: FRESH_DAYS })}</Heading>
+          <Callout tone="warn" text={t('buying.oldHint')} />
+        </>
+      )}
+      <PurchaseCard key={line.id} line={line} farms={farms ?? []}>
+        <AskedBy line={line} farms={farms ?? []} />
+      </PurchaseCard>
+    </>
   );
   return (
     <ListScreen

@@ -29,32 +29,35 @@ export function keepNotices({ logbook, sync, notifier, onFault }: Options): () =
   const planReminders = reminderPlanner(logbook.db, notifier, signal);
   let lastInLine = Promise.resolve();
 
-  async function update(): Promise<void> {
-    const { firstSyncDone, syncing } = sync.getStatus();
-    if (signal.aborted || !firstSyncDone) return;
+  async function announceNews(): Promise<void> {
     // News waits for the end of a sync, so that several pages make one summary.
-    const news = syncing ? [] : await takeNewTasks(logbook);
+    const news = sync.getStatus().syncing ? [] : await takeNewTasks(logbook);
     await askOnce(logbook, notifier);
     if (!signal.aborted) await announceTasks(notifier, news);
-    await planReminders(new Date());
   }
 
-  function refresh(): void {
+  function refresh({ withNews }: { withNews: boolean }): void {
+    async function update(): Promise<void> {
+      if (signal.aborted || !sync.getStatus().firstSyncDone) return;
+      if (withNews) await announceNews();
+      await planReminders(new Date());
+    }
     lastInLine = lastInLine.then(update).catch((error) => {
       if (!signal.aborted) onFault(error);
     });
   }
+  const replan = (): void => refresh({ withNews: false });
 
-  // The end of a sync also catches a new day, time zone or permission.
-  const stopSync = sync.subscribe(() => !sync.getStatus().syncing && refresh());
-  const stopChanges = logbook.onChange((tables) => tables.has('task') && refresh());
-  i18n.on('languageChanged', refresh);
-  refresh();
+  // Only a sync brings news. Its end also catches a new day, time zone or permission.
+  const stopSync = sync.subscribe(() => !sync.getStatus().syncing && refresh({ withNews: true }));
+  const stopChanges = logbook.onChange((tables) => tables.has('task') && replan());
+  i18n.on('languageChanged', replan);
+  refresh({ withNews: true });
 
   return () => {
     abort.abort();
     stopSync();
     stopChanges();
-    i18n.off('languageChanged', refresh);
+    i18n.off('languageChanged', replan);
   };
 }

@@ -28,6 +28,6 @@ export function useStanding(): PillLook & { kind: Access['kind']; headline: stri
   }
 
   const headline = useSyncExternalStore(watchClock, () => headlineOf(access()));
-  const { kind } = access();
+  const kind = useSyncExternalStore(watchClock, () => access().kind);
   return { kind, headline, ...LOOKS[kind] };
 }

@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { sql } from 'kysely';
 import { toDate, type Day } from '@/core/days';
 import { fold } from '@/core/text';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
 import { useSession } from '@/auth/store';
 import { accessOf } from '@/core/access';
 
@@ -9,9 +8,9 @@ import { accessOf } from '@/core/access';
  */
 export function useGate(): () => boolean {
   const { account, logbook } = useSession();
-  return useCallback(() => {
+  return () => {
     const allowed = accessOf(account, logbook.now()).kind !== 'readOnly';
     if (!allowed) router.navigate('/plans');
     return allowed;
-  }, [account, logbook]);
+  };
 }

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { goBack } from '@/components/ScreenFrame';
+import { pick } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
 import { keptFormKey, useKeptForm, type KeptForm, type KeptFormOptions } from './useKeptForm';
 import { useUngatedWrite, useWrite } from './useWrite';
@@ -18,11 +19,8 @@ export type RecordForm<Typed extends FieldValues, Output> = KeptForm<Typed, Outp
   submit(): Promise<void>;
 };
 
-const pick = <Values extends object>(values: Values, names: object): Partial<Values> =>
-  Object.fromEntries(Object.entries(values).filter(([name]) => name in names)) as Partial<Values>;
-
 /** A form over a record. What is half typed is saved on the phone, and is there on return. */
-export function useRecordForm<Typed extends FieldValues, Output extends object, Result>({
+export function useRecordForm<Typed extends FieldValues, Output extends FieldValues, Result>({
   save,
   onSaved = () => goBack(),
   outlivesTrial = false,
@@ -31,7 +29,7 @@ export function useRecordForm<Typed extends FieldValues, Output extends object, 
   const [gated, ungated] = [useWrite(), useUngatedWrite()];
   const write = outlivesTrial ? ungated : gated;
   const form = useKeptForm(options);
-  const { dirtyFields } = form.formState;
+  const { dirtyFields } = useFormState({ control: form.control });
 
   // The screen can still be tapped while it closes, which would add the record twice.
   const saved = useRef(false);
@@ -41,7 +39,7 @@ export function useRecordForm<Typed extends FieldValues, Output extends object, 
     await write(
       async (action) => {
         await action.dropScratch(keptFormKey(options.key));
-        return save(action, output, pick(output, dirtyFields));
+        return save(action, output, pick(output, Object.keys(dirtyFields)) as Partial<Output>);
       },
       (result) => {
         saved.current = true;

@@ -1,6 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import { useForm, type Control, type DefaultValues, type FieldValues } from 'react-hook-form';
+import {
+  useForm,
+  useFormState,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { failureText } from './failureText';
 
@@ -17,10 +23,11 @@ export function useServerForm<Typed extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Typed>>,
   send: (values: Output) => Promise<unknown>,
 ): ServerForm<Typed, Output> {
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues,
   });
+  const { errors } = useFormState({ control });
   // The keyboard's Go key and the button both submit, and the second joins the first.
   const underWay = useRef<Promise<void>>(undefined);
 
@@ -31,5 +38,5 @@ export function useServerForm<Typed extends FieldValues, Output>(
   const submit = (): Promise<void> =>
     (underWay.current ??= handleSubmit(ask)().finally(() => (underWay.current = undefined)));
 
-  return { control, submit, failure: formState.errors.root?.message };
+  return { control, submit, failure: errors.root?.message };
 }

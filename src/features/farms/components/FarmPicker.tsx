@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/Loaded';
+import { LongList } from '@/components/LongList';
 import { Sheet } from '@/components/Sheet';
 import { SearchField } from '@/components/TextField';
 import { useFarmList } from '../queries';
@@ -20,17 +20,14 @@ export function FarmPicker({ onPick, onClose }: Props): ReactElement {
   return (
     <Sheet tall title={t('clients.choose')} onClose={onClose}>
       <SearchField label={t('clients.search')} value={search} onChange={setSearch} />
-      <FlashList
+      <LongList
         data={farms.data}
-        keyExtractor={(farm) => farm.id}
         renderItem={({ item }) => (
           <View className="pb-2">
             <FarmRow farm={item} onPress={() => onPick(item)} />
           </View>
         )}
         onEndReached={farms.loadMore}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<Loaded query={farms}>{() => <NoMatch />}</Loaded>}
       />
     </Sheet>

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { LongList, type LongListRef } from '@/components/LongList';
 import { Text } from '@/components/Text';
 import { SECTIONS, type Section } from '@/core/records/draft';
 import { SECTION_LOOKS } from '@/features/dictation/sectionLooks';
@@ -61,7 +61,7 @@ function SectionTitle({ slice, onAdd }: { slice: Slice; onAdd(): void }): ReactE
 
 /** The four sections as stacked cards. */
 export function SectionList({ review, header, footer, onOpen, ref }: Props): ReactElement {
-  const list = useRef<FlashListRef<Slice>>(null);
+  const list = useRef<LongListRef<Slice>>(null);
   const slices = review ? slicesOf(review.rows) : [];
 
   useImperativeHandle(ref, () => ({
@@ -90,14 +90,11 @@ export function SectionList({ review, header, footer, onOpen, ref }: Props): Rea
   }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={slices}
-      keyExtractor={({ id }) => id}
       getItemType={({ row }) => row?.section ?? 'title'}
       renderItem={renderSlice}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16 }}
       ListHeaderComponent={<View className="gap-3 py-3">{header}</View>}
       ListFooterComponent={<View className="gap-2 pb-4 pt-1">{footer}</View>}

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { queryClient } from '@/auth/queryClient';
 import { resumeSession, syncNow } from '@/auth/session';
 import { useSessionState } from '@/auth/store';
+import { ICON_FONT } from '@/components/Icon';
 import { ScreenExtras } from '@/components/ScreenFrame';
 import { watchUncaughtErrors } from '@/device/crashReports';
 import { useNotices } from '@/features/notices/useNotices';
@@ -23,12 +25,13 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const kind = useSessionState((state) => state.kind);
   const role = useRole();
   const { top, left, right } = useSafeAreaInsets();
+  const [hasIcons, iconFailure] = useFonts(ICON_FONT);
 
   useEffect(() => watchUncaughtErrors(), []);
   useEffect(() => void resumeSession(), []);
   useNotices();
 
-  if (kind === 'starting') return null;
+  if (kind === 'starting' || !(hasIcons || iconFailure)) return null;
   if (kind === 'unreadable') return <Trouble kind="openFailed" retry={resumeSession} />;
   return (
     <QueryClientProvider client={queryClient}>
