@@ -1,5 +1,5 @@
 import type { Instant } from '@/core/days';
-import type { Copy, Fields } from './protocol';
+import type { Copy, Fields, Stamps } from './protocol';
 
 export const later = (a: Instant, b: Instant): Instant => (a > b ? a : b);
 export const earlier = (a: Instant, b: Instant): Instant => (a < b ? a : b);
@@ -7,17 +7,20 @@ export const earlier = (a: Instant, b: Instant): Instant => (a < b ? a : b);
 export const sameValue = (a: unknown, b: unknown): boolean =>
   a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
-export const pick = (record: Fields, fields: readonly string[]): Fields =>
-  Object.fromEntries(fields.filter((f) => record[f] !== undefined).map((f) => [f, record[f]]));
+export function pick(record: Fields, fields: readonly string[]): Fields {
+  const picked: Fields = {};
+  for (const field of fields) if (record[field] !== undefined) picked[field] = record[field];
+  return picked;
+}
 
 export const stampOf = (record: Copy, field: string): Instant =>
   record.stamps?.[field] ?? record.stamps?.created ?? record.updatedAt;
 
 /** Sets the fields whatever their stamps. A stamp never moves back. */
 export function overwrite(record: Copy, fields: Fields, stamp: Instant): Copy {
-  const stamps = { ...(record.stamps ?? { created: record.updatedAt }) };
+  // Object.assign is several times faster than a spread that then gains keys.
+  const stamps: Stamps = Object.assign({}, record.stamps ?? { created: record.updatedAt });
   for (const field of Object.keys(fields)) stamps[field] = later(stamp, stampOf(record, field));
-  // Several times faster than a spread that adds a key.
   return Object.assign({}, record, fields, { stamps, updatedAt: later(stamp, record.updatedAt) });
 }
 

@@ -16,9 +16,10 @@ export const validRecord = (entity: Entity, fields: Fields): Copy =>
 /** Only the given fields, each in its stored form. Unknown ones are dropped. */
 export function validFields(entity: Entity, fields: Fields): Fields {
   const valid: Fields = {};
-  for (const [field, schema] of Object.entries<z.ZodType>(SCHEMAS[entity].shape)) {
+  const shape: Record<string, z.ZodType> = SCHEMAS[entity].shape;
+  for (const field in shape) {
     if (fields[field] === undefined) continue;
-    const parsed = schema.safeParse(fields[field]);
+    const parsed = shape[field]!.safeParse(fields[field]);
     if (!parsed.success) throw new ProblemError({ ...firstProblem(parsed.error), field });
     valid[field] = parsed.data;
   }

@@ -9,7 +9,7 @@ import { copyJson, loadRows, type Place, type Stored, type Writer } from './stor
 /** A record with its stamps, and the farm and people that it belongs to. */
 export type Held = Place & { copy: Copy };
 
-const UUID = /^[0-9a-f-]{36}$/;
+const isId = (id: unknown): id is string => typeof id === 'string' && /^[0-9a-f-]{36}$/.test(id);
 
 /** An item of a request, of which nothing is known yet. */
 export type Sent = { entity: string; payload: unknown };
@@ -41,9 +41,14 @@ export class Desk {
 
   /** Reads ahead every record that the items name. */
   async prepare(items: Sent[]): Promise<void> {
-    const named = items.flatMap(({ payload }) => REFERENCES.map((f) => (payload as Fields)?.[f]));
-    const ids = [...new Set(named)].filter((id) => typeof id === 'string' && UUID.test(id));
-    await this.fetch(ids as string[]);
+    const ids = new Set<string>();
+    for (const { payload } of items) {
+      for (const field of REFERENCES) {
+        const id = (payload as Fields)?.[field];
+        if (isId(id)) ids.add(id);
+      }
+    }
+    await this.fetch([...ids]);
   }
 
   private async fetch(ids: string[]): Promise<void> {
@@ -62,7 +67,7 @@ export class Desk {
 
   /** Another's record is treated like one that does not exist. */
   async findOwn(id: unknown, ...entities: Entity[]): Promise<Held | undefined> {
-    const held = typeof id === 'string' && UUID.test(id) ? await this.find(id) : undefined;
+    const held = isId(id) ? await this.find(id) : undefined;
     const isOwn = held?.ownerId === this.actor.id || held?.adviserId === this.actor.id;
     return held && isOwn && entities.includes(held.entity) ? held : undefined;
   }
