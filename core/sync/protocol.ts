@@ -60,6 +60,7 @@ export const pushInput = z.object({
       basis: basis.optional(),
     }),
   ),
+  since: cursor,
   mark: cursor,
 });
 
@@ -77,7 +78,12 @@ export type ChangeResult = {
 };
 
 /** `mark` is the newest point of the server's history that the phone now depends on. */
-export type Pushed = { results: ChangeResult[]; mark: string };
+export type Pushed = {
+  results: ChangeResult[];
+  mark: string;
+  /** A pull from `since` to `mark` would bring only what the phone has just sent. */
+  caughtUp?: boolean;
+};
 
 /** `missing` names the copies whose record only someone else can bring back. */
 export type Resent = { missing: string[]; mark: string };

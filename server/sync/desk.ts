@@ -65,6 +65,11 @@ export class Desk {
     return this.tentative.get(id) ?? this.accepted.get(id) ?? this.read.get(id);
   }
 
+  /** A record that has been looked for, as it was before this request. */
+  original(id: string): Copy | undefined {
+    return this.read.get(id)?.copy;
+  }
+
   /** Another's record is treated like one that does not exist. */
   async findOwn(id: unknown, ...entities: Entity[]): Promise<Held | undefined> {
     const held = isId(id) ? await this.find(id) : undefined;
@@ -102,21 +107,16 @@ export class Desk {
     }
   }
 
-  /** The records of one entity that this request deleted. */
-  deleted(entity: Entity): Copy[] {
-    const held = [...this.accepted.values()];
-    return held
-      .filter((each) => each.entity === entity && each.copy.deletedAt)
-      .map(({ copy }) => copy);
+  /** The records that this request changed. */
+  changed(): Held[] {
+    return [...this.accepted.values()];
   }
 
   save(): Promise<void> {
-    const stored = [...this.accepted.values()].map(
-      ({ entity, farmId, ownerId, adviserId, copy }) => {
-        const { stamps = {}, ...record } = copy;
-        return { entity, farmId, ownerId, adviserId, record, stamps } as Stored;
-      },
-    );
+    const stored = this.changed().map(({ entity, farmId, ownerId, adviserId, copy }) => {
+      const { stamps = {}, ...record } = copy;
+      return { entity, farmId, ownerId, adviserId, record, stamps } as Stored;
+    });
     return this.writer.save(...stored);
   }
 }

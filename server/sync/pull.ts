@@ -1,10 +1,10 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Entity } from '@/core/records/entities';
 import { mayHide, shownTo, type Actor } from '@/core/sync/permissions';
 import type { Copy, Page } from '@/core/sync/protocol';
-import type { Db } from '@/server/db/tables';
+import type { Db, Tables } from '@/server/db/tables';
 import { cursorAt, readCursor, readHead, sealOf } from './history';
-import { copyJson, type Head } from './store';
+import { copyJson, type Head, type Writer } from './store';
 import { PARTY_COLUMNS, type RecordRow } from './tables';
 
 /** A page ends at the first end of a transaction past either bound, so no action is split. */
@@ -43,16 +43,18 @@ async function pageEnd(db: Db, actor: Actor, since: number): Promise<number | nu
 }
 
 /** One statement, and so one moment in the database's history. */
-function readRows(db: Db, actor: Actor, since: number, end: number | null): Promise<Row[]> {
+function visibleRows(
+  db: Db,
+  actor: Actor,
+  since: number,
+  end: number | null,
+): SelectQueryBuilder<Tables, 'records', Row> {
   const range = db
     .selectFrom('records')
     .select(['entity', 'data', 'stamps'])
     .where('seq', '>', since)
     .where('seq', '<=', end ?? Number.MAX_SAFE_INTEGER);
-  return range
-    .where(own(actor))
-    .unionAll(range.where(counterparts(actor)))
-    .execute();
+  return range.where(own(actor)).unionAll(range.where(counterparts(actor)));
 }
 
 /** `Page['records']` as JSON. Most records are sent as they are stored, without being parsed. */
@@ -81,14 +83,25 @@ export async function readPage(
   const since = await readCursor(db, head, cursors.since);
   const end = await pageEnd(db, actor, since);
   return {
-    records: recordsJson(head, actor, await readRows(db, actor, since, end)),
+    records: recordsJson(head, actor, await visibleRows(db, actor, since, end).execute()),
     // What another process has committed since the head was read comes again with the next pull.
     cursor: cursorAt(head, Math.min(end ?? head.seq, head.seq)),
     more: end !== null,
   };
 }
 
+/** Whether a pull from this cursor would bring anything. */
+export async function hasNews(
+  { db, head }: Writer,
+  actor: Actor,
+  cursor: string,
+): Promise<boolean> {
+  const since = await readCursor(db, head, cursor);
+  return !!(await visibleRows(db, actor, since, null).limit(1).executeTakeFirst());
+}
+
 /** All that this person can see, unpaged. */
 export async function readEverything(db: Db, actor: Actor): Promise<Page['records']> {
-  return JSON.parse(recordsJson(await readHead(db), actor, await readRows(db, actor, 0, null)));
+  const rows = await visibleRows(db, actor, 0, null).execute();
+  return JSON.parse(recordsJson(await readHead(db), actor, rows));
 }

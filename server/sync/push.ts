@@ -1,22 +1,26 @@
 import type { z } from 'zod';
 import { ProblemError } from '@/core/problems';
 import type { Entity } from '@/core/records/entities';
-import { backdate, earlier, later, sameValue } from '@/core/sync/merge';
+import { backdate, earlier, later, overwrite, sameValue } from '@/core/sync/merge';
 import { permittedEdit } from '@/core/sync/permissions';
-import type { ChangeResult, Copy, Fields, pushInput } from '@/core/sync/protocol';
+import type { ChangeResult, Copy, Fields, Pushed, pushInput } from '@/core/sync/protocol';
 import { RULES } from '@/core/sync/rules';
 import { validCopy } from '@/core/sync/validate';
 import { statusOf } from '@/server/http/failures';
 import { readSent, type Desk } from './desk';
-import { sendable } from './pull';
+import { hasNews, sendable } from './pull';
 import { successor } from './series';
 import { inChunks } from './store';
 import { edit, newRecord } from './writes';
 
-type SentChange = z.infer<typeof pushInput>['changes'][number];
+type Push = z.infer<typeof pushInput>;
+type SentChange = Push['changes'][number];
 
 /** Bounds the records in one answer: many small changes can each name one very long visit. */
 const ANSWER_CHARACTERS = 2_000_000;
+
+const holdsAll = (record: Fields | undefined, fields: Fields): boolean =>
+  Object.keys(fields).every((field) => sameValue(fields[field], record?.[field]));
 
 async function create(desk: Desk, entity: Entity, sent: Copy): Promise<void> {
   const isSuccessor = entity === 'task' && sent.previousId;
@@ -35,8 +39,15 @@ async function create(desk: Desk, entity: Entity, sent: Copy): Promise<void> {
   );
 }
 
-/** Gives whether the record now holds just what was sent, so that the phone needs no copy. */
-async function apply(desk: Desk, change: SentChange): Promise<boolean> {
+/**
+ * Gives whether the record now holds just what was sent, so that the phone needs no copy. If so, the
+ * phone's own version of it is noted in `foreseen`.
+ */
+async function apply(
+  desk: Desk,
+  change: SentChange,
+  foreseen: Map<string, Copy>,
+): Promise<boolean> {
   const { entity, payload } = readSent(change);
   const sent = validCopy(entity, payload);
   const { id, updatedAt, ...fields } = sent;
@@ -56,7 +67,10 @@ async function apply(desk: Desk, change: SentChange): Promise<boolean> {
   }
   const after = await desk.find(id);
   if (!after || after === before || (change.create && before)) return false;
-  return Object.keys(payload).every((field) => sameValue(payload[field], after.copy[field]));
+  if (!holdsAll(after.copy, payload)) return false;
+  const onPhone = foreseen.get(id) ?? desk.original(id);
+  foreseen.set(id, onPhone ? overwrite(onPhone, fields, updatedAt) : sent);
+  return true;
 }
 
 function groupByAction(changes: SentChange[]): SentChange[][] {
@@ -86,11 +100,16 @@ async function alreadyApplied(
 }
 
 /** Applies each action wholly or not at all, and no change twice. */
-export async function applyChanges(desk: Desk, changes: SentChange[]): Promise<ChangeResult[]> {
+export async function applyChanges(
+  desk: Desk,
+  { changes, since }: Push,
+): Promise<Omit<Pushed, 'mark'>> {
+  const hadAll = !!since && !(await hasNews(desk.writer, desk.actor, since));
   await desk.prepare(changes);
   const applied = await alreadyApplied(desk, changes);
   const appliedNow = new Set<string>();
   const results = new Map<SentChange, ChangeResult>();
+  const foreseen = new Map<string, Copy>();
   let room = ANSWER_CHARACTERS;
 
   async function standing({ entity, payload }: SentChange): Promise<Copy | undefined> {
@@ -106,7 +125,8 @@ export async function applyChanges(desk: Desk, changes: SentChange[]): Promise<C
     const refusal = await desk.attempt(async () => {
       for (const change of action) {
         const { id } = change;
-        const isAsSent = !applied.has(id) && !appliedNow.has(id) && (await apply(desk, change));
+        const isAsSent =
+          !applied.has(id) && !appliedNow.has(id) && (await apply(desk, change, foreseen));
         const record = isAsSent ? undefined : await standing(change);
         results.set(change, { id, status: 200, record });
       }
@@ -126,5 +146,9 @@ export async function applyChanges(desk: Desk, changes: SentChange[]): Promise<C
     const rows = ids.map((id) => ({ accountId: desk.actor.id, id }));
     await desk.writer.db.insertInto('appliedChanges').values(rows).execute();
   }
-  return changes.flatMap((change) => results.get(change) ?? []);
+  const caughtUp =
+    hadAll &&
+    [...results.values()].every(({ status, record }) => status === 200 && !record) &&
+    desk.changed().every(({ copy }) => holdsAll(foreseen.get(copy.id), copy));
+  return { results: changes.flatMap((change) => results.get(change) ?? []), caughtUp };
 }

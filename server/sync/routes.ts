@@ -30,7 +30,10 @@ export const syncRoutes: Routes = async (app, { db, files, clock }) => {
       await readCursor(writer.db, { ...head, seq: head.seq - 1 }, mark);
       const desk = new Desk(writer, actor, toInstant(clock()));
       const answer = { ...(await work(desk)), mark: cursorAt(head, head.seq) };
-      return { answer, deletedPhotos: desk.deleted('photo') as Photo[] };
+      const deleted = desk
+        .changed()
+        .filter(({ entity, copy }) => entity === 'photo' && copy.deletedAt);
+      return { answer, deletedPhotos: deleted.map(({ copy }) => copy as Photo) };
     });
     // The deletion has committed, so a file that will not go must not fail the request.
     await Promise.all(deletedPhotos.map((photo) => removePhotoFiles(files, photo))).catch((err) =>
@@ -54,10 +57,7 @@ export const syncRoutes: Routes = async (app, { db, files, clock }) => {
   app.post(
     '/sync',
     { schema: { summary: 'Apply changes in order, with a result for each', body: pushInput } },
-    ({ caller, body }) =>
-      atDesk(caller, body.mark, async (desk) => ({
-        results: await applyChanges(desk, body.changes),
-      })),
+    ({ caller, body }) => atDesk(caller, body.mark, (desk) => applyChanges(desk, body)),
   );
 
   app.post(

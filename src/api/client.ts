@@ -10,7 +10,7 @@ const TIMEOUT_MS = 20_000;
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 export type SyncCalls = {
-  push(changes: Change[], mark: string): Promise<Pushed>;
+  push(changes: Change[], since: string, mark: string): Promise<Pushed>;
   pull(since: string, mark: string): Promise<Page>;
   resend(copies: { entity: Entity; payload: Copy }[], mark: string): Promise<Resent>;
   structure(visitId: string): Promise<unknown>;
@@ -51,7 +51,8 @@ export function createApi({ baseUrl, token }: Options): Api {
       return data;
     }
     return {
-      push: (changes, mark) => call('results', { url: '/sync', data: { changes, mark } }),
+      push: (changes, since, mark) =>
+        call('results', { url: '/sync', data: { changes, since, mark } }),
       pull: (since, mark) =>
         call('cursor', { method: 'GET', url: '/sync', params: { since, mark: mark || undefined } }),
       resend: (copies, mark) => call('missing', { url: '/sync/resend', data: { copies, mark } }),

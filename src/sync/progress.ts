@@ -25,10 +25,7 @@ export async function saveProgress(writer: Writer, news: Partial<Progress>): Pro
 }
 
 /** The newest point of the server's history that this phone relies on. */
-export async function newestMark(db: Database): Promise<string> {
-  const { mark, cursor } = await readProgress(db);
-  return mark || cursor;
-}
+export const newestMark = ({ mark, cursor }: Progress): string => mark || cursor;
 
 /** What each step of a round of sync works with. */
 export type Round = {

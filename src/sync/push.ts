@@ -5,9 +5,10 @@ import type { Change, Pushed } from '@/core/sync/protocol';
 import { anyOf, type Writer } from '@/db/rows';
 import type { Queued } from '@/db/schema';
 import { inBatches, sendOrHalve } from './batches';
-import { newestMark, saveProgress, type Round } from './progress';
+import { newestMark, readProgress, saveProgress, type Round } from './progress';
 import { dependentsOf, readActions, type QueuedAction } from './queue';
 import { dequeue, layOver } from './rebase';
+import { owesCopies } from './restore';
 
 const toChange = ({ id, actionId, entity, payload, isCreate, basis }: Queued): Change => ({
   id,
@@ -61,7 +62,8 @@ export async function push({ logbook, calls, onFault }: Round): Promise<void> {
       (base, change) => results.get(change.id)?.record ?? layOver(base, change),
       accepted.map(({ recordId }) => recordId).filter((id) => !corrected.has(id)),
     );
-    await saveProgress(writer, { mark: answer.mark });
+    const { mark, caughtUp } = answer;
+    await saveProgress(writer, caughtUp ? { cursor: mark, mark: '' } : { mark });
     return isSettled;
   }
 
@@ -70,7 +72,10 @@ export async function push({ logbook, calls, onFault }: Round): Promise<void> {
     if (batch.length === 0) return;
     const changes = batch.flat();
     try {
-      const answer = await calls.push(changes.map(toChange), await newestMark(logbook.db));
+      const progress = await readProgress(logbook.db);
+      // A phone with copies still owed holds more than its cursor says.
+      const since = (await owesCopies(logbook.db)) ? '' : progress.cursor;
+      const answer = await calls.push(changes.map(toChange), since, newestMark(progress));
       const isSettled = await logbook.write((writer) => settle(writer, batch, answer));
       if (!isSettled) throw new ApiError('serverFault', { code: 'serverFault' });
     } catch (error) {

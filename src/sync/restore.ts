@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { ENTITIES } from '@/core/records/entities';
 import { RULES } from '@/core/sync/rules';
 import { anyOf, insertRows, readCopies, type Writer } from '@/db/rows';
+import type { Database } from '@/db/schema';
 import { inBatches, sendOrHalve } from './batches';
 import { UNTRIED, uploadFields } from './photos';
-import { newestMark, saveProgress, type Round } from './progress';
+import { newestMark, readProgress, saveProgress, type Round } from './progress';
 import { keyOf } from './rebase';
 
 /**
@@ -44,6 +45,9 @@ async function retryNotFound({ db, changed }: Writer): Promise<void> {
   changed.add('pendingChange').add('photoUpload');
 }
 
+export const owesCopies = async (db: Database): Promise<boolean> =>
+  !!(await db.selectFrom('owedCopy').select('position').limit(1).executeTakeFirst());
+
 /** Sends back what a restored server may lack. */
 export async function resend({ logbook, calls }: Round): Promise<void> {
   const owed = await logbook.db
@@ -76,7 +80,10 @@ export async function resend({ logbook, calls }: Round): Promise<void> {
 
   async function send(batch: Owed[]): Promise<void> {
     const copies = batch.map(({ entity, copy }) => ({ entity, payload: copy }));
-    const { missing, mark } = await calls.resend(copies, await newestMark(logbook.db));
+    const { missing, mark } = await calls.resend(
+      copies,
+      newestMark(await readProgress(logbook.db)),
+    );
     await logbook.write(async (writer) => {
       await settle(writer, batch, missing);
       await saveProgress(writer, { mark });
