@@ -4,7 +4,7 @@ import { ProblemError } from '@/core/problems';
 import { emptyAnswer, type Routes } from '@/server/http/routes';
 import { removePhotoFiles } from '@/server/photos/photos';
 import { readEverything } from '@/server/sync/pull';
-import { write, type Writer } from '@/server/sync/store';
+import { write, type Writer } from '@/server/db/records';
 import { findAccount, loadAccount, unusedInviteCode } from './accounts';
 import { eraseAccount } from './erase';
 import { setPassword, withPassword } from './passwords';

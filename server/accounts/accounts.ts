@@ -5,7 +5,7 @@ import { toInstant } from '@/core/days';
 import { ProblemError } from '@/core/problems';
 import { SCHEMAS, type Person } from '@/core/records/entities';
 import type { Db } from '@/server/db/tables';
-import { write } from '@/server/sync/store';
+import { write } from '@/server/db/records';
 import { hashPassword, randomCode } from './secrets';
 
 const INVITE_CODE_LENGTH = 6;

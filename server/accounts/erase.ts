@@ -2,7 +2,7 @@ import type { NotNull } from 'kysely';
 import type { Instant } from '@/core/days';
 import type { Db } from '@/server/db/tables';
 import type { PhotoKey } from '@/server/photos/photos';
-import { load, type Writer } from '@/server/sync/store';
+import { load, type Writer } from '@/server/db/records';
 import { PARTY_COLUMNS } from '@/server/sync/tables';
 import type { Caller } from './sessions';
 

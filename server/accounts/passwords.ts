@@ -4,7 +4,7 @@ import { DAY_MS, toInstant } from '@/core/days';
 import { ProblemError, type Problem } from '@/core/problems';
 import type { Db } from '@/server/db/tables';
 import type { Services } from '@/server/services';
-import { write, type Writer } from '@/server/sync/store';
+import { write, type Writer } from '@/server/db/records';
 import { findAccount, type Credentials } from './accounts';
 import { digest, grouped, hashPassword, isPassword, randomCode } from './secrets';
 import { startSession } from './sessions';

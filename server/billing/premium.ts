@@ -7,7 +7,7 @@ import { loadAccount } from '@/server/accounts/accounts';
 import { digest, grouped, randomCode } from '@/server/accounts/secrets';
 import type { Db } from '@/server/db/tables';
 import type { Services } from '@/server/services';
-import { write } from '@/server/sync/store';
+import { write } from '@/server/db/records';
 
 const GIFT_CODE_LENGTH = 16;
 

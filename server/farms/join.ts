@@ -7,7 +7,7 @@ import { SCHEMAS, type Farm } from '@/core/records/entities';
 import { fold } from '@/core/text';
 import { findAccount } from '@/server/accounts/accounts';
 import type { Db } from '@/server/db/tables';
-import { load, type Writer } from '@/server/sync/store';
+import { load, type Writer } from '@/server/db/records';
 
 type Link = { ownerId: string; adviserId: string };
 

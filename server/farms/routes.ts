@@ -4,7 +4,7 @@ import { ProblemError } from '@/core/problems';
 import { SCHEMAS } from '@/core/records/entities';
 import { limitGuesses } from '@/server/accounts/throttle';
 import type { Routes } from '@/server/http/routes';
-import { write } from '@/server/sync/store';
+import { write } from '@/server/db/records';
 import { joinFarm } from './join';
 
 export const farmRoutes: Routes = async (app, services) => {

@@ -6,7 +6,7 @@ import type { Photo } from '@/core/records/entities';
 import type { Caller } from '@/server/accounts/sessions';
 import type { Db } from '@/server/db/tables';
 import type { Services } from '@/server/services';
-import { load, write, type Stored } from '@/server/sync/store';
+import { load, write, type Stored } from '@/server/db/records';
 import type { FileStore } from './files';
 import { prepareImages } from './images';
 import type { Upload } from './upload';

@@ -4,7 +4,7 @@ import { ENTITIES, type Entity } from '@/core/records/entities';
 import type { Actor } from '@/core/sync/permissions';
 import type { Copy, Fields } from '@/core/sync/protocol';
 import { REFERENCES } from '@/core/sync/rules';
-import { copyJson, loadRows, type Place, type Stored, type Writer } from './store';
+import { copyJson, loadRows, type Place, type Stored, type Writer } from '@/server/db/records';
 
 /** A record with its stamps, and the farm and people that it belongs to. */
 export type Held = Place & { copy: Copy };

@@ -36,7 +36,7 @@ export function mergeVisit(visit: Copy, fields: Fields, stamp: Instant, basis?: 
 }
 
 /** The write bears the transcript's stamp, so that any person's edit beats it. */
-export function structure(visit: Copy, onFault: (error: unknown) => void): Copy {
+export function sortVisit(visit: Copy, onFault: (error: unknown) => void): Copy {
   if (visit.deletedAt || visit.structuring === 'ready') return visit;
   const stamp = stampOf(visit, 'transcript');
   try {

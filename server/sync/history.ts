@@ -1,8 +1,8 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import { ProblemError } from '@/core/problems';
 import type { Fields } from '@/core/sync/protocol';
+import { write, type Head } from '@/server/db/records';
 import type { Db } from '@/server/db/tables';
-import { write, type Head } from './store';
 
 // A cursor is an epoch and a sequence number. Each start of a server opens a new epoch, so after a
 // restore the numbers that are used a second time belong to another epoch, and no phone is fooled.
@@ -26,10 +26,15 @@ export function openEpoch(database: Db): Promise<void> {
 }
 
 /** The cursor's sequence number. One that is not in this database's history is refused. */
-export async function readCursor(db: Db, head: Head, cursor?: string): Promise<number> {
+export async function readCursor(
+  db: Db,
+  head: Head,
+  field: 'since' | 'mark',
+  cursor?: string,
+): Promise<number> {
   if (!cursor) return 0;
   const [, epoch, seq] = /^([\w-]+)\.(\d{1,15})$/.exec(cursor) ?? [];
-  if (!epoch) throw new ProblemError({ code: 'invalid', field: 'since' });
+  if (!epoch) throw new ProblemError({ code: 'invalid', field });
   const past = db.selectFrom('pastEpochs').select('lastSeq').where('epoch', '=', epoch);
   const lastSeq = epoch === head.epoch ? head.seq : (await past.executeTakeFirst())?.lastSeq;
   if (Number(seq) > (lastSeq ?? -1)) throw new ProblemError({ code: 'serverRestored' });

@@ -2,9 +2,9 @@ import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kys
 import type { Entity } from '@/core/records/entities';
 import { mayHide, shownTo, type Actor } from '@/core/sync/permissions';
 import type { Copy, Page } from '@/core/sync/protocol';
+import { copyJson, type Head, type Writer } from '@/server/db/records';
 import type { Db, Tables } from '@/server/db/tables';
 import { cursorAt, readCursor, readHead, sealOf } from './history';
-import { copyJson, type Head, type Writer } from './store';
 import { PARTY_COLUMNS, type RecordRow } from './tables';
 
 /** A page ends at the first end of a transaction past either bound, so no action is split. */
@@ -79,8 +79,8 @@ export async function readPage(
   cursors: { since?: string; mark?: string },
 ): Promise<Pick<Page, 'cursor' | 'more'> & { records: string }> {
   const head = await readHead(db);
-  await readCursor(db, head, cursors.mark);
-  const since = await readCursor(db, head, cursors.since);
+  await readCursor(db, head, 'mark', cursors.mark);
+  const since = await readCursor(db, head, 'since', cursors.since);
   const end = await pageEnd(db, actor, since);
   return {
     records: recordsJson(head, actor, await visibleRows(db, actor, since, end).execute()),
@@ -96,7 +96,7 @@ export async function hasNews(
   actor: Actor,
   cursor: string,
 ): Promise<boolean> {
-  const since = await readCursor(db, head, cursor);
+  const since = await readCursor(db, head, 'since', cursor);
   return !!(await visibleRows(db, actor, since, null).limit(1).executeTakeFirst());
 }
 

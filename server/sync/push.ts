@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { groupBy } from '@/core/lists';
 import { ProblemError } from '@/core/problems';
 import type { Entity } from '@/core/records/entities';
 import { backdate, earlier, later, overwrite, sameValue } from '@/core/sync/merge';
@@ -6,11 +7,11 @@ import { permittedEdit } from '@/core/sync/permissions';
 import type { ChangeResult, Copy, Fields, Pushed, pushInput } from '@/core/sync/protocol';
 import { RULES } from '@/core/sync/rules';
 import { validCopy } from '@/core/sync/validate';
+import { inChunks } from '@/server/db/records';
 import { statusOf } from '@/server/http/failures';
 import { readSent, type Desk } from './desk';
 import { hasNews, sendable } from './pull';
 import { successor } from './series';
-import { inChunks } from './store';
 import { edit, newRecord } from './writes';
 
 type Push = z.infer<typeof pushInput>;
@@ -73,15 +74,6 @@ async function apply(
   return true;
 }
 
-function groupByAction(changes: SentChange[]): SentChange[][] {
-  const actions = new Map<unknown, SentChange[]>();
-  for (const change of changes) {
-    const key = change.actionId ?? change;
-    if (!actions.get(key)?.push(change)) actions.set(key, [change]);
-  }
-  return [...actions.values()];
-}
-
 async function alreadyApplied(
   { writer, actor }: Desk,
   changes: SentChange[],
@@ -121,7 +113,7 @@ export async function applyChanges(
     return sendable(desk.writer.head, desk.actor, held.entity, held.copy);
   }
 
-  for (const action of groupByAction(changes)) {
+  for (const action of groupBy(changes, (change) => change.actionId ?? change)) {
     const refusal = await desk.attempt(async () => {
       for (const change of action) {
         const { id } = change;

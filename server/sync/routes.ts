@@ -6,15 +6,15 @@ import * as field from '@/core/records/fields';
 import type { Actor } from '@/core/sync/permissions';
 import { pullInput, pushInput, resendInput, type Page } from '@/core/sync/protocol';
 import { loadAccount } from '@/server/accounts/accounts';
+import { write } from '@/server/db/records';
 import type { Routes } from '@/server/http/routes';
 import { removePhotoFiles } from '@/server/photos/photos';
 import { Desk } from './desk';
-import { structure } from './dictation';
+import { sortVisit } from './dictation';
 import { cursorAt, openEpoch, readCursor } from './history';
 import { readPage } from './pull';
 import { applyChanges } from './push';
 import { takeBackCopies } from './resend';
-import { write } from './store';
 
 export const syncRoutes: Routes = async (app, { db, files, clock }) => {
   await openEpoch(db);
@@ -27,7 +27,7 @@ export const syncRoutes: Routes = async (app, { db, files, clock }) => {
   ): Promise<Result & { mark: string }> {
     const { answer, deletedPhotos } = await write(db, async (writer) => {
       const { head } = writer;
-      await readCursor(writer.db, { ...head, seq: head.seq - 1 }, mark);
+      await readCursor(writer.db, { ...head, seq: head.seq - 1 }, 'mark', mark);
       const desk = new Desk(writer, actor, toInstant(clock()));
       const answer = { ...(await work(desk)), mark: cursorAt(head, head.seq) };
       const deleted = desk
@@ -76,7 +76,7 @@ export const syncRoutes: Routes = async (app, { db, files, clock }) => {
       const { visit } = await atDesk(caller, undefined, async (desk) => {
         const held = await desk.mustFindOwn(params, 'id', 'visit');
         if (caller.role !== 'adviser') throw new ProblemError({ code: 'notAllowed' });
-        const sorted = structure(held.copy, (err) => log.error({ err }, 'Sorting failed'));
+        const sorted = sortVisit(held.copy, (err) => log.error({ err }, 'Sorting failed'));
         await desk.attempt(async () => desk.revise(held, sorted));
         await desk.save();
         return { visit: sorted };

@@ -6,7 +6,7 @@ import { parseOrRefuse } from '@/core/sync/validate';
 import type { Logbook } from '@/db/logbook';
 import { anyOf, type Writer } from '@/db/rows';
 import type { PhotoUpload } from '@/db/schema';
-import type { Round } from './progress';
+import type { Round } from './round';
 
 /** The wait before each retry. After the last, the photo has failed. */
 const RETRY_MS = [3_000, 10_000, 30_000];
@@ -61,7 +61,6 @@ function updateUpload(logbook: Logbook, id: string, news: Partial<PhotoUpload>):
 export const retryPhoto = (logbook: Logbook, id: string): Promise<void> =>
   updateUpload(logbook, id, UNTRIED);
 
-/** Its file is the caller's to delete. */
 export function discardPhoto(logbook: Logbook, id: string): Promise<void> {
   return logbook.write(async ({ db, changed }) => {
     await db.deleteFrom('photoUpload').where('id', '=', id).execute();

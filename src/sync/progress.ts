@@ -1,8 +1,5 @@
-import type { SyncCalls } from '@/api/client';
-import type { Account } from '@/core/accounts';
 import type { Instant } from '@/core/days';
 import { readKey, writeKey } from '@/db/keyed';
-import type { Logbook } from '@/db/logbook';
 import type { Writer } from '@/db/rows';
 import type { Database } from '@/db/schema';
 
@@ -26,14 +23,3 @@ export async function saveProgress(writer: Writer, news: Partial<Progress>): Pro
 
 /** The newest point of the server's history that this phone relies on. */
 export const newestMark = ({ mark, cursor }: Progress): string => mark || cursor;
-
-/** What each step of a round of sync works with. */
-export type Round = {
-  logbook: Logbook;
-  calls: SyncCalls;
-  /** Aborted when the engine is stopped. */
-  signal: AbortSignal;
-  account: Pick<Account, 'id' | 'role'>;
-  /** For the crash report. The error holds no text of the user's. */
-  onFault(error: unknown): void;
-};

@@ -3,8 +3,9 @@ import { ENTITIES } from '@/core/records/entities';
 import type { Page } from '@/core/sync/protocol';
 import { saveCopies, type Writer } from '@/db/rows';
 import { finishUploads } from './photos';
-import { readProgress, saveProgress, type Progress, type Round } from './progress';
+import { readProgress, saveProgress, type Progress } from './progress';
 import { keyOf, rebase, type ServerCopy } from './rebase';
+import type { Round } from './round';
 
 async function saveRecords(writer: Writer, records: Page['records']): Promise<void> {
   const edited = await writer.db.selectFrom('serverCopy').select(['entity', 'recordId']).execute();

@@ -5,10 +5,11 @@ import type { Change, Pushed } from '@/core/sync/protocol';
 import { anyOf, type Writer } from '@/db/rows';
 import type { Queued } from '@/db/schema';
 import { inBatches, sendOrHalve } from './batches';
-import { newestMark, readProgress, saveProgress, type Round } from './progress';
+import { newestMark, readProgress, saveProgress } from './progress';
 import { dependentsOf, readActions, type QueuedAction } from './queue';
 import { dequeue, layOver } from './rebase';
 import { owesCopies } from './restore';
+import type { Round } from './round';
 
 const toChange = ({ id, actionId, entity, payload, isCreate, basis }: Queued): Change => ({
   id,

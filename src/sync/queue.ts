@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { groupBy, type NonEmpty } from '@/core/lists';
 import type { Problem } from '@/core/problems';
 import type { Entity } from '@/core/records/entities';
 import type { Copy } from '@/core/sync/protocol';
@@ -12,7 +13,7 @@ import { dequeue } from './rebase';
 export const QUEUE_TABLES: TableName[] = ['pendingChange', 'photoUpload', 'scratch'];
 
 /** The changes of one action, in order. */
-export type QueuedAction = [Queued, ...Queued[]];
+export type QueuedAction = NonEmpty<Queued>;
 
 export type FailedItem = {
   actionId: string;
@@ -25,13 +26,7 @@ export type FailedItem = {
 
 export async function readActions(db: Database): Promise<QueuedAction[]> {
   const changes = await db.selectFrom('pendingChange').selectAll().orderBy('position').execute();
-  const actions: QueuedAction[] = [];
-  for (const change of changes) {
-    const last = actions[actions.length - 1];
-    if (last?.[0].actionId === change.actionId) last.push(change);
-    else actions.push([change]);
-  }
-  return actions;
+  return groupBy(changes, ({ actionId }) => actionId);
 }
 
 /** The actions that need, directly or through each other, a record that a stuck one makes. */

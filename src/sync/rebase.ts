@@ -19,7 +19,7 @@ export function layOver(base: Copy | null, change: Queued): Copy | null {
   return (change.problem ? merge : overwrite)(base, fields, updatedAt);
 }
 
-export async function readServerCopies(
+async function readServerCopies(
   db: Database,
   recordIds: string[],
 ): Promise<Map<string, ServerCopy>> {

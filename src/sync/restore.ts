@@ -5,8 +5,9 @@ import { anyOf, insertRows, readCopies, type Writer } from '@/db/rows';
 import type { Database } from '@/db/schema';
 import { inBatches, sendOrHalve } from './batches';
 import { UNTRIED, uploadFields } from './photos';
-import { newestMark, readProgress, saveProgress, type Round } from './progress';
+import { newestMark, readProgress, saveProgress } from './progress';
 import { keyOf } from './rebase';
+import type { Round } from './round';
 
 /**
  * The server went back in time. The last version that it gave of each record is set aside to be

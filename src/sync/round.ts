@@ -1,17 +1,30 @@
 import { sql } from 'kysely';
-import { ApiError } from '@/api/client';
+import { ApiError, type SyncCalls } from '@/api/client';
+import type { Account } from '@/core/accounts';
 import { toInstant } from '@/core/days';
 import type { Page } from '@/core/sync/protocol';
+import type { Logbook } from '@/db/logbook';
 import { readyUploads, upload, type ReadPhoto } from './photos';
-import type { Progress, Round } from './progress';
+import type { Progress } from './progress';
 import { pull } from './pull';
 import { push } from './push';
 import { noteRestore, resend, wakeOwedCopies } from './restore';
 
+/** What each step of a round of sync works with. */
+export type Round = {
+  logbook: Logbook;
+  calls: SyncCalls;
+  /** Aborted when the engine is stopped. */
+  signal: AbortSignal;
+  account: Pick<Account, 'id' | 'role'>;
+  /** For the crash report. The error holds no text of the user's. */
+  onFault(error: unknown): void;
+};
+
 type Hooks = { readPhoto: ReadPhoto; onPage(page: Page, progress: Progress): void };
 
 /** Asks for the sorting of each dictation that the server has in full. A pull brings the result. */
-async function structure({ logbook, calls, onFault }: Round): Promise<void> {
+async function askForSorting({ logbook, calls, onFault }: Round): Promise<void> {
   // Written out, because SQLite picks the partial index only for a literal.
   const { rows } = await sql<{ id: string }>`select id from visit
     where structuring = 'pending' and deletedAt is null
@@ -29,7 +42,7 @@ async function exchange(round: Round, { onPage }: Hooks): Promise<boolean> {
   try {
     await resend(round);
     await push(round);
-    await structure(round);
+    await askForSorting(round);
   } catch (error) {
     // A server that cannot take writes, with a full disk say, may still have news.
     if (error instanceof ApiError && error.kind === 'serverFault') await pull(round, onPage);

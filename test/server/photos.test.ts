@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { LIMITS } from '@/core/limits';
 import { PHOTO_SIZES } from '@/core/photos';
 import { fileName } from '@/server/photos/photos';
-import { load } from '@/server/sync/store';
+import { load } from '@/server/db/records';
 import { photoForm, picture } from '@/test/support/photos';
 import { startServer, type Member, type TestServer } from '@/test/support/server';
 

@@ -1,7 +1,7 @@
 import type { Entity, RecordOf } from '@/core/records/entities';
 import type { Stamps } from '@/core/sync/protocol';
-import type { Db } from '@/server/db/tables';
-import type { RecordRow } from './tables';
+import type { RecordRow } from '@/server/sync/tables';
+import type { Db } from './tables';
 
 /** The farm and people that a record belongs to. */
 export type Place = Pick<RecordRow, 'entity' | 'farmId' | 'ownerId' | 'adviserId'>;
