@@ -69,6 +69,14 @@ test('deleting an answered task leaves its series running', async () => {
   expect(await close()).toEqual(['2027-03-31']);
 });
 
+test('deleting a task whose answer was undone takes its next instance too', async () => {
+  const { act, id, open, close } = await series();
+  await close();
+  await act((action) => undoAnswer(action, id));
+  await act((action) => deleteTask(action, id));
+  expect(await open()).toEqual([]);
+});
+
 test('a task moved to another farm leaves the first, and remembers the 31st', async () => {
   const { act, id, open, close } = await series();
   await close();
