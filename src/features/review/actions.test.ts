@@ -161,6 +161,18 @@ test('a changed purchase is a new item each time, and the others stay bought', a
   ]);
 });
 
+test('a purchase whose capitals or accents are mended stays bought', async () => {
+  const { logbook, dictate, confirm, idOf, live } = await setUp();
+  await dictate('buy 3 bags urea');
+  await confirm();
+  const id = await idOf('urea');
+  await logbook.act((action) => setBought(action, [id], true));
+  await confirm(changeRow(NO_EDITS, id, { product: 'Úrea' }));
+  expect(await live('purchaseItem')).toMatchObject([
+    { product: 'Úrea', boughtAt: expect.any(String) },
+  ]);
+});
+
 test('words added to a confirmed visit wait on Route, and bring back nothing removed', async () => {
   const { dictate, confirm, idOf, rows, waiting } = await setUp();
   await dictate('diagnosis leaf rust, buy 3 bags urea');

@@ -1,9 +1,11 @@
+import type { Instant } from '@/core/days';
 import { extendDraft } from '@/core/dictation/draft';
 import { joinDiagnosis } from '@/core/dictation/sort';
 import { deriveId } from '@/core/ids';
 import type { Draft, RowOf } from '@/core/records/draft';
 import type { PurchaseItem, Visit } from '@/core/records/entities';
 import { sameValue } from '@/core/sync/merge';
+import { fold } from '@/core/text';
 import type { Action } from '@/db/action';
 import { readKey } from '@/db/keyed';
 import { addDictation, correctionKey, notesKey, type Notes } from '@/features/dictation/actions';
@@ -70,7 +72,7 @@ export async function confirmVisit(action: Action, visitId: string, draft: Draft
 }
 
 type Ordered = Pick<PurchaseItem, 'quantity' | 'unit' | 'product'>;
-type StoredItem = Ordered & Pick<PurchaseItem, 'deletedAt'>;
+type StoredItem = Ordered & Pick<PurchaseItem, 'deletedAt' | 'boughtAt'>;
 
 const orderOf = ({ quantity, unit, product }: Ordered): string =>
   `${quantity} ${unit.trim()} ${product.trim()}`;
@@ -82,6 +84,10 @@ function purchaseIdFor(id: string, order: string, stored: Map<string, StoredItem
   return purchaseIdFor(deriveId(id, order), order, stored);
 }
 
+/** Mending capitals or accents must not send the owner back to the shop. */
+const stillBoughtAt = (before: StoredItem | undefined, now: Ordered): Instant | null =>
+  before && fold(orderOf(before)) === fold(orderOf(now)) ? before.boughtAt : null;
+
 /** Gives the id of each row's item. */
 async function savePurchases(
   action: Action,
@@ -91,7 +97,7 @@ async function savePurchases(
   const items = await action.query((db) =>
     db
       .selectFrom('purchaseItem')
-      .select(['id', 'deletedAt', 'position', 'product', 'quantity', 'unit'])
+      .select(['id', 'deletedAt', 'position', 'product', 'quantity', 'unit', 'boughtAt'])
       .where('visitId', '=', visitId)
       .execute(),
   );
@@ -101,7 +107,8 @@ async function savePurchases(
   await action.preload('purchaseItem', [...kept, ...stored.keys()]);
   for (const [position, { row, id }] of listed.entries()) {
     const { product, quantity, unit } = row;
-    const item = { id, farmId, visitId, position, product, quantity, unit };
+    const boughtAt = stillBoughtAt(stored.get(row.id), row);
+    const item = { id, farmId, visitId, position, product, quantity, unit, boughtAt };
     const saved = stored.get(id) ?? (await action.create('purchaseItem', item));
     if (saved.position !== position) await action.update('purchaseItem', id, { position });
   }
