@@ -51,6 +51,26 @@ test('a farm is added offline, with hectares "12,5" and the position, and is fou
   await expect(shown(page, 'José Peña · 12.5 ha')).toBeVisible();
 });
 
+test('a farm that no owner has joined is deleted with its tasks', async ({ world, open }) => {
+  const { adviser, farm } = await world.pair();
+  const { id: farmId } = await addFarm(adviser, 'Mistake');
+  await adviser.act((action) => addTask(action, { farmId, title: 'Prune', dueDate: '2027-03-01' }));
+  const page = await open(adviser, { path: '/tasks' });
+  await expect(shown(page, 'Prune')).toBeVisible();
+  await tap(page, 'Clients', 'tab');
+  await tap(page, /Mistake/);
+  await tap(page, 'Delete farm');
+  await tap(page, 'Delete');
+  await expect(shown(page, 'Mistake')).toBeHidden();
+
+  await tap(page, new RegExp(farm.name));
+  await expect(page.getByRole('button', { name: 'Edit farm' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete farm' })).toBeHidden();
+  await tap(page, 'Back');
+  await tap(page, 'Tasks', 'tab');
+  await expect(shown(page, 'Prune')).toBeHidden();
+});
+
 test('a visit is planned, cancelled and put back, and only a located farm has a pin', async ({
   world,
   open,

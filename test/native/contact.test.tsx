@@ -149,6 +149,25 @@ test('an adviser who deleted their account is shown as gone', async () => {
   expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
 });
 
+test('the adviser answers for a client who closed their account, and adds a number', async () => {
+  const { adviser, owner, farm } = await world.pair();
+  const task = await adviser.act((action) =>
+    action.create('task', { farmId: farm.id, title: 'Prune', dueDate: inDays(1) }),
+  );
+  await world.server.call('POST', '/me/delete', owner, { password: PASSWORD });
+  await launchApp(`/task/${task.id}`, adviser);
+  await tap('Done');
+  expect(await screen.findByRole('button', { name: /Undo/ })).toBeOnTheScreen();
+
+  await launchApp(`/farm/${farm.id}`);
+  await tap('Add a number');
+  await fill('Contact name', 'Eva');
+  await fill('Contact phone', '+57 300 123 4567');
+  await tap('Save');
+  await tap('Call Eva');
+  expect(opened()).toEqual(['tel:+573001234567']);
+});
+
 test('the adviser has the same two buttons for a client, with an account or without', async () => {
   const { adviser, farm } = await world.pair();
   const own = await adviser.act((action) =>

@@ -8,7 +8,7 @@ import { useLocalQuery } from '@/hooks/useLocalQuery';
 export type Contact = {
   farmId: string;
   farmName: string;
-  /** Null for a client with no account. */
+  /** Null for a client with no account, or a closed one. Their adviser answers for them. */
   personId: string | null;
   name: string;
   /** Empty when there is nobody to call. */
@@ -32,8 +32,9 @@ export async function readContacts(db: Database, role: Role, farmId?: string): P
     .orderBy('farm.name')
     .execute();
   return rows.map(({ contactName, contactPhone, name, phone, deletedAt, ...farm }): Contact => {
-    if (!farm.personId)
-      return { ...farm, name: contactName, phone: contactPhone, standing: 'known' };
+    const noted = { ...farm, personId: null, name: contactName, phone: contactPhone };
+    if (!farm.personId) return { ...noted, standing: 'known' };
+    if (deletedAt && role === 'adviser') return { ...noted, standing: 'closed' };
     if (name && !deletedAt) return { ...farm, name, phone: phone ?? '', standing: 'known' };
     return { ...farm, name: '', phone: '', standing: deletedAt ? 'closed' : 'awaited' };
   });
@@ -47,6 +48,10 @@ export function useContact(farmId: string): UseQueryResult<Contact | null> {
     read: async (db) => (await readContacts(db, role, farmId))[0] ?? null,
   });
 }
+
+/** Whether the farm's client has no app in which to answer tasks or tick purchases. */
+export const useLacksAccount = (farmId: string): boolean =>
+  useContact(farmId).data?.personId === null;
 
 /** An owner's farms, each with its adviser. */
 export const useOwnFarms = (): UseQueryResult<Contact[]> =>

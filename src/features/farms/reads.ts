@@ -9,7 +9,9 @@ export type ClientFarm = Farm & { clientName: string };
 export type ListedFarm = Pick<ClientFarm, 'id' | 'name' | 'crop' | 'hectares' | 'clientName'>;
 
 // These two need `farm`, with its owner joined as `user`.
-export const clientName = sql<string>`coalesce(user.name, farm.contactName)`.as('clientName');
+export const clientName = sql<string>`coalesce(nullif(user.name, ''), farm.contactName)`.as(
+  'clientName',
+);
 
 /** Every typed word is in the farm's name, its crop or its client's name. */
 export function farmMatches(search: string): RawBuilder<boolean> {

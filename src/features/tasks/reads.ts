@@ -52,14 +52,14 @@ export const readTasksAt = (db: Database, placeId: string, limit: number): Promi
     .limit(limit)
     .execute();
 
-export type TaskInFull = Task & { farmName: string; ownerId: string | null };
+export type TaskInFull = Task & { farmName: string };
 
 export async function readTask(db: Database, id: string): Promise<TaskInFull | null> {
   const task = await db
     .selectFrom('task')
     .innerJoin('farm', 'farm.id', 'task.farmId')
     .selectAll('task')
-    .select(['farm.name as farmName', 'farm.ownerId'])
+    .select('farm.name as farmName')
     .where('task.id', '=', id)
     .where('task.deletedAt', 'is', null)
     .where('farm.deletedAt', 'is', null)

@@ -4,6 +4,9 @@ export const farm = {
   edit: 'Edit farm',
   editHelp:
     'Change the farm’s name, crop or hectares. If you are at the farm, tap I’m at the farm to put it on the map. Then tap Save.',
+  delete: 'Delete farm',
+  deleteTitle: 'Delete {{name}}?',
+  deleteText: 'Its visits, tasks and photos go with it. This cannot be undone.',
   name: 'Farm name',
   crop: 'Crop or livestock',
   hectares: 'Hectares',

@@ -6,6 +6,9 @@ export const farm: typeof en = {
   edit: 'Editar finca',
   editHelp:
     'Cambie el nombre, el cultivo o las hectáreas. Si está en la finca, toque Estoy en la finca para ponerla en el mapa. Luego toque Guardar.',
+  delete: 'Eliminar finca',
+  deleteTitle: '¿Eliminar {{name}}?',
+  deleteText: 'Sus visitas, tareas y fotos se eliminan con ella. No se puede deshacer.',
   name: 'Nombre de la finca',
   crop: 'Cultivo o ganado',
   hectares: 'Hectáreas',

@@ -12,6 +12,7 @@ import { FarmFacts } from '@/features/farms/components/FarmFacts';
 import { useFarm } from '@/features/farms/queries';
 import { useNextVisit } from '@/features/history/queries';
 import { FarmPlaces } from '@/features/places/components/FarmPlaces';
+import { DeleteButton } from '@/features/saving/components/DeleteButton';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { useFormat } from '@/locales/format';
 
@@ -30,11 +31,21 @@ export default function Farm(): ReactElement {
           title={farm.name}
           help={help}
           tools={
-            <IconButton
-              icon="create-outline"
-              label={t('farm.edit')}
-              onPress={() => open(`/farm/${id}/edit`)}
-            />
+            <>
+              <IconButton
+                icon="create-outline"
+                label={t('farm.edit')}
+                onPress={() => open(`/farm/${id}/edit`)}
+              />
+              {!farm.ownerId && (
+                <DeleteButton
+                  label={t('farm.delete')}
+                  question={t('farm.deleteTitle', { name: farm.name })}
+                  text={t('farm.deleteText')}
+                  remove={(action) => action.remove('farm', id)}
+                />
+              )}
+            </>
           }
           actions={
             <ButtonRow>

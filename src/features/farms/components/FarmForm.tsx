@@ -6,6 +6,7 @@ import { FormText } from '@/components/FormFields';
 import { goBack } from '@/components/ScreenFrame';
 import { Text } from '@/components/Text';
 import type { Farm } from '@/core/records/entities';
+import { useLacksAccount } from '@/features/contact/queries';
 import { FormScreen } from '@/features/saving/components/FormScreen';
 import { useRecordForm } from '@/features/saving/useRecordForm';
 import { useFormat } from '@/locales/format';
@@ -17,6 +18,7 @@ export function FarmForm({ farm }: { farm?: Farm }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { account } = useSession();
+  const lacksAccount = useLacksAccount(farm?.id ?? 'new');
   const form = useRecordForm({
     key: `farm/${farm?.id ?? 'new'}`,
     schema: farmForm,
@@ -48,7 +50,7 @@ export function FarmForm({ farm }: { farm?: Farm }): ReactElement {
         </Text>
       )}
       <FormText control={control} name="name" label={t('farm.name')} autoCapitalize="words" />
-      {!farm?.ownerId && (
+      {(!farm?.ownerId || lacksAccount) && (
         <>
           <FormText
             control={control}

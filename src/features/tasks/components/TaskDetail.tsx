@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { capitalize } from '@/core/text';
+import { useLacksAccount } from '@/features/contact/queries';
 import { PLACE_LOOKS } from '@/features/places/labels';
 import { usePlace } from '@/features/places/queries';
 import { DeleteButton } from '@/features/saving/components/DeleteButton';
@@ -30,6 +31,7 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
   const open = useGatedOpen();
   const write = useWrite();
   const place = usePlace(task.placeId).data;
+  const lacksAccount = useLacksAccount(task.farmId);
   const { id, visitId } = task;
   const isOpen = task.status === 'open';
   const repeats = task.recurrence !== 'none';
@@ -44,7 +46,7 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
     <Screen
       title={t('tasks.task')}
       help={t('tasks.taskHelp')}
-      actions={!task.ownerId && <AnswerForClient task={task} />}
+      actions={lacksAccount && <AnswerForClient task={task} />}
       tools={
         <>
           {isOpen && (
