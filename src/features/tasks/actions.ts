@@ -37,26 +37,29 @@ export async function moveTask(
   return addTask(action, { ...fields, dayOfMonth: fields.dueDate === dueDate ? dayOfMonth : null });
 }
 
-/** A task and its later instances. After an undone answer, an open task has one already. */
-async function seriesFrom(action: Action, id: string): Promise<Task[]> {
-  const task = await action.find('task', id);
-  if (!task) return [];
-  return task.seriesId ? [task, ...(await seriesFrom(action, nextInstanceId(id)))] : [task];
-}
-
 /** Deleting an open task ends its series. An answered one is only history. */
 export async function deleteTask(action: Action, id: string): Promise<void> {
-  if ((await action.get('task', id)).status !== 'open') return action.remove('task', id);
-  await stopRepeating(action, id);
-  for (const task of await seriesFrom(action, id)) {
-    if (task.status === 'open') await action.remove('task', task.id);
+  if ((await action.get('task', id)).status === 'open') {
+    await stopRepeating(action, id);
+    await removeOpenAfter(action, id);
   }
+  await action.remove('task', id);
 }
 
+/** After an undone answer, an open task has a next instance already. */
+async function removeOpenAfter(action: Action, id: string): Promise<void> {
+  const next = await action.find('task', nextInstanceId(id));
+  if (!next) return;
+  if (next.status === 'open') await action.remove('task', next.id);
+  await removeOpenAfter(action, next.id);
+}
+
+/** Stops the later instances too. */
 export async function stopRepeating(action: Action, id: string): Promise<void> {
-  for (const task of await seriesFrom(action, id)) {
-    await action.update('task', task.id, { recurrence: 'none' });
-  }
+  const task = await action.find('task', id);
+  if (!task || task.recurrence === 'none') return;
+  if (!task.deletedAt) await action.update('task', id, { recurrence: 'none' });
+  await stopRepeating(action, nextInstanceId(id));
 }
 
 export async function answerTask(
