@@ -44,6 +44,17 @@ test('listeners hear only of tables that changed', async () => {
   expect(await logbook.scratch.get('words')).toEqual({ text: 'leaf' });
 });
 
+test('the first write of a burst already stores its last words', async () => {
+  const { scratch } = await memoryLogbook();
+  const first = scratch.set('words', 'leaf');
+  const afterFirst = scratch.get('words');
+  await Promise.all([first, scratch.set('words', 'leaf rust')]);
+
+  expect(await afterFirst).toBe('leaf rust');
+  await Promise.all([scratch.set('words', 'again'), scratch.drop('words')]);
+  expect(await scratch.get('words')).toBeUndefined();
+});
+
 test('a query inside an action sees its writes so far', async () => {
   const logbook = await memoryLogbook();
   const { id } = await addFarm(logbook);

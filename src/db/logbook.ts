@@ -1,10 +1,11 @@
 import { toInstant } from '@/core/days';
 import { runAction, type Action } from './action';
 import { connect, type SqliteConnection } from './connection';
-import { dropKey, readKey, writeKey } from './keyed';
+import { readKey, writeKey } from './keyed';
 import { migrate } from './migrations';
 import type { Writer } from './rows';
 import type { Database, TableName } from './schema';
+import { openScratch, type Scratch } from './scratch';
 
 export type { Action, SqliteConnection, TableName };
 
@@ -20,11 +21,7 @@ export type Logbook = {
   act<T>(work: (action: Action) => Promise<T>): Promise<T>;
   /** A transaction that queues nothing for the server. */
   write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
-  scratch: {
-    get<T>(key: string): Promise<T | undefined>;
-    set(key: string, value: unknown): Promise<void>;
-    drop(key: string): Promise<void>;
-  };
+  scratch: Scratch;
   /** Called after each commit, with the tables that it changed. */
   onChange(listener: Listener): () => void;
   /** Called after each action that queued something. */
@@ -79,11 +76,7 @@ export async function openLogbook(
       if (changed.has('pendingChange')) queueListeners.forEach((listener) => listener());
       return result;
     },
-    scratch: {
-      get: (key) => readKey(db, 'scratch', key),
-      set: (key, value) => write((writer) => writeKey(writer, 'scratch', key, value)),
-      drop: (key) => write((writer) => dropKey(writer, 'scratch', key)),
-    },
+    scratch: openScratch(db, write),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

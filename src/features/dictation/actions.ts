@@ -3,7 +3,6 @@ import { extendDraft } from '@/core/dictation/draft';
 import type { Language } from '@/core/languages';
 import type { Visit } from '@/core/records/entities';
 import type { Action } from '@/db/action';
-import type { Database } from '@/db/schema';
 
 /** Words spoken or typed for a visit, kept on the phone until they join its transcript. */
 export type Notes = {
@@ -48,15 +47,7 @@ export async function saveNotes(action: Action, visitId: string, notes: Notes): 
   if (isUntouched(visit)) await action.update('visit', visitId, { scheduledFor: day });
   await addDictation(action, visitId, words.trim(), language);
   await action.dropScratch(notesKey(visitId));
-  if (visit.status === 'done') await action.query((db) => beginCorrection(db, visitId));
-}
-
-async function beginCorrection(db: Database, visitId: string): Promise<void> {
-  await db
-    .insertInto('scratch')
-    .values({ key: correctionKey(visitId), value: {} })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  if (visit.status === 'done') await action.setScratch(correctionKey(visitId), {});
 }
 
 /** Planned, with nothing dictated yet. */
