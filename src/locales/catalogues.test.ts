@@ -9,7 +9,7 @@ const flatten = (node: object, prefix = ''): [string, string][] =>
 
 const placeholders = (catalogue: object) =>
   Object.fromEntries(
-    flatten(catalogue).map(([key, text]) => [key, [...new Set(text.match(/{{.+?}}/g))].sort()]),
+    flatten(catalogue).map(([key, text]) => [key, [...new Set(text.match(/(?<={{)\w+/g))].sort()]),
   );
 
 test('both languages have the same keys and placeholders', () => {

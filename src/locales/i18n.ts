@@ -25,3 +25,6 @@ void i18n.use(initReactI18next).init({
   // React renders text as text. The report escapes its own HTML.
   interpolation: { escapeValue: false },
 });
+
+// Days are written to stand alone, and Spanish gives them no capital in the middle of a line.
+i18n.services.formatter?.add('midLine', (day: string) => day.toLowerCase());

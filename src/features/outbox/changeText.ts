@@ -8,6 +8,7 @@ import type {
   Task,
   Visit,
 } from '@/core/records/entities';
+import { amountText } from '@/features/purchases/amountText';
 import type { Format } from '@/locales/format';
 import type { FailedItem } from '@/sync/queue';
 
@@ -38,12 +39,13 @@ export function changeText(
   const written: Written = payload;
   const kind = isCreate ? 'created' : written.deletedAt ? 'deleted' : 'changed';
   const day = whole.dueDate ?? whole.scheduledFor;
+  const { quantity, unit } = whole;
   const lines = [
     whole.name ?? whole.title ?? whole.product,
-    whole.quantity && `${format.number(whole.quantity)} ${whole.unit}`,
+    quantity && unit && amountText({ quantity, unit }, format),
     day && format.day(day, 'full'),
     statusText(change, t),
-    written.hectares && `${format.number(written.hectares)} ha`,
+    written.hectares && t('farm.ha', { amount: format.number(written.hectares) }),
     ...[written.phone, written.crop, written.contactName, written.contactPhone],
     ...[written.reason, written.note, written.notes],
     ...[written.transcript, written.diagnosis, ...(written.recommendations ?? [])],

@@ -5,6 +5,7 @@ export const visits = {
   next: 'Next visit: {{day}}',
   empty: 'No visits yet',
   emptyHint: 'Each visit appears here once the adviser has confirmed it.',
+  emptyAdviserHint: 'Plan a visit or dictate one from the farm’s screen.',
   noMatch: 'No visit mentions “{{search}}”',
   noMatchHint: 'Try fewer letters, or another word.',
   showAll: 'Show all visits',

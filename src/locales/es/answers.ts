@@ -3,8 +3,8 @@ import type { answers as en } from '../en/answers';
 export const answers: typeof en = {
   help: 'Estas son sus tareas de este mes. Toque Hecho cuando termine una, o No pude si no fue posible. Para hablar con su asesor, toque Llamar o Mensaje.',
   stillToDo: 'Falta por hacer',
-  due: 'Para: {{day}}',
-  wasDue: 'Era para: {{day}}',
+  due: 'Para: {{day, midLine}}',
+  wasDue: 'Era para: {{day, midLine}}',
   done: 'Hecho',
   couldNot: 'No pude',
   send: 'Enviar',

@@ -9,7 +9,7 @@ export const contact: typeof en = {
   message: 'Mensaje',
   messageName: 'Mensaje a {{name}}',
   noNumber: 'Aún no tiene número de teléfono.',
-  adviserAsked: 'Aún no tiene número de teléfono. La aplicación se lo está pidiendo.',
+  adviserAsked: 'Su asesor aún no ha dado su número. Ya se lo pedimos.',
   addNumber: 'Agregar un número',
   gone: 'Esta cuenta se cerró. Los registros de la finca siguen aquí.',
   notHereYet: 'El nombre y el número llegarán cuando haya señal.',

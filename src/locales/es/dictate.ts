@@ -36,7 +36,7 @@ export const dictate: typeof en = {
     cancelled: 'Esta visita se canceló. Si la confirma, queda registrada como hecha.',
     rescheduled: 'Esta visita se reprogramó. Si la confirma, queda registrada como hecha este día.',
     early:
-      'Programada para: {{day}}. Pasa a ser la visita de hoy, y los recordatorios se cuentan desde hoy.',
+      'Programada para: {{day, midLine}}. Pasa a ser la visita de hoy, y los recordatorios se cuentan desde hoy.',
   },
   kept: 'Sus palabras están guardadas en este teléfono. Siga grabando o revíselas como están.',
   trouble: {

@@ -29,7 +29,7 @@ export const farm: typeof en = {
     unavailable: 'El teléfono no pudo ubicarse. Active la ubicación y reintente al aire libre.',
   },
   savedWithout: 'La finca se guardará sin ubicación y no aparecerá en el mapa.',
-  nextVisit: 'Próxima: {{day}}',
+  nextVisit: 'Próxima: {{day, midLine}}',
   history: 'Historial',
   visits: 'Visitas',
   photos: 'Fotos',

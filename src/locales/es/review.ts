@@ -41,7 +41,7 @@ export const review: typeof en = {
   doubtHints: {
     noAmount: 'No se oyó la cantidad, así que quedó en 1.',
     amountRange: 'Es el valor más alto del rango que dijo.',
-    heardBy: 'Si no es algo para comprar, muévalo abajo.',
+    heardBy: 'Si no es algo para comprar, cámbielo de sección.',
     defaultDate: 'No se oyó la fecha, así que vence una semana después de la visita.',
     dateGuess: 'Dijo un rango o una fecha aproximada, y esta es la más cercana.',
     oddRepeat:
@@ -61,7 +61,7 @@ export const review: typeof en = {
   blank: '(vacío)',
   said: 'Usted dijo: «{{words}}»',
   removeRow: 'Quitar {{words}}',
-  removed: 'Línea quitada',
+  removed: 'Se quitó la línea',
   moveTo: 'Mover a',
   moved: 'Se movió a {{section}}',
   done: 'Listo',
@@ -82,7 +82,7 @@ export const review: typeof en = {
   sortNow: 'Ordenar ahora',
   dictateMore: 'Dictar más',
   typeMore: 'Escribir más',
-  transcript: 'Lo dictado',
+  transcript: 'Transcripción',
   confirm: 'Confirmar',
   fixFirst: 'Corrija la línea marcada en rojo y luego confirme.',
   confirmed: 'Visita confirmada',

@@ -12,6 +12,7 @@ import { useContact } from '@/features/contact/queries';
 import { VisitCard } from '@/features/history/components/VisitCard';
 import { useNextVisit, useVisitHistory } from '@/features/history/queries';
 import type { PastVisit } from '@/features/history/reads';
+import { useRole } from '@/features/shell/components/RoleGate';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
 
@@ -21,6 +22,7 @@ export default function Visits(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const isOwner = useRole() === 'owner';
   const { id: farmId } = useLocalSearchParams<{ id: string }>();
   const [typed, setSearch] = useState<string>();
   const search = typed ?? '';
@@ -64,7 +66,11 @@ export default function Visits(): ReactElement {
             <Button variant="outline" label={t('visits.showAll')} onPress={() => setSearch('')} />
           </Blank>
         ) : (
-          <Blank icon="clipboard-outline" title={t('visits.empty')} text={t('visits.emptyHint')} />
+          <Blank
+            icon="clipboard-outline"
+            title={t('visits.empty')}
+            text={t(isOwner ? 'visits.emptyHint' : 'visits.emptyAdviserHint')}
+          />
         )
       }
     />

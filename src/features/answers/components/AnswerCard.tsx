@@ -59,7 +59,7 @@ export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props
           <Button
             grow
             variant="good"
-            icon="checkmark"
+            icon="ellipse-outline"
             {...named(t('answers.done'))}
             onPress={done}
           />

@@ -37,10 +37,10 @@ export function PersonCard({ contact, caption }: Props): ReactElement {
 
   return (
     <Card>
-      {/* A long name, or enlarged text, moves under the tile and takes the whole width. */}
+      {/* Enlarged text moves under the tile and takes the whole width. */}
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <IconTile name="person" tone="info" />
-        <View className="max-w-full">
+        <View className="shrink grow basis-[11rem]">
           <Text variant="detail" ink="quiet">
             {caption ?? t(isOwner ? 'contact.yourAdviser' : 'contact.client')}
           </Text>

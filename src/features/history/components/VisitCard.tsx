@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { capitalize, shorten } from '@/core/text';
+import { useRole } from '@/features/shell/components/RoleGate';
 import { VisitStatusPill } from '@/features/visits/components/VisitStatusPill';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
@@ -19,6 +20,7 @@ export function VisitCard({ visit }: { visit: PastVisit }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const isOwner = useRole() === 'owner';
   const { id, scheduledFor, status, adviserName, leftToBuy, products, found } = visit;
   const opening = shorten(
     visit.diagnosis || visit.recommendations[0] || products.join(', '),
@@ -31,7 +33,7 @@ export function VisitCard({ visit }: { visit: PastVisit }): ReactElement {
           <Text variant="strong">{format.nearDay(scheduledFor, today)}</Text>
           <Icon name="chevron-forward" ink="quiet" />
         </View>
-        {!!adviserName && (
+        {isOwner && !!adviserName && (
           <Text variant="detail" ink="quiet">
             {adviserName}
           </Text>

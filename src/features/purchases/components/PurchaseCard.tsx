@@ -79,7 +79,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
           <Button
             grow
             variant="good"
-            icon="checkmark"
+            icon="ellipse-outline"
             label={t('buying.bought')}
             spokenLabel={`${t('buying.bought')}: ${product}`}
             onPress={() => tick(true)}

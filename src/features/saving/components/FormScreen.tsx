@@ -5,18 +5,16 @@ import { Callout } from '@/components/Callout';
 import { Screen } from '@/components/Screen';
 import type { FrameProps } from '@/components/ScreenFrame';
 
-type Props = Pick<FrameProps, 'title' | 'help' | 'tools'> & {
+type Props = Pick<FrameProps, 'title' | 'help'> & {
   form: { submit(): Promise<void>; discardResumed?(): void };
-  /** The button's word, "Save" by default. */
-  verb?: string;
   children: ReactNode;
 };
 
 /** The screen for a `useRecordForm`. */
-export function FormScreen({ form, verb, children, ...frame }: Props): ReactElement {
+export function FormScreen({ form, children, ...frame }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen {...frame} actions={<Button label={verb ?? t('common.save')} onPress={form.submit} />}>
+    <Screen {...frame} actions={<Button label={t('common.save')} onPress={form.submit} />}>
       {form.discardResumed && (
         <Callout tone="info" text={t('common.resumedForm')}>
           <Button variant="outline" label={t('common.discard')} onPress={form.discardResumed} />
