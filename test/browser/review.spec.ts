@@ -101,6 +101,9 @@ test('a rate offers the farm’s total, and a product completes from earlier vis
   await adviser.act((action) => world.recordVisit(action, earlier));
   const page = await open(adviser, { path });
   await tap(page, 'Use 25 liters for 12.5 ha');
+  await expect(rowsIn(page, 'recommendations')).toContainText([
+    'Copper: 2 liters per hectare (Hill Farm)',
+  ]);
   await tap(page, /^Copper.*25 liters/);
   await tap(page, 'copper oxychloride', 'radio');
   await tap(page, 'Done');

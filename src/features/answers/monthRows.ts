@@ -4,6 +4,7 @@ import type { Contact } from '@/features/contact/queries';
 import type { ListedTask } from '@/features/tasks/reads';
 
 export type MonthTask = ListedTask & {
+  placeName: string | null;
   /** Open, or answered so lately that it has not moved. */
   isCurrent: boolean;
 };

@@ -7,12 +7,14 @@ import { useAnsweredToday } from './answeredToday';
 import { monthRows, type MonthRow, type TaskRow } from './monthRows';
 import { readMonthTasks } from './reads';
 
+const tables = ['task', 'farm', 'user', 'plot', 'storehouse'] as const;
+
 export function useMonth(): UseQueryResult<MonthRow[]> {
   const today = useToday();
   const kept = useAnsweredToday(today);
   return useLocalQuery({
     key: ['month', today, kept],
-    tables: ['task', 'farm', 'user'],
+    tables,
     keepPrevious: true,
     read: async (db) =>
       monthRows(await readContacts(db, 'owner'), await readMonthTasks(db, today, kept), today),
@@ -22,7 +24,7 @@ export function useMonth(): UseQueryResult<MonthRow[]> {
 export const useTaskRow = (id: string): UseQueryResult<TaskRow | null> =>
   useLocalQuery({
     key: ['taskRow', id],
-    tables: ['task', 'farm', 'user'],
+    tables,
     async read(db) {
       const task = await readTask(db, id);
       const [farm] = task ? await readContacts(db, 'owner', task.farmId) : [];

@@ -1,6 +1,7 @@
 import { firstOfMonth, lastOfMonth, type Day } from '@/core/days';
 import { anyOf } from '@/db/rows';
 import type { Database } from '@/db/schema';
+import { placeNameOf } from '@/features/places/reads';
 import { TASK_COLUMNS } from '@/features/tasks/reads';
 import type { MonthTask } from './monthRows';
 
@@ -13,6 +14,7 @@ export async function readMonthTasks(
   const tasks = await db
     .selectFrom('task')
     .select(TASK_COLUMNS)
+    .select(placeNameOf('task').as('placeName'))
     .where('deletedAt', 'is', null)
     .where('dueDate', '<=', lastOfMonth(today))
     .where((row) =>

@@ -17,7 +17,7 @@ export function useVisitHistory(scope: HistoryScope, search = ''): LocalList<Pas
   const confirmedOnly = useRole() === 'owner';
   return useLocalList({
     key: ['visitHistory', scope, search],
-    tables: ['visit', 'purchaseItem', 'user'],
+    tables: ['visit', 'purchaseItem', 'task', 'user'],
     read: (db, limit) => readHistory(db, { scope, search, confirmedOnly, limit }),
   });
 }
@@ -34,6 +34,6 @@ export function useNextVisit(farmId: string): Day | null | undefined {
 export const useReport = (visitId: string): UseQueryResult<Report | null> =>
   useLocalQuery({
     key: ['visitReport', visitId],
-    tables: ['visit', 'purchaseItem', 'task', 'farm', 'user'],
+    tables: ['visit', 'purchaseItem', 'task', 'farm', 'user', 'plot', 'storehouse'],
     read: (db) => readReport(db, visitId),
   });

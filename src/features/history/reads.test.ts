@@ -13,7 +13,12 @@ beforeAll(async () => {
   await logbook.act(async (action) => {
     const visit = (scheduledFor, written) => writeVisit(action, farm, { scheduledFor, ...written });
     await visit('2027-01-01', { diagnosis: 'Roya en el CAFÉ', buy: [[1, 'kg', 'Fósforo 46%']] });
-    await visit('2027-02-01', { diagnosis: 'Broca', recommendations: ['Secar el café'], placeId });
+    await visit('2027-02-01', {
+      tasks: [{ title: 'Aplicar AZÚFRE', dueDate: '2027-02-08' }],
+      diagnosis: 'Broca',
+      recommendations: ['Secar el café'],
+      placeId,
+    });
     await visit('2027-02-10', { status: 'scheduled' });
     await visit('2027-03-05', { status: 'cancelled' });
     await visit('2027-03-09', { status: 'scheduled' });
@@ -36,6 +41,9 @@ test.each([
   [' FOSFO ', ['Fósforo 46%']],
   ['fosforo roya', ['Fósforo 46%']],
   ['fosforo broca', []],
+  ['azufre', ['Aplicar AZÚFRE']],
+  ['azufre broca', ['Aplicar AZÚFRE']],
+  ['azufre roya', []],
   ['%', ['Fósforo 46%']],
   ['_', []],
 ])('a search for "%s" finds %j', async (search, passages) => {

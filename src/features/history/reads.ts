@@ -3,7 +3,9 @@ import type { Day } from '@/core/days';
 import { groupBy, type NonEmpty } from '@/core/lists';
 import type { Visit } from '@/core/records/entities';
 import { fold } from '@/core/text';
+import { anyOf } from '@/db/rows';
 import type { Database } from '@/db/schema';
+import { placeNameOf } from '@/features/places/reads';
 import { readPurchasesOf } from '@/features/purchases/reads';
 import type { Purchase } from '@/features/purchases/shoppingList';
 import { TASK_COLUMNS, type ListedTask } from '@/features/tasks/reads';
@@ -26,12 +28,14 @@ type Listing = { scope: HistoryScope; search: string; confirmedOnly: boolean; li
 const ofVisit = sql`from purchaseItem where visitId = visit.id and deletedAt is null`;
 const SEPARATOR = '\u001f';
 
-/** Newest first. Each word of the search must be in the visit or in one of its products. */
+/** Newest first. Each word of the search must be in the visit, its products or its tasks. */
 export async function readHistory(
   db: Database,
   { scope, search, confirmedOnly, limit }: Listing,
 ): Promise<PastVisit[]> {
   const words = fold(search).split(' ').filter(Boolean);
+  const tasks = await tasksWith(db, scope, words);
+  const hits = tasks.map(({ visitId, word }) => `${visitId} ${word}`);
   const rows = await db
     .selectFrom('visit')
     .leftJoin('user', 'user.id', 'visit.adviserId')
@@ -48,6 +52,7 @@ export async function readHistory(
       query.where(sql<boolean>`not exists (
         select 1 from json_each(${JSON.stringify(words)}) as word
         where not instr(visit.searchText, word.value)
+          and visit.id || ' ' || word.value not in ${anyOf(hits)}
           and not exists (select 1 ${ofVisit} and instr(searchText, word.value)))`),
     )
     .orderBy('scheduledFor', 'desc')
@@ -56,7 +61,31 @@ export async function readHistory(
     .execute();
   return rows.map((row) => {
     const visit = { ...row, products: row.products?.split(SEPARATOR) ?? [] };
-    return { ...visit, found: words[0] && passageWith(words[0], visit) };
+    const task = tasks.find(({ visitId }) => visitId === visit.id);
+    return { ...visit, found: words[0] && (passageWith(words[0], visit) ?? task?.title) };
+  });
+}
+
+type TaskHit = { visitId: string; title: string; word: string };
+
+/** SQLite cannot ignore accents, and a task stores no folded text, so titles are matched here. */
+async function tasksWith(db: Database, scope: HistoryScope, words: string[]): Promise<TaskHit[]> {
+  if (words.length === 0) return [];
+  const visits = db
+    .selectFrom('visit')
+    .select('id')
+    .where((row) => row.and(scope));
+  const tasks = await db
+    .selectFrom('task')
+    .select(['visitId', 'title'])
+    .$narrowType<{ visitId: string }>()
+    .where('visitId', 'in', visits)
+    .where('previousId', 'is', null)
+    .where('deletedAt', 'is', null)
+    .execute();
+  return tasks.flatMap((task) => {
+    const folded = fold(task.title);
+    return words.filter((word) => folded.includes(word)).map((word) => ({ ...task, word }));
   });
 }
 
@@ -84,7 +113,8 @@ export async function readNextVisit(db: Database, farmId: string, today: Day): P
 /** All that a visit says to its reader. */
 export type Report = Omit<PastVisit, 'products' | 'leftToBuy' | 'found'> & {
   farmId: string;
-  farmName: string;
+  /** The farm, and the plot or storehouse if the visit names one. */
+  site: string;
   purchases: Purchase[];
   /** Each task with its repeats, the latest first. */
   tasks: NonEmpty<ListedTask>[];
@@ -98,6 +128,7 @@ export async function readReport(db: Database, visitId: string): Promise<Report 
       .leftJoin('user', 'user.id', 'visit.adviserId')
       .select(['visit.id', 'scheduledFor', 'status', 'correctedAt', 'diagnosis', 'recommendations'])
       .select(['farmId', 'farm.name as farmName', 'user.name as adviserName'])
+      .select(placeNameOf('visit').as('placeName'))
       .where('visit.id', '=', visitId)
       .where('visit.deletedAt', 'is', null)
       .where('farm.deletedAt', 'is', null)
@@ -115,5 +146,7 @@ export async function readReport(db: Database, visitId: string): Promise<Report 
   if (!visit) return null;
   const series = groupBy(tasks, ({ id, seriesId }) => seriesId ?? id);
   for (const repeats of series) repeats.reverse();
-  return { ...visit, purchases, tasks: series };
+  const { farmName, placeName, ...said } = visit;
+  const site = placeName ? `${farmName}, ${placeName}` : farmName;
+  return { ...said, site, purchases, tasks: series };
 }

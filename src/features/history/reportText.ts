@@ -9,7 +9,7 @@ import type { Report } from './reads';
 /** A visit as plain text, to share or to hear. */
 export function reportText(report: Report, t: TFunction, format: Format): string {
   const heading = t('visits.heading', {
-    farm: report.farmName,
+    farm: report.site,
     day: format.day(report.scheduledFor, 'spelled'),
   });
   const section = (title: string, lines: string[]): string =>

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { fold } from '@/core/text';
 import type { Database } from '@/db/schema';
 
@@ -13,6 +13,12 @@ export type Place = {
   crop: string | null;
   hectares: number | null;
   notes: string | null;
+};
+
+/** The name of the plot or storehouse that a row of the table names, if any. */
+export const placeNameOf = (table: 'visit' | 'task'): RawBuilder<string | null> => {
+  const named = sql`id = ${sql.table(table)}.placeId and deletedAt is null`;
+  return sql`(select name from plot where ${named} union all select name from storehouse where ${named})`;
 };
 
 async function readWhere(db: Database, column: 'id' | 'farmId', id: string): Promise<Place[]> {

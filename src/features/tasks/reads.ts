@@ -1,6 +1,7 @@
 import type { Task } from '@/core/records/entities';
 import type { Database } from '@/db/schema';
 import { farmMatches } from '@/features/farms/reads';
+import { placeNameOf } from '@/features/places/reads';
 
 /** What any list shows of a task. */
 export const TASK_COLUMNS = [
@@ -52,14 +53,14 @@ export const readTasksAt = (db: Database, placeId: string, limit: number): Promi
     .limit(limit)
     .execute();
 
-export type TaskInFull = Task & { farmName: string };
+export type TaskInFull = Task & { farmName: string; placeName: string | null };
 
 export async function readTask(db: Database, id: string): Promise<TaskInFull | null> {
   const task = await db
     .selectFrom('task')
     .innerJoin('farm', 'farm.id', 'task.farmId')
     .selectAll('task')
-    .select('farm.name as farmName')
+    .select(['farm.name as farmName', placeNameOf('task').as('placeName')])
     .where('task.id', '=', id)
     .where('task.deletedAt', 'is', null)
     .where('farm.deletedAt', 'is', null)

@@ -5,7 +5,10 @@ import { draft as storedDraft, type Draft } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import { sameValue } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
+import { correctionKey, notesKey } from '@/features/dictation/actions';
 import { keepUnsavedWork } from '@/features/review/actions';
+import { editsKey } from '@/features/review/edits';
+import { readStanding } from '@/features/review/standing';
 
 type Plan = { farmId: string; scheduledFor: Day; placeId?: string | null };
 
@@ -57,6 +60,43 @@ export async function cancelVisit(action: Action, id: string): Promise<void> {
 export async function reinstateVisit(action: Action, id: string): Promise<void> {
   const { status } = await action.get('visit', id);
   if (status === 'cancelled') await action.update('visit', id, { status: 'scheduled' });
+}
+
+/** Its purchases and open tasks go with it. An answered task stays as the farm's history. */
+export async function deleteVisit(action: Action, id: string): Promise<void> {
+  async function idsIn(table: 'purchaseItem' | 'task'): Promise<string[]> {
+    const rows = await action.query((db) =>
+      db.selectFrom(table).select('id').where('visitId', '=', id).execute(),
+    );
+    const ids = rows.map((row) => row.id);
+    await action.preload(table, ids);
+    return ids;
+  }
+  for (const itemId of await idsIn('purchaseItem')) await action.remove('purchaseItem', itemId);
+  for (const taskId of await idsIn('task')) {
+    if ((await action.get('task', taskId)).status === 'open') await action.remove('task', taskId);
+  }
+  await action.remove('visit', id);
+  for (const key of [notesKey, editsKey, correctionKey]) await action.dropScratch(key(id));
+}
+
+/** A visit's farm is fixed, so at another it is a new visit with the same rows, still to confirm. */
+export async function moveVisit(action: Action, id: string, farmId: string): Promise<Visit> {
+  await keepUnsavedWork(action, id);
+  const visit = await action.get('visit', id);
+  const { adviserId, scheduledFor, transcript, language, structuring, draft } = visit;
+  const { rows } = await action.query((db) => readStanding(db, visit));
+  await deleteVisit(action, id);
+  return action.create('visit', {
+    farmId,
+    adviserId,
+    scheduledFor,
+    transcript,
+    language,
+    structuring,
+    // A row's id becomes its purchase's or task's, and the old ones may be taken.
+    draft: draft && { ...draft, rows: rows.map((row) => ({ ...row, id: action.newId() })) },
+  });
 }
 
 /** Its tasks go with it, unless one was given a place of its own. */

@@ -5,6 +5,7 @@ export const answers = {
   wasDue: 'Was due: {{day}}',
   done: 'Done',
   couldNot: "Couldn't",
+  setAgain: 'Set it for another day',
   send: 'Send',
   sendHint: 'You can also send this to {{name}} as a text message.',
   // A curly apostrophe would more than halve what one SMS holds.

@@ -22,7 +22,8 @@ export const farm = {
   atTheFarm: "I'm at the farm",
   clearLocation: 'Remove location',
   noPosition: {
-    denied: 'The app may not use your location. You can allow it in the phone’s settings.',
+    denied:
+      'The app is not allowed to use your location. You can allow it in the phone’s settings.',
     unavailable: 'The phone could not find where it is. Turn location on and try again outdoors.',
   },
   savedWithout: 'The farm will be saved without a location, and will have no pin on the map.',

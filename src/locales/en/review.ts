@@ -70,7 +70,7 @@ export const review = {
   inAMonth: '1 month',
   total: 'Use {{amount}} for {{area}} ha',
   totalAt: 'Use {{amount}} for {{name}}, {{area}} ha',
-  noArea: 'Set the farm’s hectares to get the total.',
+  noArea: 'Set the farm’s hectares to get the total',
   answered: 'Already answered, so it stays as it is.',
   bought: 'The owner has bought this. If you change it, it goes back on the list to buy.',
   correcting: 'This visit is confirmed. The owner sees your changes once you confirm again.',

@@ -29,4 +29,10 @@ export const visits = {
   question: 'I have a question about the visit of {{day}}.',
   questionAbout: 'I have a question about the visit of {{day}} ({{matter}}).',
   share: 'Share this visit',
+  move: 'Move to another farm',
+  moved: 'Moved to {{farm}}',
+  delete: 'Delete visit',
+  deleteTitle: 'Delete this visit?',
+  deleteText:
+    'Its words, purchases and open tasks go with it, for the owner too. This cannot be undone.',
 };

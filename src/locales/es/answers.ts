@@ -7,6 +7,7 @@ export const answers: typeof en = {
   wasDue: 'Era para: {{day, midLine}}',
   done: 'Hecho',
   couldNot: 'No pude',
+  setAgain: 'Ponerla para otro día',
   send: 'Enviar',
   sendHint: 'También puede enviárselo a {{name}} por mensaje de texto.',
   couldNotMessage: 'No pude hacer esta tarea: {{task}} ({{day}}).',

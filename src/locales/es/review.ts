@@ -74,7 +74,7 @@ export const review: typeof en = {
   inAMonth: '1 mes',
   total: 'Usar {{amount}} para {{area}} ha',
   totalAt: 'Usar {{amount}} para {{name}}, {{area}} ha',
-  noArea: 'Indique las hectáreas de la finca para calcular el total.',
+  noArea: 'Indicar las hectáreas para calcular el total',
   answered: 'Ya tiene respuesta, así que queda como está.',
   bought: 'El dueño ya lo compró. Si lo cambia, vuelve a la lista de compras.',
   correcting:

@@ -31,4 +31,10 @@ export const visits: typeof en = {
   question: 'Tengo una pregunta sobre la visita del {{day}}.',
   questionAbout: 'Tengo una pregunta sobre la visita del {{day}} ({{matter}}).',
   share: 'Compartir esta visita',
+  move: 'Pasar a otra finca',
+  moved: 'Se pasó a {{farm}}',
+  delete: 'Eliminar visita',
+  deleteTitle: '¿Eliminar esta visita?',
+  deleteText:
+    'Se eliminan lo dictado, sus compras y sus tareas pendientes, también para el dueño. No se puede deshacer.',
 };

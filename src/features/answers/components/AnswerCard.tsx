@@ -26,6 +26,7 @@ export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props
   const write = useWrite();
   const { id, dueDate, recurrence, status, reason } = task;
   const title = capitalize(task.title);
+  const where = [namesFarm && farm.farmName, task.placeName].filter(Boolean).join(', ');
   const isLate = dueDate < today;
   const named = (label: string): { label: string; spokenLabel: string } => ({
     label,
@@ -52,7 +53,7 @@ export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props
           {t(isLate ? 'answers.wasDue' : 'answers.due', { day: format.nearDay(dueDate, today) })}
         </Text>
         {recurrence !== 'none' && <Text ink="quiet">{repeatLabel(recurrence, t)}</Text>}
-        {namesFarm && <Text ink="quiet">{farm.farmName}</Text>}
+        {!!where && <Text ink="quiet">{where}</Text>}
       </View>
       {status === 'open' && (
         <ButtonRow>

@@ -43,7 +43,7 @@ export function OwnerVisit({ id }: { id: string }): ReactElement {
 function Body({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, farmId, farmName, scheduledFor, status, diagnosis, correctedAt } = report;
+  const { id, farmId, site, scheduledFor, status, diagnosis, correctedAt } = report;
   const contact = useContact(farmId).data;
   const text = reportText(report, t, format);
 
@@ -57,7 +57,7 @@ function Body({ report }: { report: Report }): ReactElement {
     <>
       <View className="gap-2">
         <Text variant="strong" ink="quiet">
-          {farmName}
+          {site}
         </Text>
         {correctedAt && <Pill tone="info" icon="pencil" label={t('visits.corrected')} />}
       </View>

@@ -26,6 +26,7 @@ export function VisitCard({ visit }: { visit: PastVisit }): ReactElement {
     visit.diagnosis || visit.recommendations[0] || products.join(', '),
     OPENING_LENGTH,
   );
+  const hit = shorten(found ?? '', OPENING_LENGTH);
   return (
     <Card onPress={() => router.navigate(`/visit/${id}`)}>
       <View>
@@ -40,9 +41,7 @@ export function VisitCard({ visit }: { visit: PastVisit }): ReactElement {
         )}
       </View>
       {!!opening && <Text>{capitalize(opening)}</Text>}
-      {!!found && !opening.includes(found) && (
-        <Fact icon="search" text={capitalize(shorten(found, OPENING_LENGTH))} />
-      )}
+      {!opening.includes(hit) && <Fact icon="search" text={capitalize(hit)} />}
       {status !== 'done' && <VisitStatusPill status={status} />}
       {leftToBuy > 0 && (
         <Pill tone="warn" icon="cart" label={t('buying.left', { count: leftToBuy })} />

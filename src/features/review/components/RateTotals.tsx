@@ -1,13 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { rateOf } from '@/core/dictation/units';
-import { amountText } from '@/features/purchases/amountText';
+import { amountText, purchaseText } from '@/features/purchases/amountText';
 import { useFormat } from '@/locales/format';
 import type { RowIn } from '../edits';
-import { totalFor } from '../rows';
+import { quantityOf, totalFor } from '../rows';
 import type { Review } from '../useReview';
 
 type Props = { row: RowIn<'purchases'>; review: Review };
@@ -17,6 +17,14 @@ export function RateTotals({ row, review }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   if (!rateOf(row.unit)) return null;
+
+  /** The owner still needs the dose, so it becomes a recommendation. */
+  function buy(total: { quantity: number; unit: string }, land: string): void {
+    const dose = purchaseText({ ...row, quantity: quantityOf(row) ?? 0 }, format);
+    review.change(review.add('recommendations'), { text: `${dose} (${land})` });
+    review.change(row.id, { ...total, quantity: format.typed(total.quantity) });
+  }
+
   return (
     <View className="gap-2 px-3 pb-3">
       {review.areas.map(({ name, hectares }, index) => {
@@ -33,17 +41,18 @@ export function RateTotals({ row, review }: Props): ReactElement | null {
                 area,
                 name,
               })}
-              onPress={() =>
-                review.change(row.id, { ...total, quantity: format.typed(total.quantity) })
-              }
+              onPress={() => buy(total, name)}
             />
           )
         );
       })}
       {review.areas.length === 0 && (
-        <Text variant="detail" ink="quiet">
-          {t('review.noArea')}
-        </Text>
+        <Button
+          variant="outline"
+          icon="calculator-outline"
+          label={t('review.noArea')}
+          onPress={() => router.push(`/farm/${review.visit.farmId}/edit`)}
+        />
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/Button';
 import { DiscardButton } from '@/features/dictation/components/DiscardButton';
 import { Transcript } from '@/features/dictation/components/Transcript';
+import { MoveVisitButton } from '@/features/visits/components/MoveVisitButton';
 import type { Review } from '../useReview';
 
 export function ReviewFooter({ review, onType }: { review: Review; onType(): void }): ReactElement {
@@ -31,6 +32,7 @@ export function ReviewFooter({ review, onType }: { review: Review; onType(): voi
       </ButtonRow>
       {reading && <Transcript words={transcript} language={language} />}
       {review.edited && <DiscardButton what="review.discard" onDiscard={review.discard} />}
+      {review.visit.status === 'scheduled' && <MoveVisitButton visit={review.visit} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { capitalize } from '@/core/text';
+import { ContactCard } from '@/features/contact/components/ContactCard';
 import { useLacksAccount } from '@/features/contact/queries';
 import { PLACE_LOOKS } from '@/features/places/labels';
 import { usePlace } from '@/features/places/queries';
@@ -34,6 +35,7 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
   const lacksAccount = useLacksAccount(task.farmId);
   const { id, visitId } = task;
   const isOpen = task.status === 'open';
+  const couldNot = task.status === 'could_not';
   const repeats = task.recurrence !== 'none';
 
   const stop = (): Promise<void> =>
@@ -78,7 +80,15 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
         />
         <Fact icon="repeat" label={t('tasks.repeat')} text={repeatLabel(task.recurrence, t)} />
         {repeats && <Button variant="outline" label={t('tasks.stopRepeating')} onPress={stop} />}
+        {couldNot && (
+          <Button
+            icon="calendar-outline"
+            label={t('answers.setAgain')}
+            onPress={() => open(`/task/new?like=${id}`)}
+          />
+        )}
       </Card>
+      {couldNot && <ContactCard farmId={task.farmId} />}
       <Menu>
         <MenuItem
           icon="leaf"

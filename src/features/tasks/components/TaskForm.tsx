@@ -25,19 +25,25 @@ const schema = z.object({
   placeId: field.id.nullable(),
 });
 
+type Props = {
+  task?: Task;
+  /** A new task starts with this one's title, farm and place. */
+  like?: Task | null;
+};
+
 /** Edits a task or, given none, adds one. */
-export function TaskForm({ task }: { task?: Task }): ReactElement {
+export function TaskForm({ task, like = task }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const form = useRecordForm({
-    key: `task/${task?.id ?? 'new'}`,
+    key: `task/${task?.id ?? (like ? `like/${like.id}` : 'new')}`,
     schema,
     values: {
-      title: task?.title ?? '',
-      farmId: task?.farmId ?? '',
+      title: like?.title ?? '',
+      farmId: like?.farmId ?? '',
       dueDate: task?.dueDate ?? today,
       recurrence: task?.recurrence ?? 'none',
-      placeId: task?.placeId ?? null,
+      placeId: like?.placeId ?? null,
     },
     async save(action, all, changed) {
       if (!task) return addTask(action, all);

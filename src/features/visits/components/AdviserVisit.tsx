@@ -13,10 +13,12 @@ import { Text } from '@/components/Text';
 import { ContactCard } from '@/features/contact/components/ContactCard';
 import { VisitReport } from '@/features/history/components/VisitReport';
 import { PlaceField } from '@/features/places/components/PlaceField';
+import { DeleteButton } from '@/features/saving/components/DeleteButton';
 import { useWrite } from '@/features/saving/useWrite';
 import { useFormat } from '@/locales/format';
-import { placeVisit } from '../actions';
+import { deleteVisit, placeVisit } from '../actions';
 import { useVisit, type ShownVisit } from '../queries';
+import { MoveVisitButton } from './MoveVisitButton';
 import { VisitActions } from './VisitActions';
 import { VisitStatusPill } from './VisitStatusPill';
 
@@ -51,6 +53,16 @@ export function AdviserVisit({ id }: { id: string }): ReactElement {
     <Screen
       title={t('route.visit')}
       help={t('route.visitHelp')}
+      tools={
+        query.data && (
+          <DeleteButton
+            label={t('visits.delete')}
+            question={t('visits.deleteTitle')}
+            text={t('visits.deleteText')}
+            remove={(action) => deleteVisit(action, id)}
+          />
+        )
+      }
       actions={query.data && <VisitActions visit={query.data} />}
     >
       <Loaded query={query}>
@@ -77,6 +89,9 @@ export function AdviserVisit({ id }: { id: string }): ReactElement {
                   <Fact icon="lock-closed-outline" text={t('route.transcriptHint')} />
                 </Card>
               </>
+            )}
+            {(visit.status === 'scheduled' || visit.status === 'done') && (
+              <MoveVisitButton visit={visit} />
             )}
           </>
         )}

@@ -1,0 +1,71 @@
+import { answerTask } from '@/features/tasks/actions';
+import type { Person } from '@/test/support/world';
+import { expect, shown, tap, test } from './support/fixtures';
+import { rowsIn } from './support/visits';
+
+const WORDS = 'diagnosis leaf rust, buy 3 bags urea, remind in 2 days prune, remind in 3 days weed';
+
+const live = async (person: Person, table: 'task' | 'purchaseItem' | 'visit') =>
+  (await person.db()).selectFrom(table).selectAll().where('deletedAt', 'is', null).execute();
+
+test('a visit confirmed at the wrong farm leaves it, and is confirmed at the right one', async ({
+  world,
+  open,
+}) => {
+  const { adviser, owner, farm } = await world.pair();
+  const neighbour = await world.person('owner');
+  await world.server.join(neighbour, adviser, 'Creek');
+  const visit = await adviser.act((action) =>
+    world.recordVisit(action, { farmId: farm.id, words: WORDS }),
+  );
+  const page = await open(adviser, { path: `/visit/${visit.id}` });
+  await tap(page, 'Move to another farm');
+  await tap(page, /Creek/);
+  await expect(rowsIn(page, 'purchases')).toContainText([/Urea.*3 bags/]);
+  await tap(page, 'Confirm');
+
+  await expect.poll(() => live(neighbour, 'task')).toHaveLength(2);
+  expect(await live(neighbour, 'visit')).toMatchObject([{ diagnosis: 'leaf rust' }]);
+  expect(await live(neighbour, 'purchaseItem')).toMatchObject([{ product: 'urea', quantity: 3 }]);
+  for (const table of ['visit', 'purchaseItem', 'task'] as const) {
+    expect(await live(owner, table)).toEqual([]);
+  }
+});
+
+test('a deleted visit leaves only its answered task, which can be set again', async ({
+  world,
+  open,
+}) => {
+  const { adviser, owner, farm } = await world.pair();
+  const visit = await adviser.act((action) =>
+    world.recordVisit(action, { farmId: farm.id, words: WORDS }),
+  );
+  const prune = (await live(owner, 'task')).find(({ title }) => title === 'prune')!;
+  await owner.act((action) => answerTask(action, prune.id, 'could_not', 'Rain'));
+  const page = await open(adviser, { path: `/visit/${visit.id}` });
+  await tap(page, 'Delete visit');
+  await tap(page, 'Delete');
+  await expect.poll(() => live(owner, 'task')).toMatchObject([{ id: prune.id }]);
+  expect([await live(owner, 'visit'), await live(owner, 'purchaseItem')]).toEqual([[], []]);
+
+  await page.goto(`/task/${prune.id}`);
+  await expect(page.getByRole('button', { name: 'Call Tom Hale' })).toBeVisible();
+  await tap(page, 'Set it for another day');
+  await tap(page, 'Save');
+  await expect
+    .poll(async () => (await live(owner, 'task')).map(({ title, status }) => `${title} ${status}`))
+    .toEqual(['prune could_not', 'prune open']);
+});
+
+test('the owner is told which plot a task and its visit are about', async ({ world, open }) => {
+  const { adviser, owner, farm } = await world.pair();
+  const visit = await adviser.act(async (action) => {
+    const plot = await action.create('plot', { farmId: farm.id, name: 'North block' });
+    const words = 'remind today prune';
+    return world.recordVisit(action, { farmId: farm.id, placeId: plot.id, words });
+  });
+  const page = await open(owner);
+  await expect(shown(page, 'North block')).toBeVisible();
+  await page.goto(`/visit/${visit.id}`);
+  await expect(shown(page, 'Hill Farm, North block')).toBeVisible();
+});
