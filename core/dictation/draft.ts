@@ -3,10 +3,11 @@ import { LIMITS } from '@/core/limits';
 import type { Draft, Section } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import { defaultDueDate } from './dates/reminders';
+import { afterLeadIn } from './dates/titles';
 import type { RowContent, Setting, Span } from './rows';
 import { findPassages } from './sections';
 import { READERS, sortRows } from './sort';
-import { tokenize } from './tokens';
+import { tokenize, type Token } from './tokens';
 
 type DictatedVisit = Pick<Visit, 'id' | 'transcript' | 'scheduledFor' | 'language'>;
 
@@ -55,10 +56,19 @@ function asSaid(section: Section, text: string, { visitDate }: Setting): RowCont
   }
 }
 
+/** "Remind him to buy urea" leaves "buy urea", or only "urea" if it is to be a purchase. */
+function withoutCue(tokens: Token[], section: Section): Token[] {
+  const cue = findPassages(tokens)[0]?.cue;
+  const body = tokens.slice(cue?.body);
+  if (cue?.section !== 'reminders') return body;
+  const task = afterLeadIn(body);
+  const inner = findPassages(task)[0]?.cue;
+  return inner?.section === section ? task.slice(inner.body) : task;
+}
+
 /** Reads words again under the section that the adviser moved them to, whatever their cues say. */
 export function readAs(section: Section, words: string, setting: Setting): RowContent[] {
-  const tokens = tokenize(words, setting.language);
-  const body = tokens.slice(findPassages(tokens)[0]?.cue.body);
+  const body = withoutCue(tokenize(words, setting.language), section);
   const rows = READERS[section](body, setting.visitDate).map(({ source, ...row }) => row);
   const text = words.trim();
   return rows.length || !text ? rows : [asSaid(section, text, setting)];

@@ -1,6 +1,6 @@
 import { endsWith, followedBy, notFollowedBy, oneOf, sequence, token } from './grammar';
 import { person } from './people';
-import { splitAt, trim } from './prose';
+import { listItems, splitAt, trim } from './prose';
 import type { SortedRow } from './rows';
 import { spanOf, textOf, type Token } from './tokens';
 
@@ -13,7 +13,8 @@ function notes(section: 'diagnosis' | 'recommendations', parts: Token[][]): Sort
     .map((words) => ({ section, text: textOf(words), doubts: [], source: spanOf(words) }));
 }
 
-export const readDiagnosis = (tokens: Token[]): SortedRow[] => notes('diagnosis', [tokens]);
+export const readDiagnosis = (tokens: Token[]): SortedRow[] =>
+  notes('diagnosis', listItems(tokens));
 
 /** Not "in addition to", nor an "also" that closes its sentence. */
 const also = sequence(['also', notFollowedBy('of', 'cueLink'), followedBy(token())]);
@@ -22,6 +23,7 @@ const midClause = oneOf('pronoun', 'person', 'modal', 'linkingVerb');
 
 const startsAnother = (tokens: Token[], at: number): boolean =>
   tokens[at]?.gap === 'stop' ||
+  tokens[at]?.isBulleted ||
   !!subjectAlso(tokens, at) ||
   (!!also(tokens, at) && !endsWith(midClause, tokens.slice(Math.max(0, at - 3), at)));
 

@@ -74,3 +74,7 @@ export function splitAt(
   }
   return parts;
 }
+
+/** The items of a typed list, or else all the words as one. */
+export const listItems = (tokens: Token[]): Token[][] =>
+  splitAt(tokens, (_, at) => !!tokens[at]?.isBulleted);

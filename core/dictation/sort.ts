@@ -6,7 +6,7 @@ import { readReminders } from './dates/reminders';
 import { readDiagnosis, readRecommendations } from './notes';
 import { rowsOfAll, type RowContent, type Setting, type SortedRow } from './rows';
 import { findPassages, type Passage } from './sections';
-import { textOf, tokenize, type Token } from './tokens';
+import { is, textOf, tokenize, type Token } from './tokens';
 
 export type Dictation = Setting & { transcript: string };
 
@@ -29,9 +29,12 @@ export const READERS: Record<Section, (tokens: Token[], visitDate: Day) => Sorte
 function readPassage(tokens: Token[], { cue, end }: Passage, visitDate: Day): SortedRow[] {
   const rows = READERS[cue.section](tokens.slice(cue.body, end), visitDate);
   const [first] = rows;
+  const cueWords = tokens.slice(cue.start, cue.body);
   // The cue is among the words that the first row came from.
-  if (first && cue.start < cue.body) first.source.start = tokens[cue.start]?.start ?? 0;
+  if (first && cueWords[0]) first.source.start = cueWords[0].start;
   if (cue.isMisheard) first?.doubts.push('heardBy');
+  if (cue.section === 'reminders' && cueWords.some((word) => is(word, 'speaker')))
+    for (const row of rows) row.doubts.push('remindMe');
   return rows;
 }
 
@@ -54,7 +57,7 @@ export function sortRows(
   return [...rows.slice(0, room - 1), { section: 'diagnosis', text, doubts: [], source }];
 }
 
-/** Joins the passages of a diagnosis as sentences. */
+/** Joins the passages of a diagnosis as sentences. Confirmed visits are compared with this text. */
 export const joinDiagnosis = (texts: string[]): string =>
   texts
     .map((text) => text.trim())

@@ -17,6 +17,8 @@ export type Token = Span & {
   /** The spaces and punctuation before it. */
   spacing: string;
   gap: Gap;
+  /** It opens an item of a typed list. */
+  isBulleted: boolean;
   /** As it is looked up. */
   word: string;
   isPlural: boolean;
@@ -33,6 +35,9 @@ const TOKEN = new RegExp(
   `[(["“«¿]?(?:(${PLAIN})|(${FIGURE})|(${LETTER}+|[${SIGNS}]))[)\\]"”»?]{0,3}`,
   'g',
 );
+const BULLET = /\n[ \t]*[*•–—-]|•/;
+const NUMBERED_LIST = /^ *1[.)] .*[\r\n]+ *2[.)] /m;
+const ITEM_NUMBER = /^ *\d{1,2}[.)](?= )/gm;
 const UNLISTED: Lexicon = { senses: [], kind: UNKNOWN, next: null };
 
 export function is(token: Token | undefined, term: Term): boolean {
@@ -97,8 +102,13 @@ function lookUpPhrases(tokens: Token[], entries: Lexicon[]): void {
   });
 }
 
+/** The numbers of a typed list are no amounts. Each becomes a bullet of the same length. */
+const withBullets = (text: string): string =>
+  NUMBERED_LIST.test(text) ? text.replace(ITEM_NUMBER, ({ length }) => '-'.padEnd(length)) : text;
+
 /** Cuts a transcript into tokens, leaves out its ums and ahs, and looks the rest up. */
-export function tokenize(transcript: string, language: Language): Token[] {
+export function tokenize(said: string, language: Language): Token[] {
+  const transcript = withBullets(said);
   const vocabulary = VOCABULARIES[language];
   const lexicon = lexiconOf(language);
   const tokens: Token[] = [];
@@ -120,6 +130,7 @@ export function tokenize(transcript: string, language: Language): Token[] {
       text,
       spacing: between === ' ' ? between : between.replace(/[\s\0]+/g, ' '),
       gap: gapOf(between, previous, text),
+      isBulleted: between !== ' ' && BULLET.test(between),
       word,
       isPlural: word[word.length - 1] === 's' && vocabulary.plural.test(word),
       senses,

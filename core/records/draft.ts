@@ -19,6 +19,16 @@ export const DOUBTS = [
   'dateGuess',
   /** "Every 3 days" is no repeat that a task can hold, so it is due once. */
   'oddRepeat',
+  /** "Every week for 3 weeks" repeats until it is stopped. */
+  'endlessRepeat',
+  /** "3 bags of urea and gloves" is one line, and so are words said after a pause. */
+  'twoProducts',
+  /** A title runs on after a pause or a correction. */
+  'twoTasks',
+  /** The whole title is "repeat" or "again". */
+  'bareRepeat',
+  /** "Remind me" makes a task for the owner, like any other reminder. */
+  'remindMe',
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];
 

@@ -7,9 +7,11 @@ import {
   sequence,
   several,
   where,
+  withWords,
   type Match,
 } from '../grammar';
 import { connective, correction, subjectAndModal } from '../prose';
+import { opensRemark } from '../remarks';
 import { is, isApart, type Token } from '../tokens';
 import { amount, amountWithUnit, isUsable, numberedName, perDose, type Amount } from './amounts';
 import { number } from './numbers';
@@ -47,7 +49,13 @@ const need = oneOf(
   sequence([subjectAndModal, 'need']),
   sequence([maybe('pronoun'), maybe('also'), 'need']),
 );
-const mend = oneOf('correction', sequence([correction, followedBy(amountWithUnit)]));
+/** "Scratch that, buy" mends the line before it. A lone "sorry" may only add a forgotten one. */
+export const buyAgain = sequence([
+  where(withWords('correction'), ({ words }) => words.length > 1),
+  subjectAndModal,
+  where('cueVerb', (section) => section === 'purchases'),
+]);
+const mend = oneOf('correction', buyAgain, sequence([correction, followedBy(amountWithUnit)]));
 
 function readJoint(tokens: Token[], at: number): Match<Joint> {
   const gap = tokens[at]?.gap;
@@ -57,7 +65,8 @@ function readJoint(tokens: Token[], at: number): Match<Joint> {
   const needed = need(tokens, joined);
   if (needed) return { value: 'break', end: needed.end };
   const isAnd = joined === at + 1 && is(tokens[at], 'and');
-  if (gap === 'stop' || (joined > at && !isAnd)) return { value: 'break', end: joined };
+  if (gap === 'stop' || (joined > at && !isAnd) || (gap === 'pause' && opensRemark(tokens, at)))
+    return { value: 'break', end: joined };
   if (gap === 'comma') return { value: 'comma', end: joined };
   return { value: isAnd ? 'and' : gap === 'pause' ? 'pause' : 'none', end: joined };
 }
@@ -79,7 +88,8 @@ function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Am
   const next = tokens[match.end];
   if (next?.gap === 'glued' && !is(next, 'times')) return null;
   if (opensClause) return match;
-  if (!Number.isInteger(match.value.quantity)) return null;
+  // "The field has 20 sick plants"
+  if (!Number.isInteger(match.value.quantity) || is(before, 'stateVerb')) return null;
   const hasProduct = !isApart(next) && !read(qualifier, tokens, match.end) && !is(next, 'joiner');
   if (is(first, 'article')) return hasProduct ? match : null;
   // With no product after it, only a plural makes it a count: "traps 20", but "mancozeb 80".

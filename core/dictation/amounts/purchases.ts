@@ -1,7 +1,8 @@
 import type { Doubt } from '@/core/records/draft';
 import { read } from '../grammar';
-import { trim } from '../prose';
-import type { SortedRow } from '../rows';
+import { listItems, trim } from '../prose';
+import { remark, runsOn } from '../remarks';
+import { rowsOfAll, type SortedRow } from '../rows';
 import { is, spanOf, textOf, type Token } from '../tokens';
 import { correct, perArea, perDose, type Amount } from './amounts';
 import { qualifier, readPieces, vagueAmount, type Piece } from './pieces';
@@ -143,6 +144,10 @@ function applyPer(amount: Amount, product: Token[]): { amount?: Amount; product:
   return { amount, product };
 }
 
+/** "Calcium and boron" is one product and "urea and gloves" is two, but they sound alike. */
+const mayBeTwo = (product: Token[]): boolean =>
+  product.some((word) => is(word, 'and')) || !!remark(product, 0) || runsOn(product);
+
 function toRow(line: Line): SortedRow<'purchases'> {
   const section = 'purchases';
   const source = spanOf(line.words);
@@ -166,6 +171,7 @@ function toRow(line: Line): SortedRow<'purchases'> {
       (!line.productFirst && !is(line.product[0], 'of') && is(product[0], 'preposition')));
   const name = unit && !packIsProduct ? unit.name : 'unit';
   const doubts: Doubt[] = amount.isRange ? ['amountRange'] : [];
+  if (mayBeTwo(product)) doubts.push('twoProducts');
   return {
     section,
     source,
@@ -179,4 +185,4 @@ function toRow(line: Line): SortedRow<'purchases'> {
 }
 
 export const readPurchases = (tokens: Token[]): SortedRow[] =>
-  readLines(readPieces(trim(tokens))).map(toRow);
+  rowsOfAll(listItems(tokens), (item) => readLines(readPieces(trim(item))).map(toRow));

@@ -1,4 +1,5 @@
 import { amount, numberedName } from '../amounts/amounts';
+import { buyAgain } from '../amounts/pieces';
 import { openingTiming, timing } from '../dates/timings';
 import {
   endsWith,
@@ -72,6 +73,7 @@ const noCue = oneOf(
   'ordinary',
   sequence(['correction', notFollowedBy(numberedName), followedBy(amount)]),
 );
+const noCueInPurchases = oneOf(noCue, buyAgain);
 
 const CUE_TERMS: Term[] = ['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy'];
 const mayBeCue = canBeAny(CUE_TERMS);
@@ -84,8 +86,9 @@ export function findCues(tokens: Token[]): Cue[] {
   const cues = [current];
   tokens.forEach(({ senses, gap, kind }, at) => {
     if (at < readTo || !senses.length) return;
-    readTo = noCue(tokens, at)?.end ?? at;
-    const mayOpen = current.section === 'purchases' ? mayEndPurchases : mayBeCue;
+    const isBuying = current.section === 'purchases';
+    readTo = (isBuying ? noCueInPurchases : noCue)(tokens, at)?.end ?? at;
+    const mayOpen = isBuying ? mayEndPurchases : mayBeCue;
     const cue = readTo === at && gap !== 'glued' && mayOpen(kind) && cueAt(tokens, at, current);
     if (!cue) return;
     cues.push(cue);

@@ -58,10 +58,12 @@ export function verbCue(spot: Spot): Cue | null {
     const isAdvice = match.value === 'purchases' || match.value === 'recommendations';
     return isAdvice && !isAfter('beforeOrdinaryVerb', spot, negated) ? advice(at - negated) : null;
   }
+  // The "that" of "scratch that" does not lead to the verb.
+  const isRestart = isAfter('correction', spot, leadIn);
   const doubtful = isApart(tokens[at])
     ? 0
     : endingLength('beforeDoubtfulVerb', leadIn > 1 ? dropLast(before, leadIn) : before);
-  if (!doubtful && !isAfter('beforeDoubtfulVerb', spot, leadIn))
+  if (isRestart || (!doubtful && !isAfter('beforeDoubtfulVerb', spot, leadIn)))
     return open(match.value, spot, leadIn, match.end);
   const whole = Math.max(leadIn, doubtful);
   const isCue =

@@ -1,23 +1,24 @@
 import type { Day } from '@/core/days';
 import type { Doubt } from '@/core/records/draft';
 import { advance } from '@/core/recurrence';
-import {
-  endingLength,
-  followedBy,
-  maybe,
-  notFollowedBy,
-  oneOf,
-  sequence,
-  several,
-} from '../grammar';
+import { endingLength } from '../grammar';
 import { correction, splitAt, trim, trimEnd } from '../prose';
+import { opensRemark } from '../remarks';
 import { rowsOfAll, type SortedRow } from '../rows';
 import { is, isApart, isVerb, spanOf, textOf, type Token } from '../tokens';
 import { days } from '../vocabulary/terms';
 import { plus } from './calendar';
 import { inDays } from './lengths';
 import { findPhrases, type Phrase } from './phrases';
-import { recurrenceOf, timing } from './timings';
+import { endsRepeat, recurrenceOf } from './timings';
+import {
+  afterLeadIn,
+  doubtsOfTitle,
+  hasTitle,
+  LONGEST_SHARED_TITLE,
+  shareTitles,
+  titleOf,
+} from './titles';
 
 type Reminder = {
   /** Everything that was said for it. */
@@ -30,18 +31,6 @@ type Reminder = {
 
 const DEFAULT_WAIT = days(7);
 const LAST_DAY = '2199-12-31';
-/** A longer title is a speech, and is not copied to a second date. */
-const LONGEST_SHARED_TITLE = 30;
-
-/** "(Remind him in a week) that he has to (spray)". */
-const titleLeadIn = oneOf(
-  'cueLink',
-  sequence([maybe('pronoun'), several('modal', 1, 3), followedBy('verb', 'verbOrNoun')]),
-);
-/** The "de" of "de aquí a dos semanas" belongs to the date. */
-const firstLeadIn = sequence([followedBy(titleLeadIn), notFollowedBy(timing), titleLeadIn]);
-const titleOf = (tokens: Token[]): Token[] => trim(tokens, titleLeadIn);
-const hasTitle = (tokens: Token[]): boolean => titleOf(tokens).length > 0;
 
 /** How surely a new task starts at this word. 0 when nothing says so. */
 function partingAt(words: Token[], at: number): number {
@@ -168,6 +157,8 @@ function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
   if (dueDate < visitDate || dated?.timing.date?.isGuess || period?.isGuess)
     doubts.push('dateGuess');
   if (repeated && recurrence === 'none') doubts.push('oddRepeat');
+  else if (period && endsRepeat(title, period)) doubts.push('endlessRepeat');
+  doubts.push(...doubtsOfTitle(title));
   return {
     section: 'reminders',
     title: textOf(title),
@@ -179,36 +170,33 @@ function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
 }
 
 function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
-  const words = trim(tokens, firstLeadIn);
+  const words = afterLeadIn(tokens);
   if (!words.length) return [];
   const reminders = group(words, findPhrases(words, visitDate));
-  const titles = reminders.map(({ title }) => titleOf(title));
-  // "Spray on Monday and on Friday" is one title for two dates.
-  let shared = titles.find((title) => title.length) ?? [];
+  const said = reminders.map(({ title }) => titleOf(title));
+  const titles = shareTitles(said);
   return reminders.map((reminder, index) => {
-    const own = titles[index] ?? [];
-    if (own.length) shared = own;
     // "Every Monday and Thursday" repeats on both days.
-    if (index > 0 && !(own.length && titles[index - 1]?.length)) {
+    if (index > 0 && !(said[index]?.length && said[index - 1]?.length)) {
       const { dated, repeated } = reminders[index - 1] ?? {};
       if (dated === repeated) reminder.repeated ??= repeated;
     }
-    return toRow(
-      reminder,
-      own.length || shared.length > LONGEST_SHARED_TITLE ? own : shared,
-      visitDate,
-    );
+    return toRow(reminder, titles[index] ?? [], visitDate);
   });
 }
 
-/** A sentence that gives a new order after a whole one is a task of its own, dated or not. */
+/** A new order or a remark after a whole order is a task of its own, dated or not. */
 export function readReminders(tokens: Token[], visitDate: Day): SortedRow[] {
   let hasOrder = false;
   const parts = splitAt(tokens, (_, at) => {
+    const word = tokens[at];
     hasOrder ||= isVerb(tokens[at - 1]);
-    if (tokens[at]?.gap !== 'stop') return false;
-    const startsAnother = hasOrder && isVerb(titleOf(tokens.slice(at, at + 6))[0]);
-    hasOrder = false;
+    if (!hasOrder || word?.gap === 'space') return false;
+    const isNewSentence =
+      word?.gap === 'stop' || word?.isBulleted || (word?.gap === 'pause' && is(word, 'also'));
+    const startsAnother =
+      opensRemark(tokens, at) || (!!isNewSentence && isVerb(titleOf(tokens.slice(at, at + 6))[0]));
+    hasOrder = !isNewSentence && !startsAnother;
     return startsAnother;
   });
   return rowsOfAll(parts, (part) => readTasks(part, visitDate));

@@ -11,6 +11,7 @@ import {
   where,
   type Rule,
 } from '../grammar';
+import { is, type Token } from '../tokens';
 import { days, months, type Length } from '../vocabulary/terms';
 import { SATURDAY } from './calendar';
 import { after, date, nextWeekday } from './dates';
@@ -135,3 +136,12 @@ export const noTiming = oneOf(
   sequence([ordinal, 'weekday', oneOf('after', 'before')]),
   sequence([length, oneOf('after', 'before'), token()]),
 );
+
+const lasting = sequence(['lasting', length], ([, value]) => value);
+
+/** "(Every week) for 3 weeks", "until harvest", "4 times". "For 2 hours" is how long each takes. */
+export const endsRepeat = (words: Token[], period: Length): boolean =>
+  words.some((word, at) => {
+    const span = lasting(words, at)?.value;
+    return span ? inDays(span) > inDays(period) : is(word, 'until') || !!occasions(words, at);
+  });

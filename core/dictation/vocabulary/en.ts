@@ -18,6 +18,7 @@ export const en: Vocabulary = {
       before, after, during, until, within, than, x, every, as, instead of, near, around`,
     linkingVerb: `is, are, was, were, be, been, its, thats, not, isnt, arent, look[s|ed|ing],
       seem[s|ed], doing, do[es], going, growing, eating, feel[s], all, mostly, otherwise, quite`,
+    stateVerb: 'is, are, was, were, isnt, arent, has, have, had, look[s|ed], seem[s|ed], needs',
     abbreviation: `jan, feb, mar, apr, jun, jul, aug, sep[t], oct, nov, dec, mon, tue[s], wed,
       thu[r|rs], fri, sat, sun, approx, mr[s], dr, no, lb[s], oz, gal, kg[s], ml, l, g, wk[s], sp[p]`,
 
@@ -66,7 +67,8 @@ export const en: Vocabulary = {
       preliminary, presumptive, tentative, working, likely, quick, more, another, one [more]`,
     cueIs: 'is, are, (would|will) be, include[s], (is|are) (as follows|the following), as follows',
     cueFor: 'here, (for|of) (today|this visit|this farm|now), today',
-    addressee: 'me, us, him, her, them, you, myself',
+    addressee: 'me, us, him, her, them, you, myself, for (me|myself)',
+    speaker: 'me, myself',
     cueLink: 'to, that, about, of, the following',
     buying: 'buying, purchasing, the purchase of',
     misheardBuy: 'by, bye',
@@ -119,6 +121,8 @@ export const en: Vocabulary = {
     goods: `nozzle[s], oil, tank[s], gun[s], pump[s], bottle[s], paint, adjuvant, trough[s], supplement[s],
       additive[s], pellets, kit[s], strips, bag[s], cup[s], filter[s], hose[s], pipe[s], killer, mask[s],
       crop[s], seed[s], film, soluble, brush[es], suit[s]`,
+    again: '[once] again, once more, one more time, a second time',
+    redo: 'repeat [it|this|that], do (it|this|that|the same), [the] same',
 
     tensLink: '',
     hundredsLink: 'and',
@@ -170,6 +174,7 @@ export const en: Vocabulary = {
     atAge: 'at',
     lasting:
       'for, during, over, (for|during|over) the (next|coming|following|first), [the] last, past',
+    until: 'until, till, up to',
     few: '[a] few, several, some',
     fromNow: 'from (now|today|this visit|the visit), time, hence, after (this|the|todays) visit',
     later: 'later, after that, afterward[s], thereafter',

@@ -24,6 +24,8 @@ export const es: Vocabulary = {
       después, durante, cada, x, según`,
     linkingVerb: `es, son, está[n], estaba[n], era, fue, muy, ve[n], parece, salió, quedó, sigue, no,
       bastante, tan, más, todo, estado, estar, ser, uno, algo`,
+    stateVerb: `es, son, está[n], estaba[n], se ve[n], parece[n], quedó, quedaron, sigue[n], tiene[n],
+      va[n], se (cayó|dañó|rompió)`,
     abbreviation: `ene, feb, mar, abr, jun, jul, ago, sep[t], oct, nov, dic, lun, mié, jue, vie, sáb,
       dom, aprox, sr[a], dr[a], ing, no, núm, lb[s], kg[s], ml, lt[s], l, g, gr, sp[p]`,
 
@@ -65,6 +67,7 @@ export const es: Vocabulary = {
     cueFor:
       'aquí, (de|para) hoy, de (la|esta) visita, final, principal, general, presuntivo, preliminar',
     addressee: 'a (él|ella|usted|ellos)',
+    speaker: 'me, recordarme, recuérd(a|e|en)me, ponme, (poner|ponga|agrega|agregue|crea)me',
     cueLink: 'que, de, lo de, sobre, para, lo siguiente',
     buying: 'la compra de',
     misheardBuy: '',
@@ -104,6 +107,8 @@ export const es: Vocabulary = {
     verbOrNoun: 'mezcla, usa, echa, riega, fumiga, inyecta, agrega',
     object: 'el, la, los, las, todo[s], cada, bien, temprano, en, con',
     goods: 'de, mineral, física, para',
+    again: 'otra vez, de nuevo, nuevamente, una vez más, por segunda vez',
+    redo: '(repetir|repita)[lo|la], hacerlo, [hacer] lo mismo, volver a hacerlo',
 
     tensLink: 'y',
     hundredsLink: '',
@@ -154,6 +159,7 @@ export const es: Vocabulary = {
     inMonth: 'en, durante, (en|para) el mes de, para',
     atAge: 'a los, a las, al, a la',
     lasting: 'por, durante, hace, (por|durante) (los próximos|las próximas|los primeros)',
+    until: 'hasta',
     few: 'unos [pocos|cuantos], unas [pocas|cuantas], pocos, algun(os|as), vari(os|as)',
     fromNow: '(a partir de|desde|contados desde) (hoy|ahora), después de (la|esta) visita',
     later: 'después, más tarde, después de eso',

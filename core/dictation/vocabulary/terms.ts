@@ -18,6 +18,7 @@ export type Role =
   | 'or'
   | 'preposition'
   | 'linkingVerb' // looks (okay)
+  | 'stateVerb' // (the fence) is (down): the verb of a remark
   | 'abbreviation' // its full stop ends no sentence
   // Words that carry nothing
   | 'hesitation' // dropped anywhere
@@ -46,6 +47,7 @@ export type Role =
   | 'cueIs' // (the diagnosis) is
   | 'cueFor' // (the diagnosis) for today
   | 'addressee' // (remind) him
+  | 'speaker' // (remind) me
   | 'cueLink' // (remind him) to
   | 'buying' // a cue only as advice: (I recommend) buying
   | 'misheardBuy'
@@ -61,6 +63,8 @@ export type Role =
   | 'verbOrNoun' // spray, mix
   | 'object' // (spray) it
   | 'goods' // (spray) nozzles
+  | 'again'
+  | 'redo' // repeat it
   // Numbers
   | 'tensLink' // (treinta) y (dos)
   | 'hundredsLink' // (a hundred) and (five)
@@ -103,6 +107,7 @@ export type Role =
   | 'inMonth' // in (March)
   | 'atAge' // a los (30 días)
   | 'lasting' // for (5 days)
+  | 'until'
   | 'few'
   | 'fromNow'
   | 'later'

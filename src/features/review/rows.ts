@@ -16,6 +16,11 @@ export const DOUBTED_FIELDS: Record<Doubt, Field> = {
   defaultDate: 'dueDate',
   dateGuess: 'dueDate',
   oddRepeat: 'recurrence',
+  endlessRepeat: 'recurrence',
+  twoProducts: 'product',
+  twoTasks: 'title',
+  bareRepeat: 'title',
+  remindMe: 'title',
 };
 
 const quantityInput = numberInput(field.quantity);

@@ -35,6 +35,11 @@ export const review = {
     defaultDate: 'No date heard',
     dateGuess: 'Check the date',
     oddRepeat: 'Will not repeat',
+    endlessRepeat: 'Will keep repeating',
+    twoProducts: 'One product or two?',
+    twoTasks: 'One task or two?',
+    bareRepeat: 'Repeat what?',
+    remindMe: 'The owner will see this',
   },
   doubtHints: {
     noAmount: 'No amount was heard, so this is 1.',
@@ -43,6 +48,12 @@ export const review = {
     defaultDate: 'No date was heard, so it is due a week after the visit.',
     dateGuess: 'You gave a range or a rough date, and this is the closest guess.',
     oddRepeat: 'A task cannot repeat at that interval, so it is due once. You can choose another.',
+    endlessRepeat: 'You gave an end, but a task repeats until it is stopped.',
+    twoProducts: 'If two things ran together, keep one here and add the other as its own line.',
+    twoTasks: 'If two things ran together, keep one here and add the other as its own line.',
+    bareRepeat: 'The owner sees this task by itself, so say what is to be done.',
+    remindMe:
+      'You said “remind me”, but every task goes to the owner. Remove it if it is only for you.',
   },
   unsorted: {
     noSignal:

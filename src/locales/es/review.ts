@@ -37,6 +37,11 @@ export const review: typeof en = {
     defaultDate: 'No se oyó la fecha',
     dateGuess: 'Revise la fecha',
     oddRepeat: 'No se repetirá',
+    endlessRepeat: 'Se seguirá repitiendo',
+    twoProducts: '¿Un producto o dos?',
+    twoTasks: '¿Una tarea o dos?',
+    bareRepeat: '¿Repetir qué?',
+    remindMe: 'El dueño verá esto',
   },
   doubtHints: {
     noAmount: 'No se oyó la cantidad, así que quedó en 1.',
@@ -46,6 +51,12 @@ export const review: typeof en = {
     dateGuess: 'Dijo un rango o una fecha aproximada, y esta es la más cercana.',
     oddRepeat:
       'Una tarea no puede repetirse con ese intervalo, así que vence una vez. Puede elegir otro.',
+    endlessRepeat: 'Dijo hasta cuándo, pero una tarea se repite hasta que se detenga.',
+    twoProducts: 'Si se juntaron dos cosas, deje una aquí y agregue la otra en su propia línea.',
+    twoTasks: 'Si se juntaron dos cosas, deje una aquí y agregue la otra en su propia línea.',
+    bareRepeat: 'El dueño ve esta tarea por separado, así que diga qué hay que hacer.',
+    remindMe:
+      'Dijo «recuérdame», pero todas las tareas le llegan al dueño. Quítela si es solo para usted.',
   },
   unsorted: {
     noSignal:

@@ -1,0 +1,158 @@
+import { readAs } from './draft';
+import { sortDictation } from './sort';
+
+const visitDate = '2027-01-06';
+/** Each row as its words, followed by its doubts. */
+const lines = (rows) =>
+  rows.map((row) => [row.text ?? row.product ?? row.title, ...row.doubts].join(' ?'));
+const sort = (language, transcript) => sortDictation({ transcript, visitDate, language }).rows;
+const sortsInto = (cases) =>
+  test.each(cases)('%s: %j', (language, words, ...expected) => {
+    expect(lines(sort(language, words))).toEqual(expected);
+  });
+
+describe('"and" after one amount', () =>
+  sortsInto([
+    ['en', 'buy 3 bags of urea and gloves', 'urea and gloves ?twoProducts'],
+    ['es', 'comprar 3 bultos de urea y guantes', 'urea y guantes ?twoProducts'],
+    ['en', 'buy 3 bags of urea and 2 kg of lime', 'urea', 'lime'],
+    ['en', 'buy two and a half kg of lime', 'lime'],
+  ]));
+
+describe("the adviser's own reminder", () =>
+  sortsInto([
+    ['en', 'remind me to call today and pay Friday', 'call ?remindMe', 'pay ?remindMe'],
+    ['en', 'set a reminder for me to call tomorrow', 'call ?remindMe'],
+    ['es', 'recuérdame llamar mañana', 'llamar ?remindMe'],
+    ['es', 'ponme un recordatorio para llamar mañana', 'llamar ?remindMe'],
+    ['en', 'remind him to call me tomorrow', 'call me'],
+    ['es', 'recuérdale llamarme mañana', 'llamarme'],
+  ]));
+
+describe('a task said again', () =>
+  sortsInto([
+    ['en', 'remind to dip in 10 days and again in 20 days', 'dip', 'dip again'],
+    ['en', 'Remind to dip today. Again on Friday, again Monday', 'dip', 'dip again', 'dip again'],
+    ['en', 'remind to dip again today and again on Friday', 'dip again', 'dip again'],
+    ['es', 'recordar podar hoy y de nuevo en 20 días', 'podar', 'podar de nuevo'],
+    ['es', 'recordar podar hoy, otra vez en 20 días', 'podar', 'podar otra vez'],
+    ['en', 'remind him again in 20 days', 'again ?bareRepeat'],
+    ['es', 'recordar podar hoy y repetir en 20 días', 'podar', 'repetir ?bareRepeat'],
+    ['en', 'remind to repeat the dose in 20 days', 'repeat the dose'],
+  ]));
+
+describe('words after a pause', () => {
+  sortsInto([
+    [
+      'en',
+      'remind to dip cows weekly\nalso the fence is down',
+      'dip cows',
+      'the fence is down ?defaultDate',
+    ],
+    ['en', 'Remind to dip weekly. The fence is down.', 'dip', 'The fence is down ?defaultDate'],
+    ['en', 'remind to dip weekly\nalso fix the fence', 'dip', 'fix the fence ?defaultDate'],
+    [
+      'es',
+      'recordar podar hoy\nla cerca del río está caída',
+      'podar',
+      'la cerca del río está caída ?defaultDate',
+    ],
+    [
+      'en',
+      'buy 2 kg lime\nthe field has 20 sick plants',
+      'lime',
+      'the field has 20 sick plants ?noAmount',
+    ],
+    [
+      'es',
+      'comprar 2 kg de cal\nel lote se ve mejor hoy',
+      'cal',
+      'el lote se ve mejor hoy ?noAmount',
+    ],
+  ]);
+
+  describe('are marked where they may or may not belong', () =>
+    sortsInto([
+      ['en', 'buy 2 kg lime\ngloves', 'lime gloves ?twoProducts'],
+      ['en', 'buy 2 kg lime the field looks better', 'lime the field looks better ?twoProducts'],
+      ['en', 'remind to dip weekly\nfence broken', 'dip fence broken ?twoTasks'],
+      ['en', 'remind on Friday to dip\nthe fence is down', 'dip the fence is down ?twoTasks'],
+      ['es', 'recordar podar hoy\ncerca rota', 'podar cerca rota ?twoTasks'],
+    ]));
+
+  describe('stay unmarked where they go on', () =>
+    sortsInto([
+      ['en', 'buy 2 kg of\nlime\nfor the maize', 'lime for the maize'],
+      ['en', 'buy 2 kg lime\nthe one that is on sale', 'lime the one that is on sale'],
+      ['en', 'remind to check\nthe traps weekly\nin the barn', 'check the traps in the barn'],
+      ['en', 'remind to check the pump is working today', 'check the pump is working'],
+      [
+        'es',
+        'recordar revisar\nlas trampas hoy\ndel lote norte',
+        'revisar las trampas del lote norte',
+      ],
+    ]));
+});
+
+describe('a purchase taken back', () => {
+  test.each([
+    ['en', 'buy 2 liters of copper scratch that buy 3 kg of cal'],
+    ['es', 'comprar 2 litros de cobre no perdón hay que comprar 3 kilos de cal'],
+  ])('is replaced: %s', (language, words) => {
+    expect(sort(language, words)).toMatchObject([
+      { quantity: 3, unit: 'kg', product: 'cal', doubts: [] },
+    ]);
+  });
+
+  sortsInto([
+    ['en', 'buy 2 kg lime sorry buy 3 kg urea', 'lime sorry ?twoProducts', 'urea'],
+    [
+      'en',
+      'buy 2 kg lime scratch that remind to dip today',
+      'lime scratch that ?twoProducts',
+      'dip',
+    ],
+  ]);
+});
+
+describe('a repeat with an end', () =>
+  sortsInto([
+    ['en', 'remind to dip every week for 3 weeks', 'dip for 3 weeks ?endlessRepeat'],
+    ['en', 'remind to dip weekly until harvest', 'dip until harvest ?endlessRepeat'],
+    ['es', 'recordar podar cada semana por un mes', 'podar por un mes ?endlessRepeat'],
+    ['en', 'remind to water every week for 2 hours', 'water for 2 hours'],
+    ['en', 'remind to dip on Friday for 3 weeks', 'dip for 3 weeks'],
+  ]));
+
+describe('a typed list', () =>
+  sortsInto([
+    [
+      'en',
+      'Recommend:\n- Strip twice a day\n- Milk them last',
+      'Strip twice a day',
+      'Milk them last',
+    ],
+    ['es', 'Recomiendo:\n• Despuntar\n• Ordeñar al final', 'Despuntar', 'Ordeñar al final'],
+    ['en', '* mastitis\n* lame cow', 'mastitis', 'lame cow'],
+    ['en', 'Buy:\n- 2 buckets\n- gloves', 'buckets', 'gloves ?noAmount'],
+    ['en', 'Buy:\n1. 2 kg urea\n2) gloves', 'urea', 'gloves ?noAmount'],
+    [
+      'en',
+      'Remind:\n- buy diesel today\n- check the cow',
+      'buy diesel',
+      'check the cow ?defaultDate',
+    ],
+    ['en', 'Recommend lime - not too much', 'lime - not too much'],
+    ['en', 'Rust in plot\n2. Mild so far', 'Rust in plot 2. Mild so far'],
+  ]));
+
+test.each([
+  ['en', 'recommendations', 'remind him to spray copper on Friday', 'spray copper on Friday'],
+  ['es', 'recommendations', 'recuérdale que pode el viernes', 'pode el viernes'],
+  ['es', 'recommendations', 'recordar de aquí a un mes podar', 'de aquí a un mes podar'],
+  ['en', 'recommendations', 'remind him to buy lime', 'buy lime'],
+  ['en', 'purchases', 'remind him to buy 2 kg lime', 'lime'],
+  ['en', 'recommendations', 'to avoid rot, drain it', 'to avoid rot, drain it'],
+])('moved in %s to %s: %s', (language, section, words, expected) => {
+  expect(lines(readAs(section, words, { visitDate, language }))).toEqual([expected]);
+});

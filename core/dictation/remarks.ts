@@ -1,0 +1,49 @@
+import { notFollowedBy, oneOf, sequence, several, token } from './grammar';
+import { canBeAny } from './kinds';
+import { connective } from './prose';
+import { is, isVerb, type Token } from './tokens';
+
+// A cue holds until the next one, so whatever is said after a purchase or a task lands in its row.
+
+const inSubject = sequence([notFollowedBy('stateVerb', 'qualifier', 'verb'), token()]);
+
+/** "Also the fence by the road is (down)", but not "the one that is" nor "he has to". */
+export const remark = sequence([
+  several(connective, 0, 3),
+  notFollowedBy('qualifier', 'preposition'),
+  oneOf('determiner', 'pronoun'),
+  several(inSubject, 0, 6),
+  notFollowedBy(sequence(['modal', oneOf('verb', 'verbOrNoun')])),
+  'stateVerb',
+  // Without its accent, "está" is also the "esta" of "esta semana".
+  notFollowedBy('period', 'dayPart'),
+]);
+
+const leadsOn = canBeAny(['preposition', 'determiner', 'qualifier', 'cueLink', 'joiner']);
+const goesOn = canBeAny(['preposition', 'qualifier', 'or', 'again']);
+
+/** Whether the speaker stopped before this word, at a place where a row could end. */
+function isAfterPause(tokens: Token[], at: number): boolean {
+  const [before, word] = [tokens[at - 1], tokens[at]];
+  if (!before || !word) return false;
+  if (word.gap !== 'pause') return word.gap === 'stop' || word.isBulleted;
+  // "Check… the traps"
+  return !leadsOn(before.kind) && !(isVerb(before) && is(word, 'determiner'));
+}
+
+/** A sentence of its own after a pause. It gets its own row, which one tap moves elsewhere. */
+export const opensRemark = (tokens: Token[], at: number): boolean =>
+  isAfterPause(tokens, at) && !!remark(tokens, at);
+
+/** Whether a product or a title may hold a second thing, or words that were taken back. */
+export const runsOn = (words: Token[]): boolean =>
+  words.some((word, at) => {
+    const before = at > 0 && words[at - 1];
+    if (!before) return false;
+    if (is(word, 'correction')) return true;
+    if (word.gap !== 'space' && isAfterPause(words, at)) return !goesOn(word.kind);
+    // "Check the pump is working" is one task.
+    return (
+      !!remark(words, at) && (word.gap === 'pause' || !(leadsOn(before.kind) || isVerb(before)))
+    );
+  });
