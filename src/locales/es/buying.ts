@@ -14,7 +14,7 @@ export const buying: typeof en = {
   left_other: '{{count}} productos por comprar',
   allBought: 'Todo comprado',
   nothingNew: 'Nada nuevo por comprar',
-  updated: 'Lista actualizada: {{moment}}',
+  updated: 'Actualizada: {{moment}}',
   fromVisit: 'Visita del {{day}}',
   moreVisits_one: 'y {{count}} visita más',
   moreVisits_other: 'y {{count}} visitas más',
