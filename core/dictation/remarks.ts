@@ -24,7 +24,7 @@ const goesOn = canBeAny(['preposition', 'qualifier', 'or', 'again']);
 
 /** Whether the speaker stopped before this word, at a place where a row could end. */
 function isAfterPause(tokens: Token[], at: number): boolean {
-  const [before, word] = [tokens[at - 1], tokens[at]];
+  const [before, word] = [at > 0 && tokens[at - 1], tokens[at]];
   if (!before || !word) return false;
   if (word.gap !== 'pause') return word.gap === 'stop' || word.isBulleted;
   // "Check… the traps"
@@ -35,15 +35,17 @@ function isAfterPause(tokens: Token[], at: number): boolean {
 export const opensRemark = (tokens: Token[], at: number): boolean =>
   isAfterPause(tokens, at) && !!remark(tokens, at);
 
-/** Whether a product or a title may hold a second thing, or words that were taken back. */
-export const runsOn = (words: Token[]): boolean =>
+/** "(2 kg lime) the field looks better". After a verb it is one task: "check the pump is working". */
+const holdsRemark = (words: Token[]): boolean =>
+  words.some((word) => is(word, 'stateVerb')) &&
   words.some((word, at) => {
-    const before = at > 0 && words[at - 1];
-    if (!before) return false;
-    if (is(word, 'correction')) return true;
-    if (word.gap !== 'space' && isAfterPause(words, at)) return !goesOn(word.kind);
-    // "Check the pump is working" is one task.
-    return (
-      !!remark(words, at) && (word.gap === 'pause' || !(leadsOn(before.kind) || isVerb(before)))
-    );
+    const before = words[at - 1];
+    const isFree = before && (word.gap === 'pause' || !(leadsOn(before.kind) || isVerb(before)));
+    return isFree && remark(words, at);
   });
+
+const breaksOff = (word: Token, at: number, words: Token[]): boolean =>
+  is(word, 'correction') || (word.gap !== 'space' && isAfterPause(words, at) && !goesOn(word.kind));
+
+/** Whether a product or a title may hold a second thing, or words that were taken back. */
+export const runsOn = (words: Token[]): boolean => words.some(breaksOff) || holdsRemark(words);

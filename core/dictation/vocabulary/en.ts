@@ -174,7 +174,7 @@ export const en: Vocabulary = {
     atAge: 'at',
     lasting:
       'for, during, over, (for|during|over) the (next|coming|following|first), [the] last, past',
-    until: 'until, till, up to',
+    until: 'until, till',
     few: '[a] few, several, some',
     fromNow: 'from (now|today|this visit|the visit), time, hence, after (this|the|todays) visit',
     later: 'later, after that, afterward[s], thereafter',
