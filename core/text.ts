@@ -9,7 +9,16 @@ export function fold(text: string): string {
     .trim();
 }
 
-export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+/** A word such as "pH" is left as it is. */
+export const capitalize = (text: string): string =>
+  /^.[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Speech comes with no capitals. The point of an initial, as in "P. infestans", ends no sentence. */
+export const capitalizeSentences = (text: string): string =>
+  capitalize(text).replace(
+    /(\S\S[.!?]\s+)(?=(..?))./g,
+    (_, end: string, start: string) => end + capitalize(start).charAt(0),
+  );
 
 /** The start of a text on one line, cut between words where it is longer than `length`. */
 export function shorten(text: string, length: number): string {

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { capitalize } from '@/core/text';
+import { capitalize, capitalizeSentences } from '@/core/text';
 import { purchaseText } from '@/features/purchases/amountText';
 import type { ListedTask } from '@/features/tasks/reads';
 import { repeatLabel } from '@/features/tasks/repeats';
@@ -28,7 +28,7 @@ export function reportText(report: Report, t: TFunction, format: Format): string
   );
   return [
     [heading, report.adviserName].filter(Boolean).join('\n'),
-    section(t('visits.diagnosis'), report.diagnosis ? [report.diagnosis] : []),
+    section(t('visits.diagnosis'), report.diagnosis ? [capitalizeSentences(report.diagnosis)] : []),
     section(t('visits.recommendations'), report.recommendations),
     section(t('visits.purchases'), purchases),
     section(

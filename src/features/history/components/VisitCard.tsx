@@ -7,7 +7,7 @@ import { Fact } from '@/components/Fact';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { capitalize, shorten } from '@/core/text';
+import { capitalize, capitalizeSentences, shorten } from '@/core/text';
 import { useRole } from '@/features/shell/components/RoleGate';
 import { VisitStatusPill } from '@/features/visits/components/VisitStatusPill';
 import { useToday } from '@/hooks/useToday';
@@ -40,7 +40,7 @@ export function VisitCard({ visit }: { visit: PastVisit }): ReactElement {
           </Text>
         )}
       </View>
-      {!!opening && <Text>{capitalize(opening)}</Text>}
+      {!!opening && <Text>{capitalizeSentences(opening)}</Text>}
       {!opening.includes(hit) && <Fact icon="search" text={capitalize(hit)} />}
       {status !== 'done' && <VisitStatusPill status={status} />}
       {leftToBuy > 0 && (

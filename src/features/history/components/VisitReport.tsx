@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Heading } from '@/components/Heading';
 import { Loaded } from '@/components/Loaded';
 import { Text } from '@/components/Text';
-import { capitalize } from '@/core/text';
+import { capitalize, capitalizeSentences } from '@/core/text';
 import { useContact } from '@/features/contact/queries';
 import { PurchaseCard } from '@/features/purchases/components/PurchaseCard';
 import { countOld, lineOf } from '@/features/purchases/shoppingList';
@@ -38,7 +38,7 @@ function Sections({ report }: { report: Report }): ReactElement {
         <>
           <Heading>{t('visits.diagnosis')}</Heading>
           <Card>
-            <Text selectable>{capitalize(diagnosis)}</Text>
+            <Text selectable>{capitalizeSentences(diagnosis)}</Text>
           </Card>
         </>
       )}
