@@ -51,6 +51,7 @@ export default function WeeklyReport(): ReactElement {
         </>
       }
       query={week}
+      groupOf={() => ({ id: monday, title: t('report.visits') })}
       renderItem={(stop) => <ReportedStop stop={stop} />}
       empty={
         <Blank

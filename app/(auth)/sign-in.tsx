@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { signInInput } from '@/core/accounts';
 import { signIn } from '@/features/auth/calls';
 import { EmailField, PasswordField } from '@/features/auth/components/AuthFields';
-import { Welcome } from '@/features/auth/components/Welcome';
+import { Logo } from '@/features/auth/components/Logo';
 import { ServerFormButton } from '@/features/saving/components/ServerFormButton';
 import { useServerForm } from '@/features/saving/useServerForm';
 
@@ -14,8 +15,10 @@ export default function SignIn(): ReactElement {
   const { t } = useTranslation();
   const form = useServerForm(signInInput, { email: '', password: '' }, signIn);
   return (
-    <Screen root title={t('common.appName')} help={t('auth.signInHelp')}>
-      <Welcome />
+    <Screen root emblem={<Logo />} title={t('common.appName')} help={t('auth.signInHelp')}>
+      <Text ink="quiet" className="-mt-3 text-center">
+        {t('auth.tagline')}
+      </Text>
       <EmailField control={form.control} name="email" />
       <PasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
       <ServerFormButton form={form} label={t('auth.signIn')} />

@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormChips } from '@/components/FormFields';
+import type { ScrollView } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { ROLES } from '@/core/accounts';
 import { signUp } from '@/features/auth/calls';
 import {
   EmailField,
   NameField,
   PasswordField,
   PhoneField,
+  RoleField,
 } from '@/features/auth/components/AuthFields';
 import { signUpForm } from '@/features/auth/signUpForm';
 import { ServerFormButton } from '@/features/saving/components/ServerFormButton';
@@ -20,16 +20,23 @@ export default function SignUp(): ReactElement {
   // No role is chosen for anyone: an account keeps its role for good.
   const form = useServerForm(signUpForm, { name: '', email: '', password: '', phone: '' }, signUp);
   const { control } = form;
-  const roles = ROLES.map((role) => ({ value: role, label: t(`auth.${role}`) }));
+  const scroll = useRef<ScrollView>(null);
+
+  async function submit(): Promise<void> {
+    await form.submit();
+    // A wrong text field takes the focus, which brings it into view. The cards cannot.
+    if (control.getFieldState('role').invalid) scroll.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
-    <Screen title={t('auth.signUp')} help={t('auth.signUpHelp')}>
+    <Screen scrollRef={scroll} title={t('auth.signUp')} help={t('auth.signUpHelp')}>
       <Text ink="quiet">{t('auth.trial')}</Text>
+      <RoleField control={control} name="role" />
       <NameField control={control} name="name" />
       <PhoneField control={control} name="phone" />
       <EmailField control={control} name="email" />
       <PasswordField isNew control={control} name="password" />
-      <FormChips control={control} name="role" label={t('auth.role')} choices={roles} />
-      <ServerFormButton form={form} label={t('auth.signUp')} />
+      <ServerFormButton form={{ ...form, submit }} label={t('auth.signUp')} />
     </Screen>
   );
 }

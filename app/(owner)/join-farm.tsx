@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { FormText } from '@/components/FormFields';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
 import { joinFarmInput } from '@/core/accounts';
 import { CodeField } from '@/features/auth/components/AuthFields';
 import { useOwnFarms } from '@/features/contact/queries';
@@ -25,23 +26,30 @@ export default function JoinFarm(): ReactElement {
   const ifStillHere = useIfStillHere();
   const form = useServerForm(joinFarmInput, { code: '', farmName: '' }, async (input) => {
     if (!mayWrite()) return;
-    chooseFarm((await joinFarm(logbook, input)).id);
+    const farm = await joinFarm(logbook, input);
+    chooseFarm(farm.id);
     // The tabs send anyone back here until they know of a farm.
     await farms.refetch();
+    showToast({ text: t('myFarm.joined', { farm: farm.name }) });
     ifStillHere(() => router.dismissTo('/my-farm'));
   });
+  const codeError = form.failure === t('problems.codeNotFound') ? form.failure : undefined;
   return (
     <Screen root={isFirst} title={t('myFarm.join')} help={t('myFarm.joinHelp')}>
       <Text ink="quiet">{t('myFarm.joinText')}</Text>
-      <CodeField control={form.control} name="code" label={t('myFarm.code')} />
+      <CodeField control={form.control} name="code" label={t('myFarm.code')} error={codeError} />
       <FormText
         control={form.control}
         name="farmName"
         label={t('farm.name')}
+        missing={t('myFarm.nameMissing')}
         autoCapitalize="words"
         onSubmitEditing={form.submit}
       />
-      <ServerFormButton form={form} label={t('myFarm.joinVerb')} />
+      <ServerFormButton
+        form={codeError ? { submit: form.submit } : form}
+        label={t('myFarm.joinVerb')}
+      />
       {isFirst && (
         <Button
           variant="plain"

@@ -1,11 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Heading } from '@/components/Heading';
+import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import type { PlanId } from '@/core/access';
 import { billing } from '@/features/plans/billing';
-import { PlanList } from '@/features/plans/components/PlanList';
+import { PlanCards } from '@/features/plans/components/PlanCards';
 import { RedeemSheet } from '@/features/plans/components/RedeemSheet';
 import { StandingCard } from '@/features/plans/components/StandingCard';
 import { useOnGranted } from '@/features/plans/useOnGranted';
@@ -15,12 +18,28 @@ export default function Plans(): ReactElement {
   const { t } = useTranslation();
   const onGranted = useOnGranted();
   const [redeeming, setRedeeming] = useState(false);
+  const [planId, setPlanId] = useState<PlanId>('monthly');
+  const query = useQuery({ queryKey: ['plans'], queryFn: billing.getPlans });
+  const chosen = query.data?.find(({ id }) => id === planId);
   return (
-    <Screen title={t('plans.title')} help={t('plans.help')}>
+    <Screen
+      title={t('plans.title')}
+      help={t('plans.help')}
+      actions={
+        chosen && (
+          <Button
+            label={t('plans.subscribe', { price: chosen.price })}
+            onPress={() => billing.purchase(planId).then(onGranted, showFailure)}
+          />
+        )
+      }
+    >
       <StandingCard />
       <Heading>{t('plans.choose')}</Heading>
+      <Loaded query={query}>
+        {(plans) => <PlanCards plans={plans} chosen={planId} onChoose={setPlanId} />}
+      </Loaded>
       <Callout tone="quiet" text={t('plans.noPayment')} />
-      <PlanList onChoose={(id) => billing.purchase(id).then(onGranted, showFailure)} />
       <ButtonRow>
         <Button
           grow

@@ -10,11 +10,13 @@ const INKS = {
   good: 'inverse',
   outline: 'plain',
   plain: 'brand',
+  danger: 'danger',
 } satisfies Record<string, Ink>;
 
 const SURFACES = {
   outline: 'border border-edge bg-paper active:bg-quiet-tint',
   plain: 'active:bg-brand-tint',
+  danger: 'border border-brand bg-brand-tint active:bg-paper',
 };
 
 type Props = {

@@ -31,7 +31,7 @@ export function ConfirmSheet({ title, text, verb, onConfirm, children }: Props):
       {asking && (
         <Sheet title={title} onClose={close}>
           <Text>{text}</Text>
-          <Button label={verb} onPress={confirm} />
+          <Button label={verb} variant="danger" onPress={confirm} />
           <Button label={t('common.notNow')} variant="outline" onPress={close} />
         </Sheet>
       )}

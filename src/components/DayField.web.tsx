@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
+import { day } from '@/core/records/fields';
+import { useFormat } from '@/locales/format';
 import { useScale } from '@/theme/scale';
 import type { DayFieldProps } from './DayField';
 import { fieldSurface, Labelled } from './Labelled';
 
 export function DayField({ value, onChange, autoFocus, ...text }: DayFieldProps): ReactElement {
   const scale = useScale();
+  const format = useFormat();
+  // The browser orders the digits by its own language, so 01/06 could be January or June.
+  const spelled = day.safeParse(value).success ? format.day(value, 'spelled') : undefined;
   return (
-    <Labelled {...text}>
+    <Labelled {...text} hint={text.hint ?? spelled}>
       <input
         type="date"
         autoFocus={autoFocus}

@@ -6,8 +6,8 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import { readFlag } from '@/core/problems';
-import { problemText } from '@/locales/problemText';
+import { flag, readFlag } from '@/core/problems';
+import { fieldErrorText } from '@/locales/problemText';
 import { Chips, type Choice } from './Chips';
 import { DayField } from './DayField';
 import { Labelled } from './Labelled';
@@ -18,25 +18,31 @@ export type Binding<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
   name: Path<Values>;
   label: string;
+  /** What to say when it is left empty, such as "Type your email". */
+  missing?: string;
 };
 
-/** The field, and its error as a sentence that names it. */
+/** The field, and its error as the sentence to show under it. */
 export function useBinding<Values extends FieldValues, Output>({
   control,
   name,
   label,
+  missing,
 }: Binding<Values, Output>): ControllerRenderProps<Values> & { error?: string } {
   const { field, fieldState } = useController({ control, name });
   const message = fieldState.error?.message;
-  return { ...field, error: message && problemText(readFlag(message, label)) };
+  if (missing && message === flag('required')) return { ...field, error: missing };
+  return { ...field, error: message && fieldErrorText(readFlag(message, label)) };
 }
 
 export function FormText<Values extends FieldValues, Output>({
   control,
   name,
+  missing,
   ...props
 }: Binding<Values, Output> & TextFieldProps): ReactElement {
-  const { ref, value, onChange, onBlur, error } = useBinding({ control, name, label: props.label });
+  const binding = { control, name, missing, label: props.label };
+  const { ref, value, onChange, onBlur, error } = useBinding(binding);
   return (
     <TextField
       {...props}
@@ -44,7 +50,7 @@ export function FormText<Values extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error}
+      error={error ?? props.error}
     />
   );
 }

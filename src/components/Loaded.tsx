@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { COLORS } from '@/theme/tokens';
 import { Blank } from './Blank';
 import { Button } from './Button';
+import { goBack } from './ScreenFrame';
 
 export type Reading<Data> = Pick<UseQueryResult<Data>, 'data' | 'isError'> & { refetch(): unknown };
 
@@ -26,7 +27,9 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   if (query.data === undefined) return <Spinner />;
   if (query.data === null) {
     return (
-      <Blank icon="help-circle-outline" title={t('common.gone')} text={t('common.goneHint')} />
+      <Blank icon="help-circle-outline" title={t('common.gone')} text={t('common.goneHint')}>
+        <Button label={t('shell.goBack')} onPress={() => goBack()} />
+      </Blank>
     );
   }
   return children(query.data);

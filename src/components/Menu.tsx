@@ -19,6 +19,15 @@ export function Menu({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** Only the look of a switch. The whole row is the control, because a real one is too small. */
+function Knob({ on }: { on: boolean }): ReactElement {
+  return (
+    <View className={`w-14 rounded-full p-1 ${on ? 'items-end bg-good' : 'items-start bg-edge'}`}>
+      <View className="h-6 w-6 rounded-full bg-paper" />
+    </View>
+  );
+}
+
 type ItemProps = {
   icon: IconName;
   tone?: Tone;
@@ -62,15 +71,7 @@ export function MenuItem({
             </Text>
           )}
         </View>
-        {isSwitch ? (
-          <Icon
-            name={checked ? 'checkbox' : 'square-outline'}
-            ink={checked ? 'good' : 'quiet'}
-            size={scale.icon + 8}
-          />
-        ) : (
-          <Icon name="chevron-forward" ink="quiet" />
-        )}
+        {isSwitch ? <Knob on={checked} /> : <Icon name="chevron-forward" ink="quiet" />}
       </View>
     </Pressable>
   );

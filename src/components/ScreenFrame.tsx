@@ -28,6 +28,8 @@ export type FrameProps = {
   help: string;
   /** The first screen of a tab or a flow, which has nowhere to go back to. */
   root?: boolean;
+  /** Stands over a root screen's title, and centres it. */
+  emblem?: ReactNode;
   /** Icon buttons beside the title. */
   tools?: ReactNode;
   /** Buttons pinned to the bottom. */
@@ -57,6 +59,7 @@ export function ScreenFrame({
   title,
   help,
   root = false,
+  emblem,
   tools,
   actions,
   children,
@@ -67,7 +70,12 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
 
   const heading = (
-    <Text role="heading" aria-level={1} variant={large || root ? 'title' : 'heading'}>
+    <Text
+      role="heading"
+      aria-level={1}
+      variant={large || root ? 'title' : 'heading'}
+      className={emblem ? 'text-center' : ''}
+    >
       {title}
     </Text>
   );
@@ -82,7 +90,13 @@ export function ScreenFrame({
   ) : (
     <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack()} />
   );
-  const rootTitle = (
+  const rootTitle = emblem ? (
+    <View className="items-center gap-3 pt-4">
+      {emblem}
+      {heading}
+      <View className="absolute right-0 top-0">{toolRow}</View>
+    </View>
+  ) : (
     <View className="min-h-12 flex-row flex-wrap items-center">
       {heading}
       {toolRow}

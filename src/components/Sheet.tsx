@@ -33,6 +33,7 @@ export function Sheet({ title, onClose, children, tall = false }: Props): ReactE
     <Modal
       visible={isFocused}
       transparent
+      animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

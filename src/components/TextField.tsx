@@ -8,14 +8,16 @@ import { fieldSurface, Labelled, type FieldText } from './Labelled';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-function BareInput(props: InputProps): ReactElement {
+function BareInput({ wrong, ...props }: InputProps & { wrong?: boolean }): ReactElement {
   const scale = useScale();
   const height = props.multiline ? 'min-h-28 py-3' : scale.target;
+  // A browser scrolls to a focused field and rings it. Its label and its red must stay in sight.
+  const focus = `web:scroll-my-16 ${wrong ? 'web:outline-brand' : ''}`;
   return (
     <TextInput
       placeholderTextColor={scale.ink.quiet}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className={`flex-1 rounded-field px-3 text-night ${scale.text.body} ${height}`}
+      className={`flex-1 rounded-field px-3 text-night ${scale.text.body} ${height} ${focus}`}
       {...props}
     />
   );
@@ -39,7 +41,7 @@ export function TextField({
   return (
     <Labelled label={label} hint={hint} error={error}>
       <View className={fieldSurface(error)}>
-        <BareInput aria-label={label} {...secrecy} {...input} />
+        <BareInput aria-label={label} wrong={!!error} {...secrecy} {...input} />
         {trailing}
         {secret && (
           <IconButton

@@ -1,10 +1,15 @@
 import type { ParseKeys } from 'i18next';
 import type { Problem } from '@/core/problems';
+import { capitalize } from '@/core/text';
 import { i18n } from './i18n';
 
 /** A problem as a sentence in the app's language. Its `field` is a label in that language. */
 export const problemText = ({ code, field = '', limit = 0 }: Problem): string =>
   i18n.t(`problems.${code}`, { field, limit });
+
+/** The same under the field itself, where a leading "Label: " would only repeat its label. */
+export const fieldErrorText = (problem: Problem): string =>
+  capitalize(problemText(problem).replace(`${problem.field}: `, ''));
 
 /** The fields that people fill in, by their names in records and requests. */
 const LABELS: Partial<Record<string, ParseKeys>> = {

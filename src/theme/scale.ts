@@ -4,11 +4,12 @@ import { COLORS } from './tokens';
 export type Tone = 'brand' | 'good' | 'warn' | 'info' | 'quiet';
 
 /** The colours that text and icons come in. */
-export type Ink = Tone | 'plain' | 'inverse';
+export type Ink = Tone | 'plain' | 'inverse' | 'danger';
 
 const inks = (shade: 'DEFAULT' | 'deep'): Record<Ink, string> => ({
   plain: COLORS.night,
   inverse: COLORS.paper,
+  danger: COLORS.brand.deep,
   brand: COLORS.brand[shade],
   good: COLORS.good[shade],
   warn: COLORS.warn[shade],

@@ -14,13 +14,18 @@ test('sign-in and sign-up say what is wrong, and keep what was typed', async ({ 
   await tap(page, 'Create account');
   await fill(page, 'Password', 'short');
   await tap(page, 'Create account');
-  for (const error of ['Name is missing', 'Role is missing', /^Password is too short/]) {
+  for (const error of [
+    'Type your name',
+    'Choose adviser or farm owner',
+    /^Password is too short/,
+  ]) {
     await expect(shown(page, error)).toBeVisible();
   }
+  await expect(shown(page, 'Choose adviser or farm owner')).toBeInViewport();
   await fill(page, 'Name', 'Tom Hale');
   await fill(page, 'Email', user.email);
   await fill(page, 'Password', PASSWORD);
-  await tap(page, 'Farm owner', 'radio');
+  await tap(page, /^Farm owner/, 'radio');
   await setSignal(page, false);
   await tap(page, 'Create account');
   await expect(shown(page, /^This needs a connection/)).toBeVisible();
@@ -53,7 +58,8 @@ test('after the trial the profile still saves offline, and a plan ends read-only
   await tap(page, /^Plans/);
   await tap(page, 'Restore');
   await expect(shown(page, 'This account has no plan to restore')).toBeVisible();
-  await tap(page, /^Yearly/);
+  await tap(page, /^Yearly.*US\$3\.33 a month.*Save 33%/, 'radio');
+  await tap(page, 'Subscribe · US$39.99');
   await expect(page.getByRole('button', { name: /^Plans\s*Active until/ })).toBeVisible();
 
   await tap(page, /^Language/);

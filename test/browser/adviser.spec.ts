@@ -33,7 +33,7 @@ test('a farm is added offline, with hectares "12,5" and the position, and is fou
   await expect(shown(page, /^Hectares must be .* or less$/)).toBeVisible();
   await fill(page, 'Hectares', '12,5');
   await tap(page, "I'm at the farm");
-  await expect(shown(page, /4\.8133°\sN, 75\.6961°\sW/)).toBeVisible();
+  await expect(shown(page, /4\.8133°\sN · 75\.6961°\sW/)).toBeVisible();
   await tap(page, 'Save');
   await expect(page.getByRole('img', { name: 'Map: El Roble' })).toBeVisible();
   await expect(shown(page, '12.5')).toBeVisible();
@@ -227,8 +227,8 @@ for (const [timezoneId, offset] of [
       timezoneId,
       prepare: (page) => page.clock.install({ time: now }),
     });
-    await expect(shown(page, 'Mar 1 – Mar 7, 2021')).toBeVisible();
-    await expect(shown(page, 'Monday, March 1')).toBeVisible();
+    await expect(shown(page, 'Mar 1–7, 2021')).toBeVisible();
+    await expect(shown(page, 'Mon, Mar 1')).toBeVisible();
     await tap(page, /^Hill Farm/);
     await expect(shown(page, 'Mon, Mar 1, 2021')).toBeVisible();
     await tap(page, /^Hill Farm/);
@@ -272,7 +272,7 @@ test("Route starts at today, and puts the week's past days last", async ({ world
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     /^Today/,
     /^Friday/,
-    /^Monday/,
+    'Earlier this week',
   ]);
 });
 

@@ -14,6 +14,8 @@ const zoomText = (page: Page, zoom: number) =>
   page.evaluate((size) => (document.documentElement.style.fontSize = size), `${zoom * 100}%`);
 
 async function audit(page: Page, name: string) {
+  // A sheet becomes a dialog once it has faded in.
+  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
   for (const zoom of [2, 1]) {
     await zoomText(page, zoom);
     // A list takes a few frames to lay its rows out again.

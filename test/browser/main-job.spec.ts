@@ -9,7 +9,7 @@ async function signUp(page: Page, role: string, name: string, phone: string) {
   await fill(page, 'Email', `${name.replace(' ', '.')}@example.com`);
   await fill(page, 'Password', 'a long walk home');
   await fill(page, 'Phone', phone);
-  await tap(page, role, 'radio');
+  await tap(page, new RegExp(`^${role}`), 'radio');
   await tap(page, 'Create account');
 }
 

@@ -7,7 +7,7 @@ test('a new adviser signs up, and the session opens again with no signal', async
   await fill('Name', 'Ana Ruiz');
   await fill('Email', ' Ana@Example.com ');
   await fill('Password', 'correct horse');
-  await tap('Adviser', 'radio');
+  await tap(/Adviser/, 'radio');
   await tap('Create account');
   expect(await screen.findByRole('heading', { name: 'Route' })).toBeOnTheScreen();
 

@@ -108,14 +108,13 @@ export type OwnerScreen = {
 export function ownerScreens(words: typeof en): OwnerScreen[] {
   const { account, answers, auth, buying, common, contact, farm, myFarm, visits } = words;
   const { outbox, photos, plans, settings } = words;
-  const required = words.problems.required.replace('{{field}}', '');
   const screens: Record<Reader, [route: string, shows: string, tap?: string, then?: string][]> = {
     visitor: [
-      ['/sign-in', auth.forgot, auth.signIn, required],
-      ['/sign-up', auth.trial, auth.signUp, required],
-      ['/reset-password', auth.resetText, auth.reset, required],
+      ['/sign-in', auth.forgot, auth.signIn, auth.missing.email],
+      ['/sign-up', auth.trial, auth.signUp, auth.missing.role],
+      ['/reset-password', auth.resetText, auth.reset, auth.missing.code],
     ],
-    farmless: [['/join-farm', myFarm.joinText, myFarm.joinVerb, required]],
+    farmless: [['/join-farm', myFarm.joinText, myFarm.joinVerb, myFarm.nameMissing]],
     newcomer: [
       ['/month', answers.empty],
       ['/to-buy', buying.empty],

@@ -8,11 +8,12 @@ import { WaitingVisits } from '@/features/dictation/components/WaitingVisits';
 import { useOpenDictation } from '@/features/dictation/useOpenDictation';
 import { NoFarms } from '@/features/farms/components/NoFarms';
 import { useHasFarms } from '@/features/farms/queries';
+import { useStanding } from '@/features/plans/useStanding';
 import { StopCard } from '@/features/route/components/StopCard';
 import { WeekMap } from '@/features/route/components/WeekMap';
 import { WeekSelector } from '@/features/route/components/WeekSelector';
 import { useWeek } from '@/features/route/queries';
-import { fromTodayOn } from '@/features/route/reads';
+import { fromTodayOn, type RouteStop } from '@/features/route/reads';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { AskForPhone } from '@/features/settings/components/AskForPhone';
 import { useToday } from '@/hooks/useToday';
@@ -25,13 +26,21 @@ export default function Route(): ReactElement {
   const open = useGatedOpen();
   const dictate = useOpenDictation();
   const hasFarms = useHasFarms() ?? true;
+  // With no farm there is nothing to dictate, but after the trial the button leads to Plans.
+  const offersDictate = useStanding().kind === 'readOnly' || hasFarms;
   // Null follows the calendar, so that an app left open moves on to the new week.
   const [otherWeek, setOtherWeek] = useState<Day | null>(null);
   const monday = otherWeek ?? mondayOf(today);
   const week = useWeek(monday);
 
-  const dayTitle = (day: Day): string =>
-    day === today ? `${t('common.today')} · ${format.day(day, 'long')}` : format.day(day, 'long');
+  const isEarlier = ({ scheduledFor }: RouteStop): boolean => !otherWeek && scheduledFor < today;
+
+  function groupOf(stop: RouteStop): { id: string; title: string } {
+    if (isEarlier(stop)) return { id: 'earlier', title: t('route.earlier') };
+    const id = stop.scheduledFor;
+    const day = format.day(id, 'long');
+    return { id, title: id === today ? `${t('common.today')} · ${day}` : day };
+  }
 
   return (
     <ListScreen
@@ -39,16 +48,20 @@ export default function Route(): ReactElement {
       title={t('tabs.route')}
       help={t('route.help')}
       query={{ ...week, data: week.data && fromTodayOn(week.data, today) }}
-      groupOf={({ scheduledFor }) => ({ id: scheduledFor, title: dayTitle(scheduledFor) })}
-      renderItem={(stop) => <StopCard stop={stop} today={today} onDictate={dictate} />}
+      groupOf={groupOf}
+      renderItem={(stop) => (
+        <StopCard stop={stop} today={today} dated={isEarlier(stop)} onDictate={dictate} />
+      )}
       header={
         <>
           <AskForPhone />
           <WaitingVisits />
-          <WeekSelector
-            monday={monday}
-            onChange={(day) => setOtherWeek(day === mondayOf(today) ? null : day)}
-          />
+          {hasFarms && (
+            <WeekSelector
+              monday={monday}
+              onChange={(day) => setOtherWeek(day === mondayOf(today) ? null : day)}
+            />
+          )}
           <WeekMap stops={week.data ?? []} />
         </>
       }
@@ -60,17 +73,19 @@ export default function Route(): ReactElement {
         )
       }
       actions={
-        <ButtonRow>
-          {hasFarms && (
-            <Button
-              variant="outline"
-              icon="add"
-              label={t('route.newVisit')}
-              onPress={() => open(`/plan-visit?day=${otherWeek ?? today}`)}
-            />
-          )}
-          <Button grow icon="mic" label={t('route.dictate')} onPress={() => dictate()} />
-        </ButtonRow>
+        offersDictate && (
+          <ButtonRow>
+            {hasFarms && (
+              <Button
+                variant="outline"
+                icon="add"
+                label={t('route.newVisit')}
+                onPress={() => open(`/plan-visit?day=${otherWeek ?? today}`)}
+              />
+            )}
+            <Button grow icon="mic" label={t('route.dictate')} onPress={() => dictate()} />
+          </ButtonRow>
+        )
       }
     />
   );

@@ -21,8 +21,10 @@ export default function Tasks(): ReactElement {
   const hasFarms = useHasFarms() ?? true;
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('open');
   const [search, setSearch] = useState('');
-  const choices = STATUSES.map((value) => ({ value, label: t(`tasks.status.${value}`) }));
-  const renderTask = (task: FarmTask): ReactElement => <TaskRow task={task} today={today} />;
+  const choices = STATUSES.map((value) => ({ value, label: t(`tasks.filters.${value}`) }));
+  const renderTask = (task: FarmTask): ReactElement => (
+    <TaskRow task={task} today={today} marksOpen={false} />
+  );
   return (
     <ListScreen
       root

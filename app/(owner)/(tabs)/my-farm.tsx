@@ -14,13 +14,14 @@ export default function MyFarm(): ReactElement {
   const { farmId } = useChosenFarm();
   const chosen = farms.find((farm) => farm.farmId === farmId) ?? farms[0];
   return (
-    <Screen root title={t('tabs.myFarm')} help={t('myFarm.help')}>
+    // Join Farm is at the foot. The key brings the screen back to the top, where the new farm is.
+    <Screen key={farms.length} root title={t('tabs.myFarm')} help={t('myFarm.help')}>
       {chosen && <FarmSwitch farms={farms} chosen={chosen} />}
       {chosen && <FarmHub contact={chosen} />}
       <Menu>
         <MenuItem
           icon="add-circle"
-          tone="info"
+          tone="good"
           title={t('myFarm.join')}
           detail={t('myFarm.joinAnother')}
           onPress={() => router.navigate('/join-farm')}

@@ -23,8 +23,9 @@ export const readWeek = (db: Database, monday: Day): Promise<RouteStop[]> =>
     .orderBy('visit.id')
     .execute();
 
-/** Past days go last, so that today's visits need no scrolling on a Friday. */
-export const fromTodayOn = (stops: RouteStop[], today: Day): RouteStop[] => [
-  ...stops.filter(({ scheduledFor }) => scheduledFor >= today),
-  ...stops.filter(({ scheduledFor }) => scheduledFor < today),
-];
+/** Past days go last and a day's finished visits after its scheduled ones: the next stop is on top. */
+export function fromTodayOn(stops: RouteStop[], today: Day): RouteStop[] {
+  const rank = ({ scheduledFor, status }: RouteStop): string =>
+    `${Number(scheduledFor < today)}${scheduledFor}${Number(status !== 'scheduled')}`;
+  return [...stops].sort((a, b) => Number(rank(a) > rank(b)) - Number(rank(a) < rank(b)));
+}

@@ -9,5 +9,7 @@ export const myFarm = {
     'Ask your adviser for their code. Type it here with the name of your farm, then tap Join.',
   joinText: 'Ask your adviser for their code. It has 6 letters and numbers.',
   code: "Adviser's code",
+  nameMissing: 'Type the name of your farm',
+  joined: '{{farm}} is now linked',
   joinVerb: 'Join',
 };

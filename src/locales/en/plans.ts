@@ -1,6 +1,6 @@
 export const plans = {
   title: 'Plans',
-  help: 'The first seven days are free. To go on making changes after that, tap a plan. Tap Restore if you already have one, or I have a code if you were given a gift code.',
+  help: 'The first seven days are free. To go on making changes after that, choose a plan and tap Subscribe. Tap Restore if you already have one, or I have a code if you were given a gift code.',
   kinds: { trial: 'Free trial', premium: 'Premium', readOnly: 'Read only' },
   meaning: {
     trial: 'After that you can read everything and make calls, but changes need a plan.',
@@ -15,6 +15,10 @@ export const plans = {
   planEnded: 'Your plan has ended',
   choose: 'Choose a plan',
   names: { monthly: 'Monthly', halfYear: '6 months', yearly: 'Yearly' },
+  oneMonth: 'One month at a time',
+  perMonth: '{{price}} a month',
+  saving: 'Save {{percent}}%',
+  subscribe: 'Subscribe · {{price}}',
   noPayment: 'No payment is taken in this version.',
   restore: 'Restore',
   nothingToRestore: 'This account has no plan to restore',

@@ -5,6 +5,7 @@ export const report = {
   kinds: { pdf: 'PDF', docx: 'Word (DOCX)' },
   holds:
     'Each visit that is done appears with its diagnosis, recommendations, purchases and tasks.',
+  visits: 'In this report',
   share: 'Export',
   empty: 'No visits in that week',
   emptyHint: 'Use the arrows to choose another.',

@@ -4,6 +4,7 @@ export const route = {
   nextWeek: 'Next week',
   thisWeek: 'This week',
   backToThisWeek: 'Back to this week',
+  earlier: 'Earlier this week',
   progress_one: '{{done}} of {{count}} visit done',
   progress_other: '{{done}} of {{count}} visits done',
   empty: 'No visits this week',

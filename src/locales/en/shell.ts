@@ -8,7 +8,8 @@ export const shell = {
   firstSyncOffline: 'This phone needs signal once to get them. It will go on by itself.',
   openFailed: 'Your logbook could not be opened',
   openFailedHint:
-    'Nothing is lost. If it is open in another tab, close that tab. If the phone is full, free some space.',
+    'Nothing is lost. If it is open in another tab, close that tab. If the phone is full, free some space. Otherwise, update the app.',
+  goBack: 'Go back',
   crashed: 'Something went wrong',
   crashedHint: 'Your saved work is safe.',
 };

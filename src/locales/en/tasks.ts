@@ -1,6 +1,7 @@
 export const tasks = {
   help: 'These are your clients’ tasks, by farm. Choose Done or Couldn’t to read the owners’ answers. Tap a task to open it. The round button adds one.',
   show: 'Show',
+  filters: { open: 'To do', done: 'Done', could_not: "Couldn't" },
   status: {
     open: 'To do',
     overdue: 'Overdue',

@@ -6,10 +6,12 @@ export const myFarm: typeof en = {
   choose: 'Elija una finca',
   settings: 'Ajustes',
   join: 'Vincular finca',
-  joinAnother: 'Agregar otra finca',
+  joinAnother: 'Otra finca, con el código de su asesor',
   joinHelp:
     'Pídale el código a su asesor. Escríbalo aquí con el nombre de su finca y toque Vincular.',
   joinText: 'Pídale el código a su asesor. Tiene 6 letras y números.',
   code: 'Código del asesor',
+  nameMissing: 'Escriba el nombre de su finca',
+  joined: 'Se vinculó {{farm}}',
   joinVerb: 'Vincular',
 };

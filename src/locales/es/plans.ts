@@ -2,7 +2,7 @@ import type { plans as en } from '../en/plans';
 
 export const plans: typeof en = {
   title: 'Planes',
-  help: 'Los primeros siete días son gratis. Para seguir haciendo cambios después, toque un plan. Toque Restaurar si ya tiene uno, o Tengo un código si le dieron un código de regalo.',
+  help: 'Los primeros siete días son gratis. Para seguir haciendo cambios después, elija un plan y toque Suscribirse. Toque Restaurar si ya tiene uno, o Tengo un código si le dieron un código de regalo.',
   kinds: { trial: 'Prueba gratis', premium: 'Premium', readOnly: 'Solo lectura' },
   meaning: {
     trial: 'Después podrá leer todo y llamar, pero los cambios necesitan un plan.',
@@ -17,6 +17,10 @@ export const plans: typeof en = {
   planEnded: 'Su plan terminó',
   choose: 'Elija un plan',
   names: { monthly: 'Mensual', halfYear: '6 meses', yearly: 'Anual' },
+  oneMonth: 'Mes a mes',
+  perMonth: '{{price}} al mes',
+  saving: 'Ahorre {{percent}}%',
+  subscribe: 'Suscribirse · {{price}}',
   noPayment: 'En esta versión no se cobra nada.',
   restore: 'Restaurar',
   nothingToRestore: 'Esta cuenta no tiene un plan que restaurar',

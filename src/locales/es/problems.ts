@@ -14,7 +14,7 @@ export const problems: Record<ProblemCode, string> = {
   ambiguousNumber:
     '{{field}}: puede leerse de dos formas. Escríbalo sin separador de miles, como 1500 o 1,5',
   notDay: '{{field}}: debe ser una fecha real entre 2000 y 2199',
-  notEmail: '{{field}}: debe ser como nombre@ejemplo.com',
+  notEmail: '{{field}}: escríbalo completo, como nombre@ejemplo.com',
   notPhone:
     '{{field}}: no se puede llamar a ese número. Revíselo, o empiece con + y el código del país',
   tooBig: '{{field}}: pesa demasiado. El máximo es {{limit}} MB',
@@ -27,8 +27,8 @@ export const problems: Record<ProblemCode, string> = {
   emailTaken: 'Este correo ya tiene una cuenta',
   signInNeeded: 'Entre de nuevo, por favor',
   codeNotFound: 'Código no encontrado',
-  alreadyLinked: 'Ya está vinculada',
-  codeUsed: 'Código ya usado',
+  alreadyLinked: 'Esta finca ya está vinculada',
+  codeUsed: 'Este código ya se usó',
   notAllowed: 'Esta cuenta no puede hacer eso',
   notFound: 'Ese registro no está en el servidor',
   tooManyTries: 'Demasiados intentos. Espere unos minutos',

@@ -6,6 +6,7 @@ export const report: typeof en = {
   kind: 'Formato',
   kinds: { pdf: 'PDF', docx: 'Word (DOCX)' },
   holds: 'Cada visita realizada aparece con su diagnóstico, recomendaciones, compras y tareas.',
+  visits: 'En este informe',
   share: 'Exportar',
   empty: 'No hay visitas en esa semana',
   emptyHint: 'Use las flechas para elegir otra.',

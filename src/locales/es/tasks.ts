@@ -1,8 +1,9 @@
 import type { tasks as en } from '../en/tasks';
 
 export const tasks: typeof en = {
-  help: 'Estas son las tareas de sus clientes, por finca. Elija Hecha o No se pudo para leer las respuestas. Toque una tarea para abrirla. El botón redondo agrega una.',
+  help: 'Estas son las tareas de sus clientes, por finca. Elija Hechas o No se pudo para leer las respuestas. Toque una tarea para abrirla. El botón redondo agrega una.',
   show: 'Mostrar',
+  filters: { open: 'Por hacer', done: 'Hechas', could_not: 'No se pudo' },
   status: {
     open: 'Por hacer',
     overdue: 'Atrasada',
@@ -34,8 +35,8 @@ export const tasks: typeof en = {
   repeat: 'Repetir',
   reason: 'Motivo',
   saved: 'Tarea guardada',
-  fromVisit: 'La visita de la que salió',
-  noAccount: 'Este cliente no tiene cuenta, así que usted responde por él.',
+  fromVisit: 'Visita de origen',
+  noAccount: 'Este cliente no tiene cuenta, así que usted marca sus tareas.',
   undoAnswer: 'Deshacer respuesta',
   stopRepeating: 'Dejar de repetir',
   stopped: 'Ya no se repetirá',

@@ -8,7 +8,7 @@ test('Acceptance check 1: a new adviser sees an empty Route, and "7 days left" i
   await fill(page, 'Name', 'Ana Ruiz');
   await fill(page, 'Email', 'ana@example.com');
   await fill(page, 'Password', 'correct horse');
-  await tap(page, 'Adviser', 'radio');
+  await tap(page, /^Adviser/, 'radio');
   await tap(page, 'Create account');
 
   await expect(page.getByRole('heading', { name: 'Route' })).toBeVisible();

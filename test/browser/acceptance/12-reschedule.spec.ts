@@ -7,11 +7,12 @@ test('Acceptance check 12: a rescheduled visit stays, and a new one is scheduled
   open,
 }) => {
   const { adviser, owner, farm } = await world.pair();
-  const monday = mondayOf(toDay(new Date()));
+  const monday = plusDays(mondayOf(toDay(new Date())), 7);
   const thursday = plusDays(monday, 3);
   await adviser.act((action) => planVisit(action, { farmId: farm.id, scheduledFor: monday }));
 
   const page = await open(adviser);
+  await tap(page, 'Next week');
   await tap(page, /^Hill Farm/);
   await tap(page, 'Reschedule');
   await page.getByLabel('New date').fill(monday);

@@ -1,18 +1,51 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormText, type Binding } from '@/components/FormFields';
+import { FormText, useBinding, type Binding } from '@/components/FormFields';
+import { Labelled } from '@/components/Labelled';
+import { OptionCards } from '@/components/OptionCards';
+import { ROLES } from '@/core/accounts';
 
 type Props<Values extends FieldValues, Output> = Omit<Binding<Values, Output>, 'label'> & {
   label?: string;
   onSubmitEditing?(): void;
 };
 
+export function RoleField<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  const label = t('auth.role');
+  const { value, onChange, error } = useBinding({
+    ...props,
+    label,
+    missing: t('auth.missing.role'),
+  });
+  const options = ROLES.map((role) => ({
+    value: role,
+    label: t(`auth.${role}`),
+    detail: t(`auth.roleDetail.${role}`),
+  }));
+  return (
+    <Labelled label={label} error={error}>
+      <OptionCards label={label} options={options} chosen={value} onPress={onChange} />
+    </Labelled>
+  );
+}
+
 export function NameField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation();
-  return <FormText label={t('auth.name')} autoComplete="name" autoCapitalize="words" {...props} />;
+  return (
+    <FormText
+      label={t('auth.name')}
+      missing={t('auth.missing.name')}
+      autoComplete="name"
+      autoCapitalize="words"
+      {...props}
+    />
+  );
 }
 
 export function EmailField<Values extends FieldValues, Output>(
@@ -22,6 +55,7 @@ export function EmailField<Values extends FieldValues, Output>(
   return (
     <FormText
       label={t('auth.email')}
+      missing={t('auth.missing.email')}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
@@ -40,6 +74,7 @@ export function PasswordField<Values extends FieldValues, Output>({
     <FormText
       secret
       label={t('auth.password')}
+      missing={t(isNew ? 'auth.missing.newPassword' : 'auth.missing.password')}
       hint={isNew ? t('auth.passwordHint') : undefined}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       {...props}
@@ -64,7 +99,16 @@ export function PhoneField<Values extends FieldValues, Output>(
 
 /** An adviser's, gift or reset code. */
 export function CodeField<Values extends FieldValues, Output>(
-  props: Binding<Values, Output>,
+  props: Binding<Values, Output> & { error?: string },
 ): ReactElement {
-  return <FormText autoCapitalize="characters" autoComplete="off" autoCorrect={false} {...props} />;
+  const { t } = useTranslation();
+  return (
+    <FormText
+      missing={t('auth.missing.code')}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }

@@ -26,15 +26,15 @@ export function FarmHub({ contact }: { contact: Contact }): ReactElement {
       <PersonCard contact={contact} />
       <Menu>
         <MenuItem
-          icon="clipboard"
-          tone="brand"
+          icon="time"
+          tone="info"
           title={t('visits.title')}
           detail={next ? t('farm.nextVisit', { day: format.nearDay(next, today) }) : undefined}
           onPress={() => router.navigate(`/farm/${farmId}/visits`)}
         />
         <MenuItem
           icon="images"
-          tone="good"
+          tone="brand"
           title={t('farm.photos')}
           onPress={() => router.navigate(`/farm/${farmId}/photos`)}
         />

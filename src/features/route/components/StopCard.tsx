@@ -10,9 +10,15 @@ import { VisitStatusPill } from '@/features/visits/components/VisitStatusPill';
 import { useFormat } from '@/locales/format';
 import type { RouteStop } from '../reads';
 
-type Props = { stop: RouteStop; today: Day; onDictate(visitId: string): void };
+type Props = {
+  stop: RouteStop;
+  today: Day;
+  /** Shows the day, where no heading does. */
+  dated: boolean;
+  onDictate(visitId: string): void;
+};
 
-export function StopCard({ stop, today, onDictate }: Props): ReactElement {
+export function StopCard({ stop, today, dated, onDictate }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, farmName, clientName, status, scheduledFor, rescheduledTo } = stop;
@@ -22,7 +28,16 @@ export function StopCard({ stop, today, onDictate }: Props): ReactElement {
     <View className="justify-center">
       <Card onPress={() => router.push(`/visit/${id}`)}>
         <View className={`gap-1 ${isDue ? 'pr-12' : ''}`}>
-          <Text variant="strong">{farmName}</Text>
+          <View className="flex-row items-baseline gap-2">
+            <Text variant="strong" className="flex-1">
+              {farmName}
+            </Text>
+            {dated && (
+              <Text variant="detail" ink="quiet">
+                {format.day(scheduledFor, 'weekday')}
+              </Text>
+            )}
+          </View>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <VisitStatusPill status={status} />
             <Text variant="detail" ink="quiet">

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { mondayOf, plusDays, type Day } from '@/core/days';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
+import { weekText } from '../weekText';
 
 type Props = { monday: Day; onChange(monday: Day): void };
 
@@ -25,7 +26,7 @@ export function WeekSelector({ monday, onChange }: Props): ReactElement {
         className="min-h-12 flex-1 items-center justify-center rounded-field active:bg-quiet-tint"
       >
         <Text variant="strong" className="text-center">
-          {`${format.day(monday, 'short')} – ${format.day(plusDays(monday, 6), 'date')}`}
+          {weekText(monday, format)}
         </Text>
         <Text variant="detail" ink={isCurrent ? 'quiet' : 'brand'} className="text-center">
           {t(isCurrent ? 'route.thisWeek' : 'route.backToThisWeek')}

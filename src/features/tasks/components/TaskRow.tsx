@@ -11,10 +11,18 @@ import type { ListedTask } from '../reads';
 import { repeatLabel } from '../repeats';
 import { standingOf, TaskStatusPill } from './TaskStatusPill';
 
-export function TaskRow({ task, today }: { task: ListedTask; today: Day }): ReactElement {
+type Props = {
+  task: ListedTask;
+  today: Day;
+  /** False in a list whose filter already says "To do". */
+  marksOpen?: boolean;
+};
+
+export function TaskRow({ task, today, marksOpen = true }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const due = format.nearDay(task.dueDate, today);
+  const standing = standingOf(task, today);
   return (
     <Card onPress={() => router.push(`/task/${task.id}`)}>
       <View className="flex-row items-start gap-2">
@@ -26,7 +34,7 @@ export function TaskRow({ task, today }: { task: ListedTask; today: Day }): Reac
             {task.recurrence === 'none' ? due : `${due} · ${repeatLabel(task.recurrence, t)}`}
           </Text>
         </View>
-        <TaskStatusPill status={standingOf(task, today)} />
+        {(marksOpen || standing !== 'open') && <TaskStatusPill status={standing} />}
       </View>
       {!!task.reason && (
         <Text variant="detail" numberOfLines={3} className="rounded-field bg-quiet-tint px-3 py-2">
