@@ -10,6 +10,7 @@ import type { Db } from './tables';
 
 /** How long a write waits for another process, such as an operator's command. */
 const BUSY_MS = 10_000;
+const QUIET_MS = 250;
 
 async function open(dialect: Dialect, beginAlone: RawBuilder<unknown>): Promise<Db> {
   const db: Db = new Kysely({ dialect });
@@ -35,6 +36,23 @@ async function switchToWal(database: Sqlite.Database, triesLeft = 5): Promise<vo
   }
 }
 
+/** Copies the log into the database once writing pauses. Left to SQLite, a commit waits for that. */
+function checkpointWhenQuiet(database: Sqlite.Database): void {
+  database.pragma('wal_autocheckpoint = 4000');
+  const countChanges = database.prepare('select total_changes()').pluck();
+  let seen: unknown;
+  const timer = setInterval(() => {
+    if (!database.open) return clearInterval(timer);
+    try {
+      const changes = countChanges.get();
+      if (changes === seen && !database.inTransaction) database.pragma('wal_checkpoint(PASSIVE)');
+      seen = changes;
+    } catch {
+      // On a full disk, the log keeps everything until the next try.
+    }
+  }, QUIET_MS).unref();
+}
+
 export async function openSqlite(file: string): Promise<Db> {
   const database = new Sqlite(file, { timeout: BUSY_MS });
   await switchToWal(database);
@@ -42,6 +60,7 @@ export async function openSqlite(file: string): Promise<Db> {
   database.pragma('synchronous = FULL');
   // What a deleted account held does not linger in free pages.
   database.pragma('secure_delete = ON');
+  checkpointWhenQuiet(database);
   return open(new SqliteDialect({ database }), sql`begin immediate`);
 }
 
