@@ -11,14 +11,14 @@ export function ReportedStop({ stop }: { stop: RouteStop }): ReactElement {
   const format = useFormat();
   return (
     <Card>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text variant="strong">{stop.farmName}</Text>
+      <View className="gap-1">
+        <Text variant="strong">{stop.farmName}</Text>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <VisitStatusPill status={stop.status} />
           <Text variant="detail" ink="quiet">
             {format.day(stop.scheduledFor, 'weekday')}
           </Text>
         </View>
-        <VisitStatusPill status={stop.status} />
       </View>
     </Card>
   );
