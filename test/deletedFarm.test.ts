@@ -1,4 +1,4 @@
-import { readReport } from '@/features/history/reads';
+import { readVisitReport } from '@/features/history/reads';
 import { addTask } from '@/features/tasks/actions';
 import { readTask } from '@/features/tasks/reads';
 import { planVisit } from '@/features/visits/actions';
@@ -14,7 +14,7 @@ test('a deleted farm leaves no visit or task to open', async () => {
     const { id: visitId } = await planVisit(action, { farmId, scheduledFor: DAY });
     return addTask(action, { farmId, visitId, title: 'Prune', dueDate: DAY });
   });
-  const shown = () => Promise.all([readReport(db, task.visitId!), readTask(db, task.id)]);
+  const shown = () => Promise.all([readVisitReport(db, task.visitId!), readTask(db, task.id)]);
 
   expect(await shown()).toMatchObject([{ id: task.visitId }, { id: task.id }]);
   await act((action) => action.remove('farm', task.farmId));

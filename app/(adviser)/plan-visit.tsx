@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormDay } from '@/components/FormFields';
-import { goBack } from '@/components/ScreenFrame';
+import { goBack } from '@/components/goBack';
 import { showToast } from '@/components/Toast';
 import * as field from '@/core/records/fields';
 import { FarmField } from '@/features/farms/components/FarmField';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { goBack } from '@/components/goBack';
 import { Screen } from '@/components/Screen';
-import { goBack } from '@/components/ScreenFrame';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { changePasswordInput } from '@/core/accounts';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Account } from '@/core/accounts';
+import type { Account, Role } from '@/core/accounts';
 import type { Logbook } from '@/db/logbook';
 import type { PhotoFiles } from '@/device/photoFiles';
 import type { SyncEngine } from '@/sync/engine';
@@ -28,3 +28,7 @@ export function useSession(): Session {
   if (state.kind !== 'open') throw new Error('This screen needs a signed-in account.');
   return state;
 }
+
+/** Null for someone who is signed out. */
+export const useRole = (): Role | null =>
+  useSessionState((state) => (state.kind === 'open' ? state.account.role : null));

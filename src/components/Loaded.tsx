@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { COLORS } from '@/theme/tokens';
 import { Blank } from './Blank';
 import { Button } from './Button';
-import { goBack } from './ScreenFrame';
+import { goBack } from './goBack';
 
 export type Reading<Data> = Pick<UseQueryResult<Data>, 'data' | 'isError'> & { refetch(): unknown };
 

@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import {
   createContext,
   useContext,
@@ -12,6 +11,7 @@ import { RefreshControl, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScale } from '@/theme/scale';
 import { Button } from './Button';
+import { goBack } from './goBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Toast } from './Toast';
@@ -35,10 +35,6 @@ export type FrameProps = {
   /** Buttons pinned to the bottom. */
   actions?: ReactNode;
 };
-
-/** A screen opened by a link has nothing behind it, so it falls back to `home`. */
-export const goBack = (home: Href = '/'): void =>
-  router.canGoBack() ? router.back() : router.replace(home);
 
 export function usePullToRefresh(): ReactElement<RefreshControlProps> | undefined {
   const { refresh } = useContext(ScreenExtras);

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useRole } from '@/auth/store';
 import { OwnerVisit } from '@/features/history/components/OwnerVisit';
-import { useRole } from '@/features/shell/components/RoleGate';
 import { AdviserVisit } from '@/features/visits/components/AdviserVisit';
 
 export default function Visit(): ReactElement {

@@ -1,6 +1,6 @@
 import type { Day } from '@/core/days';
 import { groupBy, type NonEmpty } from '@/core/lists';
-import type { Contact } from '@/features/contact/queries';
+import type { Contact } from '@/features/contact/reads';
 import type { ListedTask } from '@/features/tasks/reads';
 
 export type MonthTask = ListedTask & {
@@ -9,13 +9,13 @@ export type MonthTask = ListedTask & {
   isCurrent: boolean;
 };
 
-export type TaskRow = { kind: 'task'; task: MonthTask; farm: Contact; namesFarm: boolean };
+export type MonthTaskRow = { kind: 'task'; task: MonthTask; farm: Contact; namesFarm: boolean };
 
 export type MonthRow = { id: string } & (
   | { kind: 'adviser'; farms: NonEmpty<Contact>; isOnlyOne: boolean }
   | { kind: 'stillToDo' }
   | { kind: 'farm'; name: string }
-  | TaskRow
+  | MonthTaskRow
   | { kind: 'nothing' }
 );
 

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { readContacts } from '@/features/contact/queries';
+import { readContacts } from '@/features/contact/reads';
 import { readTask } from '@/features/tasks/reads';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import { useAnsweredToday } from './answeredToday';
-import { monthRows, type MonthRow, type TaskRow } from './monthRows';
+import { monthRows, type MonthRow, type MonthTaskRow } from './monthRows';
 import { readMonthTasks } from './reads';
 
 const tables = ['task', 'farm', 'user', 'plot', 'storehouse'] as const;
@@ -21,7 +21,7 @@ export function useMonth(): UseQueryResult<MonthRow[]> {
   });
 }
 
-export const useTaskRow = (id: string): UseQueryResult<TaskRow | null> =>
+export const useTaskRow = (id: string): UseQueryResult<MonthTaskRow | null> =>
   useLocalQuery({
     key: ['taskRow', id],
     tables,

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useRole } from '@/auth/store';
 import type { Day } from '@/core/days';
-import { useRole } from '@/features/shell/components/RoleGate';
 import { useLocalList, useLocalQuery, type LocalList } from '@/hooks/useLocalQuery';
 import { useToday } from '@/hooks/useToday';
 import {
   readHistory,
   readNextVisit,
-  readReport,
+  readVisitReport,
   type HistoryScope,
   type PastVisit,
   type Report,
@@ -31,9 +31,9 @@ export function useNextVisit(farmId: string): Day | null | undefined {
   }).data;
 }
 
-export const useReport = (visitId: string): UseQueryResult<Report | null> =>
+export const useVisitReport = (visitId: string): UseQueryResult<Report | null> =>
   useLocalQuery({
     key: ['visitReport', visitId],
     tables: ['visit', 'purchaseItem', 'task', 'farm', 'user', 'plot', 'storehouse'],
-    read: (db) => readReport(db, visitId),
+    read: (db) => readVisitReport(db, visitId),
   });

@@ -120,7 +120,7 @@ export type Report = Omit<PastVisit, 'products' | 'leftToBuy' | 'found'> & {
   tasks: NonEmpty<ListedTask>[];
 };
 
-export async function readReport(db: Database, visitId: string): Promise<Report | null> {
+export async function readVisitReport(db: Database, visitId: string): Promise<Report | null> {
   const [visit, purchases, tasks] = await Promise.all([
     db
       .selectFrom('visit')

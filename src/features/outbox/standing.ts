@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { PillLook } from '@/components/Pill';
-import type { Outbox } from './queries';
+import type { Outbox } from './reads';
 
 /** The outbox in one line, with its look. */
 export function standingOf(

@@ -1,11 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/auth/session';
 import { useSession } from '@/auth/store';
-import { photoFileName, type PhotoSize } from '@/core/photos';
+import { photoFileName, photoPath, type PhotoSize } from '@/core/photos';
 import type { PhotoFiles } from '@/device/photoFiles';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-
-const PATHS: Record<PhotoSize, string> = { full: '', thumbnail: '/thumbnail' };
 
 /** A photo on a weak signal. */
 const TIMEOUT_MS = 120_000;
@@ -21,7 +19,7 @@ async function findPicture(
   const name = photoFileName(id, size);
   const kept = (await files.uriOf(name)) ?? (await files.uriOf(photoFileName(id, 'full')));
   if (kept) return kept;
-  const { data, headers } = await api.http.get<ArrayBuffer>(`/photos/${id}${PATHS[size]}`, {
+  const { data, headers } = await api.http.get<ArrayBuffer>(photoPath(id, size), {
     responseType: 'arraybuffer',
     timeout: TIMEOUT_MS,
     signal,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/auth/store';
-import { goBack } from '@/components/ScreenFrame';
+import { goBack } from '@/components/goBack';
 import { showToast } from '@/components/Toast';
 import { accessOf } from '@/core/access';
 import type { Account } from '@/core/accounts';

@@ -11,7 +11,7 @@ import { readKey } from '@/db/keyed';
 import { addDictation, correctionKey, notesKey, type Notes } from '@/features/dictation/actions';
 import { addTask, deleteTask, editTask } from '@/features/tasks/actions';
 import { applyEdits, editsKey, type Edits } from './edits';
-import { checkRow, rowsOf, toRow } from './rows';
+import { checkRow, rowsOf, textsOf, toRow } from './rows';
 
 /** Sorts on the phone what the server would sort after a sync. */
 export async function sortNow(action: Action, visitId: string): Promise<void> {
@@ -47,14 +47,11 @@ export async function keepUnsavedWork(action: Action, visitId: string): Promise<
  */
 export async function confirmVisit(action: Action, visitId: string, draft: Draft): Promise<void> {
   const visit = await action.get('visit', visitId);
-  const textsOf = (section: 'diagnosis' | 'recommendations'): string[] =>
-    rowsOf(draft.rows, section).flatMap(({ text }) => text.trim() || []);
-
   await action.update('visit', visitId, {
     status: 'done',
     rescheduledTo: null,
-    diagnosis: joinDiagnosis(textsOf('diagnosis')),
-    recommendations: textsOf('recommendations'),
+    diagnosis: joinDiagnosis(textsOf(draft.rows, 'diagnosis')),
+    recommendations: textsOf(draft.rows, 'recommendations'),
   });
   const itemIds = await savePurchases(action, visit, rowsOf(draft.rows, 'purchases'));
   await saveReminders(action, visit, rowsOf(draft.rows, 'reminders'));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { plusDays, type Day } from '@/core/days';
+import type { Day } from '@/core/days';
+import { defaultDueDate } from '@/core/dictation/dates/reminders';
 import { rateOf } from '@/core/dictation/units';
 import type { Doubt, DraftRow, RowOf, Section } from '@/core/records/draft';
 import * as field from '@/core/records/fields';
@@ -36,6 +37,12 @@ const RULES = {
 export const rowsOf = <S extends Section>(rows: readonly DraftRow[], section: S): RowOf<S>[] =>
   rows.filter((row): row is RowOf<S> => row.section === section);
 
+/** A section's lines, without the empty ones. */
+export const textsOf = (
+  rows: readonly DraftRow[],
+  section: 'diagnosis' | 'recommendations',
+): string[] => rowsOf(rows, section).flatMap(({ text }) => text.trim() || []);
+
 export const toRow = (row: DraftRow, typed = (value: number) => writeNumber(value, '.')): Row =>
   row.section === 'purchases' ? { ...row, quantity: typed(row.quantity) } : row;
 
@@ -60,7 +67,7 @@ export function blankRow(id: string, section: Section, visitDay: Day): Row {
   if (section === 'purchases')
     return { ...origin, section, product: '', quantity: '1', unit: 'unit' };
   if (section !== 'reminders') return { ...origin, section, text: '' };
-  return { ...origin, section, title: '', dueDate: plusDays(visitDay, 7), recurrence: 'none' };
+  return { ...origin, section, title: '', dueDate: defaultDueDate(visitDay), recurrence: 'none' };
 }
 
 const ACRES_PER_HECTARE = 2.47105;

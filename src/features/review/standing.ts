@@ -3,7 +3,7 @@ import { deriveId } from '@/core/ids';
 import type { DraftRow } from '@/core/records/draft';
 import type { Task, Visit } from '@/core/records/entities';
 import type { Database } from '@/db/schema';
-import { rowsOf } from './rows';
+import { textsOf } from './rows';
 
 /** A visit's rows as they stand before any edit in Review. */
 export type Standing = {
@@ -17,7 +17,7 @@ export type Standing = {
 function linesMissingFrom(rows: DraftRow[], visit: Visit): DraftRow[] {
   const confirmed = { diagnosis: [visit.diagnosis], recommendations: visit.recommendations };
   return (['diagnosis', 'recommendations'] as const).flatMap((section) => {
-    const texts = rowsOf(rows, section).flatMap(({ text }) => text.trim() || []);
+    const texts = textsOf(rows, section);
     const held = section === 'diagnosis' ? [joinDiagnosis(texts)] : texts;
     return confirmed[section]
       .filter((text) => !held.some((each) => each.startsWith(text)))

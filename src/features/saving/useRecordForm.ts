@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { goBack } from '@/components/ScreenFrame';
+import { goBack } from '@/components/goBack';
 import { pick } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
 import { keptFormKey, useKeptForm, type KeptForm, type KeptFormOptions } from './useKeptForm';

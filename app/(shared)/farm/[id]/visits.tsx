@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRole } from '@/auth/store';
 import { Blank } from '@/components/Blank';
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
@@ -12,7 +13,6 @@ import { useContact } from '@/features/contact/queries';
 import { VisitCard } from '@/features/history/components/VisitCard';
 import { useNextVisit, useVisitHistory } from '@/features/history/queries';
 import type { PastVisit } from '@/features/history/reads';
-import { useRole } from '@/features/shell/components/RoleGate';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
 

@@ -6,7 +6,8 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { capitalize, shorten } from '@/core/text';
-import { MATTER_LENGTH, WriteToAdviser } from '@/features/contact/components/WriteToAdviser';
+import { WriteToAdviser } from '@/features/contact/components/WriteToAdviser';
+import { MATTER_LENGTH } from '@/features/contact/messageText';
 import { useWrite } from '@/features/saving/useWrite';
 import { answerTask, undoAnswer } from '@/features/tasks/actions';
 import { TaskStatusPill } from '@/features/tasks/components/TaskStatusPill';
@@ -14,9 +15,9 @@ import { repeatLabel } from '@/features/tasks/repeats';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
 import { keepInPlace } from '../answeredToday';
-import type { TaskRow } from '../monthRows';
+import type { MonthTaskRow } from '../monthRows';
 
-type Props = { row: TaskRow; onCouldNot(): void };
+type Props = { row: MonthTaskRow; onCouldNot(): void };
 
 /** A task with its two actions: Done and Couldn't, or once answered, Undo and perhaps Send. */
 export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props): ReactElement {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Blank } from '@/components/Blank';
 import { Heading } from '@/components/Heading';
 import { PersonCard } from '@/features/contact/components/ContactCard';
-import { farmNames } from '@/features/contact/components/WriteToAdviser';
-import type { MonthRow, TaskRow } from '../monthRows';
+import { farmNames } from '@/features/contact/messageText';
+import type { MonthRow, MonthTaskRow } from '../monthRows';
 import { AnswerCard } from './AnswerCard';
 
-type Props = { row: MonthRow; onCouldNot(task: TaskRow['task']): void };
+type Props = { row: MonthRow; onCouldNot(task: MonthTaskRow['task']): void };
 
 export function MonthItem({ row, onCouldNot }: Props): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { LIMITS } from '@/core/limits';
 import type { Task } from '@/core/records/entities';
 import { trimmedText } from '@/core/records/fields';
 import { capitalize, shorten } from '@/core/text';
-import { MATTER_LENGTH } from '@/features/contact/components/WriteToAdviser';
+import { MATTER_LENGTH } from '@/features/contact/messageText';
 import { useRecordForm } from '@/features/saving/useRecordForm';
 import { answerTask } from '@/features/tasks/actions';
 import { useToday } from '@/hooks/useToday';

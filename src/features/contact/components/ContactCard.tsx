@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRole } from '@/auth/store';
 import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
-import { useRole } from '@/features/shell/components/RoleGate';
 import { phoneText } from '../links';
-import { useContact, type Contact } from '../queries';
+import { useContact } from '../queries';
+import type { Contact } from '../reads';
 import { ReachButton } from './ReachButton';
 
 /** The other party to a farm, with Call and Message. It works offline and after the trial. */

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { copyText } from '@/device/share';
 import { phoneText } from '../links';
-import type { Contact } from '../queries';
+import type { Contact } from '../reads';
 
 type Props = { contact: Contact; text?: string; onClose(): void };
 

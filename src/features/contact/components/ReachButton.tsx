@@ -2,7 +2,7 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { openPhoneLink } from '@/device/dialer';
 import { callLink, messageLink } from '../links';
-import type { Contact } from '../queries';
+import type { Contact } from '../reads';
 import { NumberSheet } from './NumberSheet';
 
 export type ButtonLook = Omit<ComponentProps<typeof Button>, 'onPress'>;

@@ -4,7 +4,8 @@ import { groupBy } from '@/core/lists';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useProfile } from '@/features/settings/queries';
-import type { Contact } from '../queries';
+import { farmNames } from '../messageText';
+import type { Contact } from '../reads';
 import { ReachButton, type ButtonLook } from './ReachButton';
 
 type Props = ButtonLook & {
@@ -13,12 +14,6 @@ type Props = ButtonLook & {
   /** What to say to the adviser of some of those farms. */
   matter(farmIds: string[]): string;
 };
-
-/** How much of a product or a task goes into a message. */
-export const MATTER_LENGTH = 120;
-
-export const farmNames = (farms: readonly Contact[]): string =>
-  farms.map(({ farmName }) => farmName).join(', ');
 
 /**
  * Opens an SMS that already names the owner, the farm and the matter. Only a matter that several

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/auth/store';
 import { FormText } from '@/components/FormFields';
-import { goBack } from '@/components/ScreenFrame';
+import { goBack } from '@/components/goBack';
 import { Text } from '@/components/Text';
 import type { Farm } from '@/core/records/entities';
 import { useLacksAccount } from '@/features/contact/queries';

@@ -15,7 +15,7 @@ import { useContact } from '@/features/contact/queries';
 import { ShareTextButton } from '@/features/sharing/components/ShareTextButton';
 import { ReadAloudButton } from '@/features/voice/components/ReadAloudButton';
 import { useFormat } from '@/locales/format';
-import { useReport } from '../queries';
+import { useVisitReport } from '../queries';
 import type { Report } from '../reads';
 import { reportText } from '../reportText';
 import { VisitReport } from './VisitReport';
@@ -27,7 +27,7 @@ export function OwnerVisit({ id }: { id: string }): ReactElement {
   const format = useFormat();
   const help = t('visits.visitHelp');
   return (
-    <RecordScreen query={useReport(id)} title={t('visits.visit')} help={help}>
+    <RecordScreen query={useVisitReport(id)} title={t('visits.visit')} help={help}>
       {(report) => (
         <Screen
           title={t('buying.fromVisit', { day: format.day(report.scheduledFor, 'spelled') })}

@@ -6,7 +6,7 @@ import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import type { NonEmpty } from '@/core/lists';
 import { capitalize } from '@/core/text';
-import { standingOf, TaskStatusPill } from '@/features/tasks/components/TaskStatusPill';
+import { shownStatus, TaskStatusPill } from '@/features/tasks/components/TaskStatusPill';
 import type { ListedTask } from '@/features/tasks/reads';
 import { repeatLabel } from '@/features/tasks/repeats';
 import { useToday } from '@/hooks/useToday';
@@ -29,7 +29,7 @@ export function TaskOutcomes({ repeats }: { repeats: NonEmpty<ListedTask> }): Re
         <View key={id} className="gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text>{format.nearDay(dueDate, today)}</Text>
-            <TaskStatusPill status={standingOf({ status, dueDate }, today)} />
+            <TaskStatusPill status={shownStatus({ status, dueDate }, today)} />
           </View>
           {!!reason && <Text ink="quiet">{t('answers.reasonGiven', { reason })}</Text>}
         </View>

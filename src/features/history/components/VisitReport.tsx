@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRole } from '@/auth/store';
 import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { Heading } from '@/components/Heading';
@@ -10,15 +11,16 @@ import { capitalize, capitalizeSentences } from '@/core/text';
 import { useContact } from '@/features/contact/queries';
 import { PurchaseCard } from '@/features/purchases/components/PurchaseCard';
 import { countOld, lineOf } from '@/features/purchases/shoppingList';
-import { useRole } from '@/features/shell/components/RoleGate';
 import { useToday } from '@/hooks/useToday';
-import { useReport } from '../queries';
+import { useVisitReport } from '../queries';
 import type { Report } from '../reads';
 import { TaskOutcomes } from './TaskOutcomes';
 
 /** A confirmed visit's diagnosis, recommendations, purchases and tasks, for either role. */
 export function VisitReport({ visitId }: { visitId: string }): ReactElement {
-  return <Loaded query={useReport(visitId)}>{(report) => <Sections report={report} />}</Loaded>;
+  return (
+    <Loaded query={useVisitReport(visitId)}>{(report) => <Sections report={report} />}</Loaded>
+  );
 }
 
 function Sections({ report }: { report: Report }): ReactElement {

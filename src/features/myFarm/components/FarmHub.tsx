@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Loaded } from '@/components/Loaded';
 import { Menu, MenuItem } from '@/components/Menu';
 import { PersonCard } from '@/features/contact/components/ContactCard';
-import type { Contact } from '@/features/contact/queries';
+import type { Contact } from '@/features/contact/reads';
 import { FarmFacts } from '@/features/farms/components/FarmFacts';
 import { useFarm } from '@/features/farms/queries';
 import { useNextVisit } from '@/features/history/queries';

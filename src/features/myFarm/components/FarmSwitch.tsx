@@ -4,7 +4,7 @@ import { Menu, MenuItem } from '@/components/Menu';
 import { PickerField } from '@/components/PickerField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import type { Contact } from '@/features/contact/queries';
+import type { Contact } from '@/features/contact/reads';
 import { chooseFarm } from '../chosenFarm';
 
 /** The farm's name, which with several farms opens the choice between them. */

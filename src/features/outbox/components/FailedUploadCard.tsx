@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { showFailure } from '@/features/saving/failureText';
 import { useFormat } from '@/locales/format';
 import { refusalText } from '@/locales/problemText';
-import type { FailedUpload } from '../queries';
+import type { FailedUpload } from '../reads';
 
 /** A photo is deleted only from its own screen, where it can be seen. */
 export function FailedUploadCard({ upload }: { upload: FailedUpload }): ReactElement {

@@ -12,7 +12,7 @@ import { showFailure } from '@/features/saving/failureText';
 import { useFormat } from '@/locales/format';
 import { refusalText } from '@/locales/problemText';
 import { changeText } from '../changeText';
-import type { Outbox } from '../queries';
+import type { Outbox } from '../reads';
 
 /** One action that the server would not take. Its text can be copied before it is discarded. */
 export function RefusedCard({ item }: { item: Outbox['refused'][number] }): ReactElement {

@@ -7,7 +7,7 @@ import { Fact } from '@/components/Fact';
 import { Pill } from '@/components/Pill';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useFormat } from '@/locales/format';
-import type { Outbox } from '../queries';
+import type { Outbox } from '../reads';
 import { standingOf } from '../standing';
 
 export function SyncSummary({ outbox }: { outbox: Outbox }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@/auth/store';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { goBack } from '@/components/ScreenFrame';
+import { goBack } from '@/components/goBack';
 import { showFailure } from '@/features/saving/failureText';
 import { useWrite } from '@/features/saving/useWrite';
 import type { ListedPhoto } from '../reads';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { groupBy } from '@/core/lists';
-import type { Contact } from '@/features/contact/queries';
+import type { Contact } from '@/features/contact/reads';
 import { useFormat } from '@/locales/format';
 import { amountText } from '../amountText';
 import { totalOf, type Line } from '../shoppingList';

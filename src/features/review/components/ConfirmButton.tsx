@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { goBack } from '@/components/ScreenFrame';
+import { goBack } from '@/components/goBack';
 import { hideToast, showToast } from '@/components/Toast';
 import { useWrite } from '@/features/saving/useWrite';
 import { confirmVisit } from '../actions';

@@ -16,8 +16,8 @@ import { sortNow } from '../actions';
 import { useReview } from '../useReview';
 import { ConfirmButton } from './ConfirmButton';
 import { ReviewFooter } from './ReviewFooter';
+import { ReviewList, type ReviewListRef } from './ReviewList';
 import { RowEditor } from './RowEditor';
-import { SectionList, type SectionListRef } from './SectionList';
 import { TypedNotes } from './TypedNotes';
 import { Unsorted } from './Unsorted';
 
@@ -26,7 +26,7 @@ export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
   const mayWrite = useGate();
   const write = useWrite();
   const review = useReview(subject);
-  const list = useRef<SectionListRef>(null);
+  const list = useRef<ReviewListRef>(null);
   const [openId, setOpenId] = useState<string>();
   const [askedToType, setAskedToType] = useState(!!useLocalSearchParams().typing);
 
@@ -97,7 +97,7 @@ export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
     <ScreenFrame title={t('review.title')} help={t('review.help')} actions={actions}>
       {() => (
         <>
-          <SectionList
+          <ReviewList
             ref={list}
             review={sorted}
             header={header}

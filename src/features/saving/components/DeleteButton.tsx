@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { goBack } from '@/components/goBack';
 import { IconButton } from '@/components/IconButton';
-import { goBack } from '@/components/ScreenFrame';
 import type { Action } from '@/db/action';
 import { useGate } from '../useGate';
 import { useWrite } from '../useWrite';

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { queryClient } from '@/auth/queryClient';
 import { resumeSession, syncNow } from '@/auth/session';
-import { useSessionState } from '@/auth/store';
+import { useRole, useSessionState } from '@/auth/store';
 import { ICON_FONT } from '@/components/Icon';
 import { ScreenExtras } from '@/components/ScreenFrame';
 import { watchUncaughtErrors } from '@/device/crashReports';
@@ -15,7 +15,6 @@ import { PictureRecovery } from '@/features/photos/components/PictureRecovery';
 import { ExplainButton } from '@/features/voice/components/ExplainButton';
 import { LARGE, REGULAR, ScaleContext } from '@/theme/scale';
 import { ConnectionStrip } from './ConnectionStrip';
-import { useRole } from './RoleGate';
 import { Trouble } from './Trouble';
 
 const EXTRAS = { refresh: syncNow, HelpButton: ExplainButton };

@@ -1,10 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useSessionState } from '@/auth/store';
+import { useRole } from '@/auth/store';
 import type { Role } from '@/core/accounts';
-
-export const useRole = (): Role | null =>
-  useSessionState((state) => (state.kind === 'open' ? state.account.role : null));
 
 export function GoHome(): ReactElement {
   const role = useRole();

@@ -23,7 +23,7 @@ import { deleteTask, stopRepeating } from '../actions';
 import type { TaskInFull } from '../reads';
 import { repeatLabel } from '../repeats';
 import { AnswerForClient } from './AnswerForClient';
-import { standingOf, TaskStatusPill } from './TaskStatusPill';
+import { shownStatus, TaskStatusPill } from './TaskStatusPill';
 
 export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +69,7 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
     >
       <Card>
         <Text variant="heading">{capitalize(task.title)}</Text>
-        <TaskStatusPill status={standingOf(task, today)} />
+        <TaskStatusPill status={shownStatus(task, today)} />
         {!!task.reason && (
           <Fact icon="chatbubble-outline" label={t('tasks.reason')} text={task.reason} />
         )}

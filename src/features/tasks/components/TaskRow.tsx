@@ -9,7 +9,7 @@ import { capitalize } from '@/core/text';
 import { useFormat } from '@/locales/format';
 import type { ListedTask } from '../reads';
 import { repeatLabel } from '../repeats';
-import { standingOf, TaskStatusPill } from './TaskStatusPill';
+import { shownStatus, TaskStatusPill } from './TaskStatusPill';
 
 type Props = {
   task: ListedTask;
@@ -22,7 +22,7 @@ export function TaskRow({ task, today, marksOpen = true }: Props): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const due = format.nearDay(task.dueDate, today);
-  const standing = standingOf(task, today);
+  const standing = shownStatus(task, today);
   return (
     <Card onPress={() => router.push(`/task/${task.id}`)}>
       <View className="flex-row items-start gap-2">

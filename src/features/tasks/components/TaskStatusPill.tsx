@@ -6,7 +6,7 @@ import type { Task } from '@/core/records/entities';
 
 type Standing = Task['status'] | 'overdue';
 
-export const standingOf = (task: Pick<Task, 'status' | 'dueDate'>, today: Day): Standing =>
+export const shownStatus = (task: Pick<Task, 'status' | 'dueDate'>, today: Day): Standing =>
   task.status === 'open' && task.dueDate < today ? 'overdue' : task.status;
 
 const LOOKS: Record<Standing, PillLook> = {

@@ -10,7 +10,7 @@ import { useWrite } from '@/features/saving/useWrite';
 import { useToday } from '@/hooks/useToday';
 import { problemText } from '@/locales/problemText';
 import { rescheduleVisit } from '../actions';
-import type { ShownVisit } from '../queries';
+import type { ShownVisit } from '../reads';
 
 export function RescheduleSheet({
   visit,

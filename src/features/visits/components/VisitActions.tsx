@@ -9,7 +9,7 @@ import { useGate } from '@/features/saving/useGate';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { useWrite } from '@/features/saving/useWrite';
 import { cancelVisit, reinstateVisit, successorId } from '../actions';
-import type { ShownVisit } from '../queries';
+import type { ShownVisit } from '../reads';
 import { RescheduleSheet } from './RescheduleSheet';
 
 /** The buttons that a visit's status calls for. */

@@ -15,7 +15,7 @@ import { RowLine } from './RowLine';
 /** A section's card is drawn in slices, so that hundreds of rows cost no more than a screenful. */
 type Slice = { id: string; section: Section; row?: Row; closesCard: boolean };
 
-export type SectionListRef = { show(rowId: string): void; showTop(): void };
+export type ReviewListRef = { show(rowId: string): void; showTop(): void };
 
 type Props = {
   /** Null until there is something sorted to show. */
@@ -23,7 +23,7 @@ type Props = {
   header: ReactNode;
   footer: ReactNode;
   onOpen(rowId: string): void;
-  ref: Ref<SectionListRef>;
+  ref: Ref<ReviewListRef>;
 };
 
 const slicesOf = (rows: Row[]): Slice[] =>
@@ -60,7 +60,7 @@ function SectionTitle({ slice, onAdd }: { slice: Slice; onAdd(): void }): ReactE
 }
 
 /** The four sections as stacked cards. */
-export function SectionList({ review, header, footer, onOpen, ref }: Props): ReactElement {
+export function ReviewList({ review, header, footer, onOpen, ref }: Props): ReactElement {
   const list = useRef<LongListRef<Slice>>(null);
   const slices = review ? slicesOf(review.rows) : [];
 
