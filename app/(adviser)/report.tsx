@@ -9,6 +9,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { showToast } from '@/components/Toast';
 import { mondayOf } from '@/core/days';
 import { ReportedStop } from '@/features/report/components/ReportedStop';
+import { loadWord } from '@/features/report/loadWord';
 import { FILE_KINDS, shareReport, type FileKind } from '@/features/report/shareReport';
 import { WeekSelector } from '@/features/route/components/WeekSelector';
 import { useWeek } from '@/features/route/queries';
@@ -26,6 +27,12 @@ export default function WeeklyReport(): ReactElement {
   const week = useWeek(monday);
   const kinds = FILE_KINDS.map((value) => ({ value, label: t(`report.kinds.${value}`) }));
 
+  function choose(chosen: FileKind): void {
+    setKind(chosen);
+    // Its library loads while the thumb moves to Export, which reports any failure.
+    if (chosen === 'docx') loadWord().catch(() => {});
+  }
+
   async function share(): Promise<void> {
     if (!mayExport()) return;
     await shareReport(session, monday, kind, format).catch(() =>
@@ -41,12 +48,7 @@ export default function WeeklyReport(): ReactElement {
         <>
           <WeekSelector monday={monday} onChange={setMonday} />
           <Labelled label={t('report.kind')} hint={t('report.holds')}>
-            <Chips
-              label={t('report.kind')}
-              choices={kinds}
-              chosen={kind}
-              onPress={(value) => setKind(value)}
-            />
+            <Chips label={t('report.kind')} choices={kinds} chosen={kind} onPress={choose} />
           </Labelled>
         </>
       }

@@ -33,11 +33,10 @@ export default function JoinFarm(): ReactElement {
     showToast({ text: t('myFarm.joined', { farm: farm.name }) });
     ifStillHere(() => router.dismissTo('/my-farm'));
   });
-  const codeError = form.failure === t('problems.codeNotFound') ? form.failure : undefined;
   return (
     <Screen root={isFirst} title={t('myFarm.join')} help={t('myFarm.joinHelp')}>
       <Text ink="quiet">{t('myFarm.joinText')}</Text>
-      <CodeField control={form.control} name="code" label={t('myFarm.code')} error={codeError} />
+      <CodeField control={form.control} name="code" label={t('myFarm.code')} />
       <FormText
         control={form.control}
         name="farmName"
@@ -46,10 +45,7 @@ export default function JoinFarm(): ReactElement {
         autoCapitalize="words"
         onSubmitEditing={form.submit}
       />
-      <ServerFormButton
-        form={codeError ? { submit: form.submit } : form}
-        label={t('myFarm.joinVerb')}
-      />
+      <ServerFormButton form={form} label={t('myFarm.joinVerb')} />
       {isFirst && (
         <Button
           variant="plain"

@@ -23,7 +23,7 @@ export default function DeleteAccount(): ReactElement {
       <Callout tone="warn" text={t('account.deleteWarning')} />
       <Text>{t(`account.deleteText.${role}`)}</Text>
       <PasswordField control={form.control} name="password" />
-      <ServerFormButton form={form} label={t('account.delete')} />
+      <ServerFormButton form={form} variant="danger" label={t('account.delete')} />
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export function FormText<Values extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error ?? props.error}
+      error={error}
     />
   );
 }

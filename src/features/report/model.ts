@@ -1,6 +1,6 @@
 import { plusDays, type Day } from '@/core/days';
 import type { Language } from '@/core/languages';
-import { capitalize } from '@/core/text';
+import { capitalize, capitalizeSentences } from '@/core/text';
 import { amountText } from '@/features/purchases/amountText';
 import { repeatLabel } from '@/features/tasks/repeats';
 import type { Format } from '@/locales/format';
@@ -67,7 +67,7 @@ function sectionsOf(findings: Findings, format: Format): WeeklyReport['visits'][
     );
 
   const blocks = {
-    diagnosis: !!diagnosis && ({ kind: 'text', text: capitalize(diagnosis) } as const),
+    diagnosis: !!diagnosis && ({ kind: 'text', text: capitalizeSentences(diagnosis) } as const),
     recommendations:
       recommendations.length > 0 &&
       ({ kind: 'list', items: recommendations.map(capitalize) } as const),

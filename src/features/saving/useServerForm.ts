@@ -6,9 +6,11 @@ import {
   type Control,
   type DefaultValues,
   type FieldValues,
+  type Path,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { failureText } from './failureText';
+import { flag } from '@/core/problems';
+import { failureText, problemOf } from './failureText';
 
 export type ServerForm<Typed extends FieldValues, Output> = {
   control: Control<Typed, unknown, Output>;
@@ -31,8 +33,16 @@ export function useServerForm<Typed extends FieldValues, Output>(
   // The keyboard's Go key and the button both submit, and the second joins the first.
   const underWay = useRef<Promise<void>>(undefined);
 
+  /** A refusal that names one of the fields is shown under that field. */
+  function explain(error: unknown): void {
+    const { code, field = '', limit } = problemOf(error) ?? {};
+    if (!code || !(field in defaultValues))
+      return setError('root', { message: failureText(error) });
+    setError(field as Path<Typed>, { message: flag(code, limit) }, { shouldFocus: true });
+  }
+
   async function ask(values: Output): Promise<void> {
-    await send(values).catch((error) => setError('root', { message: failureText(error) }));
+    await send(values).catch(explain);
   }
 
   const submit = (): Promise<void> =>

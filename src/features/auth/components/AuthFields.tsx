@@ -99,7 +99,7 @@ export function PhoneField<Values extends FieldValues, Output>(
 
 /** An adviser's, gift or reset code. */
 export function CodeField<Values extends FieldValues, Output>(
-  props: Binding<Values, Output> & { error?: string },
+  props: Binding<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation();
   return (

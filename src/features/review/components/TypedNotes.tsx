@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/TextField';
 import type { NotePad } from '@/features/dictation/useNotes';
-import { problemText } from '@/locales/problemText';
+import { fieldErrorText } from '@/locales/problemText';
 
 /** Typing in place of speech. The words take the same road as dictated ones. */
 export function TypedNotes({
@@ -23,7 +23,9 @@ export function TypedNotes({
       label={label}
       placeholder={t('dictate.typed.example')}
       hint={t('dictate.typed.hint')}
-      error={words.length > room ? problemText({ code: 'tooLong', field: label, limit: room }) : ''}
+      error={
+        words.length > room ? fieldErrorText({ code: 'tooLong', field: label, limit: room }) : ''
+      }
       readOnly={saving}
       value={words}
       onChangeText={setWords}

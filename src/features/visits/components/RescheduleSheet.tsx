@@ -8,7 +8,7 @@ import { plusDays } from '@/core/days';
 import * as field from '@/core/records/fields';
 import { useWrite } from '@/features/saving/useWrite';
 import { useToday } from '@/hooks/useToday';
-import { problemText } from '@/locales/problemText';
+import { fieldErrorText } from '@/locales/problemText';
 import { rescheduleVisit } from '../actions';
 import type { ShownVisit } from '../reads';
 
@@ -29,7 +29,7 @@ export function RescheduleSheet({
 
   function objection(): string | undefined {
     if (day === visit.scheduledFor) return t('route.sameDay');
-    if (!field.day.safeParse(day).success) return problemText({ code: 'notDay', field: label });
+    if (!field.day.safeParse(day).success) return fieldErrorText({ code: 'notDay', field: label });
   }
   const error = objection();
 
