@@ -13,6 +13,7 @@ import { FormPlace } from '@/features/places/components/PlaceField';
 import { FormScreen } from '@/features/saving/components/FormScreen';
 import { useRecordForm } from '@/features/saving/useRecordForm';
 import { planVisit } from '@/features/visits/actions';
+import { AlreadyPlanned } from '@/features/visits/components/AlreadyPlanned';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
 
@@ -42,7 +43,7 @@ export default function PlanVisit(): ReactElement {
     },
   });
   const { control, setValue } = form;
-  const farmId = useWatch({ control, name: 'farmId' });
+  const [farmId, day] = useWatch({ control, name: ['farmId', 'scheduledFor'] });
   return (
     <FormScreen form={form} title={t('route.newVisit')} help={t('route.newVisitHelp')}>
       <FarmField
@@ -51,6 +52,7 @@ export default function PlanVisit(): ReactElement {
         onSwitch={() => setValue('placeId', null, { shouldDirty: true })}
       />
       <FormDay control={control} name="scheduledFor" label={t('route.date')} />
+      <AlreadyPlanned farmId={farmId} day={day} />
       <FormPlace control={control} name="placeId" farmId={farmId} />
     </FormScreen>
   );

@@ -107,7 +107,9 @@ export function ScreenFrame({
     >
       {root && !large && <View className="pl-4 pr-2 pt-2">{rootTitle}</View>}
       {!root && (
-        <View className="flex-row items-center gap-1 border-b border-line bg-paper p-1">
+        <View
+          className={`flex-row items-center gap-1 border-b border-line bg-paper p-1 ${large ? 'flex-wrap' : ''}`}
+        >
           {back}
           {!large && heading}
           {toolRow}

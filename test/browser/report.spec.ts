@@ -16,6 +16,18 @@ test('special characters are intact in PDF and DOCX', async ({ world, open }) =>
   expect((await exportDocx(page)).paragraphs).toContain(AWKWARD_PRODUCT);
 });
 
+test("the report names a visit's plot", async ({ world, open }) => {
+  const { adviser, farm } = await world.pair();
+  await adviser.act(async (action) => {
+    const plot = await action.create('plot', { farmId: farm.id, name: 'North block' });
+    await world.recordVisit(action, { farmId: farm.id, placeId: plot.id, words: 'leaf rust' });
+  });
+  const page = await open(adviser, { path: '/report' });
+
+  const { paragraphs } = await exportDocx(page);
+  expect(paragraphs.filter((text) => text === 'Hill Farm, North block')).toHaveLength(2);
+});
+
 for (const timezoneId of ['America/Bogota', 'Pacific/Auckland']) {
   test(`March 1 is March 1 in ${timezoneId}`, async ({ world, open }) => {
     const now = Date.parse('2027-03-03T12:00:00Z');

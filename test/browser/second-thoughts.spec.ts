@@ -69,3 +69,43 @@ test('the owner is told which plot a task and its visit are about', async ({ wor
   await page.goto(`/visit/${visit.id}`);
   await expect(shown(page, 'Hill Farm, North block')).toBeVisible();
 });
+
+test('a rate comes with the area of its plot, or of its farm', async ({ world, open }) => {
+  const { adviser, owner, farm } = await world.pair();
+  await adviser.act(async (action) => {
+    const farmId = farm.id;
+    await action.update('farm', farmId, { hectares: 12 });
+    const plot = await action.create('plot', { farmId, name: 'North block', hectares: 2.5 });
+    const unmeasured = await action.create('plot', { farmId, name: 'South block' });
+    for (const [placeId, words] of [
+      [plot.id, 'buy 2 liters per hectare of copper, buy 3 bags urea'],
+      [null, 'buy 50 kg per hectare of lime'],
+      [unmeasured.id, 'buy 1 liter per hectare of oil'],
+    ]) {
+      await world.recordVisit(action, { farmId, placeId, words });
+    }
+  });
+  const page = await open(owner, { path: '/shop' });
+  const list = page.getByRole('main').last();
+  await expect(list).toContainText('Copper2 liters per hectareNorth block has 2.5 ha');
+  await expect(list).toContainText('Lime50 kg per hectareHill Farm has 12 ha');
+  await expect(list.getByText(/ has /)).toHaveCount(2);
+});
+
+test('a second visit on one day, and a second farm of one name, are pointed out', async ({
+  world,
+  open,
+}) => {
+  const { adviser, farm } = await world.pair();
+  await adviser.act((action) => world.recordVisit(action, { farmId: farm.id, words: WORDS }));
+  const page = await open(adviser, { path: `/plan-visit?farmId=${farm.id}` });
+  await expect(shown(page, 'This farm already has a visit on that day.')).toBeVisible();
+  await page.getByLabel('Date').fill('2031-05-05');
+  await expect(page.getByText(/already has a visit/)).toHaveCount(0);
+
+  await page.goto('/farm/new');
+  await page.getByLabel('Farm name').fill(' hill  FARM');
+  await expect(page.getByText(/with this name: Hill Farm · Tom Hale/)).toBeVisible();
+  await page.getByLabel('Farm name').fill('Hill');
+  await expect(page.getByText(/with this name/)).toHaveCount(0);
+});

@@ -32,6 +32,8 @@ test('one tap calls or messages from the first screen, My Farm and a visit, with
     expect(screen.queryByText(/Did nothing open|sent/i)).toBeNull();
     dialer.mockClear();
   }
+  await tap('Call your adviser');
+  expect(opened()).toEqual(['tel:+12025550143']);
 });
 
 test('Ask about this writes the owner, the farm and the matter', async () => {

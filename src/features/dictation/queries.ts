@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Day } from '@/core/days';
 import type { Language } from '@/core/languages';
 import { readKey } from '@/db/keyed';
 import { speechSetup, type SpeechSetup } from '@/device/offlineSpeech';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
 import { notesKey, type Notes } from './actions';
 import * as reads from './reads';
@@ -22,15 +22,12 @@ export const useUnsavedWords = (visitId: string): UseQueryResult<string | null> 
     read: async (db) => (await readKey<Notes>(db, 'scratch', notesKey(visitId)))?.words ?? null,
   });
 
-export function useTodaysVisits(): reads.DayVisit[] {
-  const today = useToday();
-  const { data } = useLocalQuery({
-    key: ['visitsToDictate', today],
+export const useVisitsOn = (day: Day): reads.DayVisit[] =>
+  useLocalQuery({
+    key: ['visitsOn', day],
     tables: ['visit', 'farm'],
-    read: (db) => reads.readVisitsOn(db, today),
-  });
-  return data ?? [];
-}
+    read: (db) => reads.readVisitsOn(db, day),
+  }).data ?? [];
 
 export const useWaitingVisits = (): reads.WaitingVisit[] =>
   useLocalQuery({

@@ -5,6 +5,7 @@ import type { Visit } from '@/core/records/entities';
 import { fold } from '@/core/text';
 import { anyOf } from '@/db/rows';
 import type { Database } from '@/db/schema';
+import { siteText } from '@/features/places/labels';
 import { placeNameOf } from '@/features/places/reads';
 import { readPurchasesOf } from '@/features/purchases/reads';
 import type { Purchase } from '@/features/purchases/shoppingList';
@@ -146,7 +147,5 @@ export async function readVisitReport(db: Database, visitId: string): Promise<Re
   if (!visit) return null;
   const series = groupBy(tasks, ({ id, seriesId }) => seriesId ?? id);
   for (const repeats of series) repeats.reverse();
-  const { farmName, placeName, ...said } = visit;
-  const site = placeName ? `${farmName}, ${placeName}` : farmName;
-  return { ...said, site, purchases, tasks: series };
+  return { ...visit, site: siteText(visit), purchases, tasks: series };
 }

@@ -8,6 +8,15 @@ export const PLACE_LOOKS: Record<PlaceKind, PillLook> = {
   storehouse: { icon: 'cube', tone: 'warn' },
 };
 
+/** "Hill Farm, North block", or the farm alone. */
+export const siteText = ({
+  farmName,
+  placeName,
+}: {
+  farmName: string;
+  placeName: string | null;
+}): string => (placeName ? `${farmName}, ${placeName}` : farmName);
+
 /** "Coffee · 2.5 ha" for a plot, and its notes for a storehouse. */
 export function placeDetails(
   { crop, hectares, notes }: Place,

@@ -8,7 +8,7 @@ export function useShoppingList(): UseQueryResult<Line[]> {
   const today = useToday();
   return useLocalQuery({
     key: ['shoppingList', today],
-    tables: ['purchaseItem', 'visit'],
+    tables: ['purchaseItem', 'visit', 'farm', 'plot'],
     read: (db) => readShoppingList(db, today),
   });
 }

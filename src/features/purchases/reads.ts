@@ -10,8 +10,16 @@ const purchases = (db: Database) =>
   db
     .selectFrom('purchaseItem as item')
     .innerJoin('visit', 'visit.id', 'item.visitId')
+    .innerJoin('farm', 'farm.id', 'item.farmId')
+    .leftJoin('plot', (join) =>
+      join.onRef('plot.id', '=', 'placeId').on('plot.deletedAt', 'is', null),
+    )
     .select(['item.id', 'item.farmId', 'visitId', 'product', 'quantity', 'unit', 'boughtAt'])
     .select('scheduledFor as day')
+    .select([
+      sql<string>`coalesce(plot.name, farm.name)`.as('landName'),
+      sql<number | null>`iif(plot.id is null, farm.hectares, plot.hectares)`.as('hectares'),
+    ])
     .where('item.deletedAt', 'is', null)
     .where('visit.deletedAt', 'is', null)
     .where('visit.status', '=', 'done')

@@ -11,7 +11,12 @@ export const FRESH_DAYS = 60;
 export type Purchase = Pick<
   PurchaseItem,
   'id' | 'farmId' | 'visitId' | 'product' | 'quantity' | 'unit' | 'boughtAt'
-> & { day: Day };
+> & {
+  day: Day;
+  /** The visit's plot, or its farm if it names none. */
+  landName: string;
+  hectares: number | null;
+};
 
 /** One thing to ask for at the counter: the sum of its `parts`. */
 export type Line = Pick<Purchase, 'id' | 'product' | 'quantity' | 'unit' | 'boughtAt'> & {

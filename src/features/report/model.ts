@@ -1,6 +1,7 @@
 import { plusDays, type Day } from '@/core/days';
 import type { Language } from '@/core/languages';
 import { capitalize, capitalizeSentences } from '@/core/text';
+import { siteText } from '@/features/places/labels';
 import { amountText } from '@/features/purchases/amountText';
 import { repeatLabel } from '@/features/tasks/repeats';
 import type { Format } from '@/locales/format';
@@ -112,16 +113,16 @@ export function composeReport({ monday, author, visits }: Week, format: Format):
       ],
       visits.map((visit) => [
         format.day(visit.scheduledFor, 'weekday'),
-        visit.farmName,
+        siteText(visit),
         visit.clientName,
         statusText(visit, format),
       ]),
     ),
-    visits: visits.flatMap(({ farmName, clientName, scheduledFor, findings }) =>
+    visits: visits.flatMap(({ findings, ...visit }) =>
       findings
         ? {
-            farm: farmName,
-            subtitle: present([format.day(scheduledFor, 'long'), clientName], ' · '),
+            farm: siteText(visit),
+            subtitle: present([format.day(visit.scheduledFor, 'long'), visit.clientName], ' · '),
             sections: sectionsOf(findings, format),
           }
         : [],

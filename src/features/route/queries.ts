@@ -6,7 +6,7 @@ import { readWeek, type RouteStop } from './reads';
 export const useWeek = (monday: Day): UseQueryResult<RouteStop[]> =>
   useLocalQuery({
     key: ['routeWeek', monday],
-    tables: ['visit', 'farm', 'user'],
+    tables: ['visit', 'farm', 'user', 'plot', 'storehouse'],
     read: (db) => readWeek(db, monday),
     keepPrevious: true,
   });

@@ -2,10 +2,11 @@ import { plusDays, type Day } from '@/core/days';
 import type { Farm, Visit } from '@/core/records/entities';
 import type { Database } from '@/db/schema';
 import { clientName } from '@/features/farms/reads';
+import { placeNameOf } from '@/features/places/reads';
 
 /** A visit as the route lists it. */
 export type RouteStop = Pick<Visit, 'id' | 'farmId' | 'scheduledFor' | 'status' | 'rescheduledTo'> &
-  Pick<Farm, 'lat' | 'lng'> & { farmName: string; clientName: string };
+  Pick<Farm, 'lat' | 'lng'> & { farmName: string; placeName: string | null; clientName: string };
 
 export const readWeek = (db: Database, monday: Day): Promise<RouteStop[]> =>
   db
@@ -14,6 +15,7 @@ export const readWeek = (db: Database, monday: Day): Promise<RouteStop[]> =>
     .leftJoin('user', 'user.id', 'farm.ownerId')
     .select(['visit.id', 'farmId', 'scheduledFor', 'status', 'rescheduledTo'])
     .select(['farm.name as farmName', 'lat', 'lng', clientName])
+    .select(placeNameOf('visit').as('placeName'))
     .where('scheduledFor', '>=', monday)
     .where('scheduledFor', '<=', plusDays(monday, 6))
     .where('visit.deletedAt', 'is', null)

@@ -2,6 +2,7 @@ export const buying = {
   help: 'This is everything your adviser asked you to buy. Tap Bought when you have an item, or Ask to write to your adviser about it. Show at the shop makes the list very large.',
   perHa: '{{amount}} per hectare',
   perAcre: '{{amount}} per acre',
+  land: '{{name}} has {{area}} ha',
   bought: 'Bought',
   boughtOn: 'Bought {{moment}}',
   notBought: 'Not bought yet',

@@ -11,6 +11,7 @@ export const clients = {
     'Add a farm for a client who has no account. Only the farm name is needed. Then tap Save.',
   addFarmHint:
     'This is for a client with no account. An owner who uses the app joins with your code instead.',
+  namesake: 'You already have a farm with this name: {{farm}}.',
   myCode: 'My Code',
   myCodeDetail: 'Owners join with it',
   myCodeHelp:

@@ -4,6 +4,7 @@ export const contact = {
   client: 'Client',
   call: 'Call',
   callName: 'Call {{name}}',
+  callAdviser: 'Call your adviser',
   message: 'Message',
   messageName: 'Message {{name}}',
   noNumber: 'No phone number yet.',

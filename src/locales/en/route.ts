@@ -17,6 +17,7 @@ export const route = {
     'Choose the farm and the day of the visit, then tap Save. The owner will see the date.',
   date: 'Date',
   planned: 'Visit planned: {{day}}',
+  alreadyPlanned: 'This farm already has a visit on that day.',
   status: {
     scheduled: 'Scheduled',
     done: 'Done',

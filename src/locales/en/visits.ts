@@ -14,6 +14,7 @@ export const visits = {
     'This is what your adviser found, what to do and what to buy. You can listen to it, share it, or ask your adviser about it.',
   heading: 'Visit to {{farm}}, {{day}}',
   corrected: 'Corrected',
+  correctedOn: 'Corrected {{moment}}',
   questions: 'Any questions?',
   scheduled: 'This visit is planned. The report will appear here afterwards.',
   rescheduled: 'This visit was moved to another day.',

@@ -4,6 +4,7 @@ export const buying: typeof en = {
   help: 'Esto es todo lo que su asesor le pidió comprar. Toque Comprado cuando tenga un producto, o Preguntar para escribirle a su asesor. Mostrar en la tienda pone la lista en letra muy grande.',
   perHa: '{{amount}} por hectárea',
   perAcre: '{{amount}} por acre',
+  land: '{{name}} tiene {{area}} ha',
   bought: 'Comprado',
   boughtOn: 'Comprado: {{moment}}',
   notBought: 'Sin comprar',

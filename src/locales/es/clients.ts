@@ -14,6 +14,7 @@ export const clients: typeof en = {
     'Agregue la finca de un cliente sin cuenta. Solo hace falta el nombre de la finca. Luego toque Guardar.',
   addFarmHint:
     'Esto es para un cliente sin cuenta. Un dueño que usa la aplicación vincula su finca con el código que usted le da.',
+  namesake: 'Ya tiene una finca con este nombre: {{farm}}.',
   myCode: 'Mi código',
   myCodeDetail: 'Para vincular fincas',
   myCodeHelp:

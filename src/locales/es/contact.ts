@@ -6,6 +6,7 @@ export const contact: typeof en = {
   client: 'Cliente',
   call: 'Llamar',
   callName: 'Llamar a {{name}}',
+  callAdviser: 'Llamar a su asesor',
   message: 'Mensaje',
   messageName: 'Mensaje a {{name}}',
   noNumber: 'Aún no tiene número de teléfono.',

@@ -18,6 +18,7 @@ export const route: typeof en = {
   newVisitHelp: 'Elija la finca y el día de la visita y toque Guardar. El dueño verá la fecha.',
   date: 'Fecha',
   planned: 'Visita programada: {{day, midLine}}',
+  alreadyPlanned: 'Esta finca ya tiene una visita ese día.',
   status: {
     scheduled: 'Programada',
     done: 'Hecha',

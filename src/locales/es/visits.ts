@@ -16,6 +16,7 @@ export const visits: typeof en = {
     'Esto es lo que encontró su asesor, qué hacer y qué comprar. Puede escucharlo, compartirlo o preguntarle a su asesor.',
   heading: 'Visita a {{farm}}, {{day}}',
   corrected: 'Corregida',
+  correctedOn: 'Corregida: {{moment}}',
   questions: '¿Tiene preguntas?',
   scheduled: 'Esta visita está programada. El informe aparecerá aquí después.',
   rescheduled: 'Esta visita se pasó a otro día.',

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading } from '@/components/Heading';
 import { Menu, MenuItem } from '@/components/Menu';
-import { useTodaysVisits } from '../queries';
+import { useToday } from '@/hooks/useToday';
+import { useVisitsOn } from '../queries';
 
 type Props = { onPick(visitId: string, farmId: string): void };
 
 export function TodaysVisits({ onPick }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const visits = useTodaysVisits();
+  const visits = useVisitsOn(useToday());
   if (visits.length === 0) return null;
   return (
     <>

@@ -12,6 +12,7 @@ import { useRecordForm } from '@/features/saving/useRecordForm';
 import { useFormat } from '@/locales/format';
 import { farmForm } from '../forms';
 import { LocationField } from './LocationField';
+import { Namesake } from './Namesake';
 
 /** Edits a farm, for either role. Given none, it adds one for a client with no account. */
 export function FarmForm({ farm }: { farm?: Farm }): ReactElement {
@@ -50,6 +51,7 @@ export function FarmForm({ farm }: { farm?: Farm }): ReactElement {
         </Text>
       )}
       <FormText control={control} name="name" label={t('farm.name')} autoCapitalize="words" />
+      {!farm && <Namesake control={control} />}
       {(!farm?.ownerId || lacksAccount) && (
         <>
           <FormText

@@ -9,6 +9,7 @@ import { RecordScreen } from '@/components/RecordScreen';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { shorten } from '@/core/text';
+import { CallAdviser } from '@/features/contact/components/CallAdviser';
 import { ContactCard } from '@/features/contact/components/ContactCard';
 import { WriteToAdviser } from '@/features/contact/components/WriteToAdviser';
 import { useContact } from '@/features/contact/queries';
@@ -32,6 +33,7 @@ export function OwnerVisit({ id }: { id: string }): ReactElement {
         <Screen
           title={t('buying.fromVisit', { day: format.day(report.scheduledFor, 'spelled') })}
           help={help}
+          tools={<CallAdviser farmId={report.farmId} />}
         >
           <Body report={report} />
         </Screen>
@@ -59,7 +61,13 @@ function Body({ report }: { report: Report }): ReactElement {
         <Text variant="strong" ink="quiet">
           {site}
         </Text>
-        {correctedAt && <Pill tone="info" icon="pencil" label={t('visits.corrected')} />}
+        {correctedAt && (
+          <Pill
+            tone="info"
+            icon="pencil"
+            label={t('visits.correctedOn', { moment: format.moment(correctedAt) })}
+          />
+        )}
       </View>
       {status === 'done' ? (
         <>

@@ -15,7 +15,7 @@ import { useWrite } from '@/features/saving/useWrite';
 import { useFormat } from '@/locales/format';
 import { useScale } from '@/theme/scale';
 import { setBought } from '../actions';
-import { amountText, purchaseText } from '../amountText';
+import { amountText, landText, purchaseText } from '../amountText';
 import { totalOf, type Line } from '../shoppingList';
 
 type Props = {
@@ -35,6 +35,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
   const write = useWrite();
   const isOwner = useRole() === 'owner';
   const product = capitalize(line.product);
+  const land = landText(line, format);
   const own = farms.filter(({ farmId }) => line.parts.some((part) => part.farmId === farmId));
   // An adviser ticks only for a client who has no app to tick in.
   const mayTick = isOwner || own.some(({ personId }) => !personId);
@@ -61,6 +62,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
         <Text variant={large ? 'heading' : 'body'} ink={line.boughtAt ? 'quiet' : 'brand'}>
           {amountText(line, format)}
         </Text>
+        {!!land && <Text ink="quiet">{land}</Text>}
       </View>
       {children}
       {!mayTick && line.boughtAt && (

@@ -6,7 +6,7 @@ import { Blank } from '@/components/Blank';
 import { Text } from '@/components/Text';
 import { capitalize } from '@/core/text';
 import { useFormat } from '@/locales/format';
-import { amountText } from '../amountText';
+import { amountText, landText } from '../amountText';
 import { leftOutText } from '../listText';
 import { wantedNow, type Line } from '../shoppingList';
 
@@ -26,6 +26,7 @@ export function ShopList({ lines }: { lines: readonly Line[] }): ReactElement {
           <Text variant="huge" ink="brand">
             {amountText(line, format)}
           </Text>
+          {!!landText(line, format) && <Text variant="heading">{landText(line, format)}</Text>}
         </View>
       ))}
       {!!leftOut && <Text ink="quiet">{leftOut}</Text>}

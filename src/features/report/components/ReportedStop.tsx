@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { siteText } from '@/features/places/labels';
 import type { RouteStop } from '@/features/route/reads';
 import { VisitStatusPill } from '@/features/visits/components/VisitStatusPill';
 import { useFormat } from '@/locales/format';
@@ -12,7 +13,7 @@ export function ReportedStop({ stop }: { stop: RouteStop }): ReactElement {
   return (
     <Card>
       <View className="gap-1">
-        <Text variant="strong">{stop.farmName}</Text>
+        <Text variant="strong">{siteText(stop)}</Text>
         <View className="flex-row flex-wrap items-center gap-2">
           <VisitStatusPill status={stop.status} />
           <Text variant="detail" ink="quiet">

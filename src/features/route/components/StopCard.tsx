@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { Day } from '@/core/days';
+import { siteText } from '@/features/places/labels';
 import { VisitStatusPill } from '@/features/visits/components/VisitStatusPill';
 import { useFormat } from '@/locales/format';
 import type { RouteStop } from '../reads';
@@ -30,7 +31,7 @@ export function StopCard({ stop, today, dated, onDictate }: Props): ReactElement
         <View className={`gap-1 ${isDue ? 'pr-12' : ''}`}>
           <View className="flex-row items-baseline gap-2">
             <Text variant="strong" className="flex-1">
-              {farmName}
+              {siteText(stop)}
             </Text>
             {dated && (
               <Text variant="detail" ink="quiet">
