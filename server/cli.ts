@@ -23,6 +23,8 @@ async function withServices(command: (services: Services) => Promise<void>): Pro
   }
 }
 
+const needsDatabase = (): void => requireDatabase(readSettings(process.env));
+
 const upTo = (max: number) => (typed: string) => {
   if (/^[1-9]\d*$/.test(typed) && Number(typed) <= max) return Number(typed);
   throw new InvalidArgumentError(`It must be a whole number from 1 to ${max}.`);
@@ -48,6 +50,7 @@ program
   .description('mint single-use gift codes and print them, one a line')
   .requiredOption('--days <days>', 'the days of premium that each gives', upTo(3650))
   .option('--count <count>', 'how many to mint', upTo(10_000), 1)
+  .hook('preAction', needsDatabase)
   .action(({ days, count }: { days: number; count: number }) =>
     withServices(async ({ db }) => console.log((await mintGiftCodes(db, days, count)).join('\n'))),
   );
@@ -55,6 +58,7 @@ program
 program
   .command('reset-password <email>')
   .description('print a code with which that person can set a new password, once, within a day')
+  .hook('preAction', needsDatabase)
   .action((email: string) =>
     withServices(async (services) => {
       console.log(await issueResetCode(services, email.trim().toLowerCase()));
@@ -64,7 +68,7 @@ program
 program
   .command('backup <folder>')
   .description('copy the database and the photos into a new folder, while the server runs')
-  .hook('preAction', () => requireDatabase(readSettings(process.env)))
+  .hook('preAction', needsDatabase)
   .action((folder: string) =>
     withServices(async (services) =>
       report(`Backed up to ${folder}`, await backUp(services, folder)),

@@ -31,6 +31,8 @@ export type Action = {
   remove(entity: Entity, id: string): Promise<void>;
   setScratch(key: string, value: unknown): Promise<void>;
   dropScratch(key: string): Promise<void>;
+  /** Takes a farm's photos out of the upload queue. */
+  dropUploads(farmId: string): Promise<void>;
 };
 
 type Write = { entity: Entity; before: Copy | undefined; payload: Copy };
@@ -124,6 +126,10 @@ export async function runAction<T>(
     remove: (entity, id) => update(entity, id, { deletedAt: now }),
     setScratch: (key, value) => writeKey(writer, 'scratch', key, value),
     dropScratch: (key) => dropKey(writer, 'scratch', key),
+    async dropUploads(farmId) {
+      await writer.db.deleteFrom('photoUpload').where('farmId', '=', farmId).execute();
+      writer.changed.add('photoUpload');
+    },
   });
   await records.flush();
   // Ids that start with the time lie side by side in the server's index of applied changes.

@@ -20,9 +20,11 @@ test('a visit confirmed at the wrong farm leaves it, and is confirmed at the rig
   );
   const page = await open(adviser, { path: `/visit/${visit.id}` });
   await tap(page, 'Move to another farm');
+  await expect(page.getByText(/The visit leaves this farm/)).toBeVisible();
   await tap(page, /Creek/);
   await expect(rowsIn(page, 'purchases')).toContainText([/Urea.*3 bags/]);
   await tap(page, 'Confirm');
+  await expect(page).toHaveURL(/\/route$/);
 
   await expect.poll(() => live(neighbour, 'task')).toHaveLength(2);
   expect(await live(neighbour, 'visit')).toMatchObject([{ diagnosis: 'leaf rust' }]);
@@ -50,6 +52,7 @@ test('a deleted visit leaves only its answered task, which can be set again', as
 
   await page.goto(`/task/${prune.id}`);
   await expect(page.getByRole('button', { name: 'Call Tom Hale' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /visit/i })).toHaveCount(0);
   await tap(page, 'Set it for another day');
   await tap(page, 'Save');
   await expect

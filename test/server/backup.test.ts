@@ -67,9 +67,13 @@ test('neither command overwrites unless it is told to', async () => {
   expect((await restored.call('GET', '/me', owner)).status).toBe(200);
 });
 
-test('a backup run without the server’s settings fails, and makes no empty database', async () => {
+test.each([
+  ['backup', 'copy'],
+  ['gift-codes', '--days', '30'],
+  ['reset-password', 'ana@example.com'],
+])('%s without the server’s settings fails, and makes no empty database', async (...args) => {
   delete elsewhere.env.DATABASE_URL;
-  expect(await elsewhere.run('backup', folder)).toMatchObject({
+  expect(await elsewhere.run(...args)).toMatchObject({
     status: 1,
     error: expect.stringContaining(`There is no database in ${elsewhere.env.DATA_DIR}`),
   });

@@ -96,6 +96,7 @@ test.each([
   [['restore', 'no-such-folder'], 'no-such-folder is not a backup'],
   [['bakcup'], 'error:'],
 ])('%j fails and says why', async (args, reason) => {
+  await (await site.serve()).stop();
   expect(await site.run(...args)).toEqual({
     status: 1,
     out: '',

@@ -6,7 +6,13 @@ import { addDictation } from '@/features/dictation/actions';
 import { setBought } from '@/features/purchases/actions';
 import { confirmVisit, sortNow } from '@/features/review/actions';
 import { addTask, answerTask, editTask, stopRepeating, undoAnswer } from '@/features/tasks/actions';
-import { cancelVisit, planVisit, rescheduleVisit } from '@/features/visits/actions';
+import {
+  cancelVisit,
+  deleteVisit,
+  moveVisit,
+  planVisit,
+  rescheduleVisit,
+} from '@/features/visits/actions';
 import type { Phone } from '@/test/support/phone';
 import type { World } from './world';
 
@@ -171,6 +177,16 @@ const ADVISER: typeof SHARED = {
   ],
   reschedule: [2, on('visit', (a, { id }, w) => rescheduleVisit(a, id, day(w)), isPlanned)],
   cancel: [1, on('visit', (a, { id }) => cancelVisit(a, id), isPlanned)],
+  deleteVisit: [1, on('visit', (a, { id }) => deleteVisit(a, id))],
+  moveVisit: [
+    1,
+    async (world, phone) => {
+      const farm = await choose(world, phone, 'farm');
+      const isElsewhere = ({ farmId, status }) =>
+        farm && farmId !== farm.id && ['scheduled', 'done'].includes(status);
+      return on('visit', (a, { id }) => moveVisit(a, id, farm.id), isElsewhere)(world, phone);
+    },
+  ],
   addTask: [
     5,
     on('farm', async (a, { id }, w) => {

@@ -87,7 +87,8 @@ function checkDictations({ ledger: { dictated }, hasRestore }: World, truth: Tru
   for (const { visitId, word, author } of dictated) {
     const isShared = dictated.some((other) => other.visitId === visitId && other.author !== author);
     if (hasRestore && isShared) continue;
-    const { transcript, structuring } = truth.get(visitId)!;
+    const { transcript, structuring, deletedAt } = truth.get(visitId)!;
+    if (deletedAt) continue;
     assert.equal(transcript.split(word).length, 2, `"${word}" is not once in: ${transcript}`);
     assert.equal(structuring, 'ready', `A dictation was left unsorted: ${visitId}`);
   }

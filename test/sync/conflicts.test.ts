@@ -3,6 +3,7 @@ import { nextInstanceId } from '@/core/recurrence';
 import { setBought } from '@/features/purchases/actions';
 import { confirmVisit } from '@/features/review/actions';
 import { answerTask, editTask, stopRepeating } from '@/features/tasks/actions';
+import { deleteVisit } from '@/features/visits/actions';
 import { LOSES_ANSWERS, syncAll } from '@/test/support/phone';
 import { confirm, dictate, MINUTE, openFarm } from './farm';
 
@@ -130,4 +131,19 @@ test('a pull does not hide an edit that is still queued', async () => {
   });
 
   expect(await owner.get('farm', farmId)).toMatchObject({ name: 'Mine', crop: 'Coffee' });
+});
+
+test('deleting a visit ends a series that the owner has answered meanwhile', async () => {
+  const { server, farmId, adviser, owner } = await openFarm();
+  const visitId = await dictate(adviser, farmId, 'remind every week spray');
+  await confirm(adviser, visitId);
+  await syncAll(adviser, owner);
+  const [{ id }] = await owner.all('task');
+  await owner.act((action) => answerTask(action, id, 'done'));
+  await owner.sync();
+  server.clock.advance(MINUTE);
+  await adviser.act((action) => deleteVisit(action, visitId));
+  await syncAll(adviser, owner);
+
+  expect((await owner.all('task')).filter(({ recurrence }) => recurrence !== 'none')).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useSessionState } from '@/auth/store';
-import { reportError } from '@/device/crashReports';
 import { notifier } from '@/device/notifier';
 import { keepNotices } from './keepNotices';
 
-const onFault = (error: unknown): void => reportError(error, 'notices');
+// Crash reports carry only uncaught errors and sync failures.
+const onFault = (error: unknown): void => console.warn('notices', error);
 
 /** An owner has notices for as long as they are signed in, and leaves none behind. */
 export function useNotices(): void {

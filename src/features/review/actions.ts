@@ -2,7 +2,7 @@ import type { Instant } from '@/core/days';
 import { extendDraft } from '@/core/dictation/draft';
 import { joinDiagnosis } from '@/core/dictation/sort';
 import { deriveId } from '@/core/ids';
-import type { Draft, RowOf } from '@/core/records/draft';
+import type { Draft, DraftRow, RowOf } from '@/core/records/draft';
 import type { PurchaseItem, Visit } from '@/core/records/entities';
 import { sameValue } from '@/core/sync/merge';
 import { fold } from '@/core/text';
@@ -12,6 +12,7 @@ import { addDictation, correctionKey, notesKey, type Notes } from '@/features/di
 import { addTask, deleteTask, editTask } from '@/features/tasks/actions';
 import { applyEdits, editsKey, type Edits } from './edits';
 import { checkRow, rowsOf, textsOf, toRow } from './rows';
+import { readStanding } from './standing';
 
 /** Sorts on the phone what the server would sort after a sync. */
 export async function sortNow(action: Action, visitId: string): Promise<void> {
@@ -21,23 +22,31 @@ export async function sortNow(action: Action, visitId: string): Promise<void> {
   await action.update('visit', visitId, { draft, structuring: 'ready' });
 }
 
-/**
- * Moves a visit's unsaved words and edits into its record, for when it is about to be rescheduled
- * or cancelled. An edit that could not be confirmed gives way to what was dictated.
- */
-export async function keepUnsavedWork(action: Action, visitId: string): Promise<void> {
+/** Adds a visit's broken-off words to its transcript. */
+export async function keepNotes(action: Action, visitId: string): Promise<void> {
   const notes = await action.query((db) => readKey<Notes>(db, 'scratch', notesKey(visitId)));
-  const edits = await action.query((db) => readKey<Edits>(db, 'scratch', editsKey(visitId)));
-  const { draft } = await action.get('visit', visitId);
-  if (edits && draft) {
-    const rows = applyEdits(
-      draft.rows.map((row) => toRow(row)),
-      edits,
-    ).flatMap((row) => checkRow(row).valid ?? draft.rows.filter(({ id }) => id === row.id));
-    await action.update('visit', visitId, { draft: { ...draft, rows } });
-  }
   if (notes) await addDictation(action, visitId, notes.words, notes.language);
   await action.dropScratch(notesKey(visitId));
+}
+
+/** The rows as Review shows them. An edit that could not be confirmed gives way to its row. */
+export async function rowsAsEdited(action: Action, visit: Visit): Promise<DraftRow[]> {
+  const { rows, answers } = await action.query((db) => readStanding(db, visit));
+  const edits = await action.query((db) => readKey<Edits>(db, 'scratch', editsKey(visit.id)));
+  if (!edits) return rows;
+  return applyEdits(
+    rows.map((row) => toRow(row)),
+    edits,
+    answers,
+  ).flatMap((row) => checkRow(row).valid ?? rows.filter(({ id }) => id === row.id));
+}
+
+/** Moves unsaved words and edits into the record of a visit that is to be rescheduled or cancelled. */
+export async function keepUnsavedWork(action: Action, visitId: string): Promise<void> {
+  await keepNotes(action, visitId);
+  const visit = await action.get('visit', visitId);
+  const draft = visit.draft && { ...visit.draft, rows: await rowsAsEdited(action, visit) };
+  await action.update('visit', visitId, { draft });
   await action.dropScratch(editsKey(visitId));
 }
 

@@ -1,11 +1,19 @@
 import { addDictation, notesKey } from '@/features/dictation/actions';
 import { readWaitingVisits } from '@/features/dictation/reads';
-import { sortNow } from '@/features/review/actions';
+import { confirmVisit, sortNow } from '@/features/review/actions';
+import { changeRow, editsKey, NO_EDITS, removeRow } from '@/features/review/edits';
 import { readWeek } from '@/features/route/reads';
 import { addTask } from '@/features/tasks/actions';
 import { addFarm } from '@/test/support/adviser';
 import { memoryLogbook } from '@/test/support/sqlite';
-import { cancelVisit, placeVisit, planVisit, reinstateVisit, rescheduleVisit } from './actions';
+import {
+  cancelVisit,
+  moveVisit,
+  placeVisit,
+  planVisit,
+  reinstateVisit,
+  rescheduleVisit,
+} from './actions';
 
 const WORDS = 'diagnosis leaf rust, remind in 15 days fumigate';
 
@@ -19,9 +27,9 @@ async function planned() {
     ...logbook,
     id,
     farmId,
-    dictate: () =>
+    dictate: (words = WORDS) =>
       logbook.act(async (action) => {
-        await addDictation(action, id, WORDS, 'en');
+        await addDictation(action, id, words, 'en');
         await sortNow(action, id);
         return (await action.get('visit', id)).draft!;
       }),
@@ -89,4 +97,38 @@ test('naming a visit’s place takes its tasks along, except one placed elsewher
   });
   const tasks = await db.selectFrom('task').select('placeId').orderBy('title').execute();
   expect(tasks).toEqual([{ placeId: north }, { placeId: barn }]);
+});
+
+test('a visit that was moved and then rescheduled counts from its new day', async () => {
+  const { act, id, dictate } = await planned();
+  await dictate();
+  const { draft } = await act(async (action) => {
+    const moved = await moveVisit(action, id, (await addFarm(action, 'Creek')).id);
+    const next = await rescheduleVisit(action, moved.id, '2027-03-10');
+    await sortNow(action, next.id);
+    return action.get('visit', next.id);
+  });
+  expect(draft!.rows).toContainEqual(expect.objectContaining({ dueDate: '2027-03-25' }));
+});
+
+test('a done visit moves with its unconfirmed correction', async () => {
+  const { act, id, dictate, scratch } = await planned();
+  const draft = await dictate(
+    'recommend 5 ml per liter, buy 2 liters copper, remind in 2 days prune',
+  );
+  await act((action) => confirmVisit(action, id, draft));
+  const [advice, purchase, reminder] = draft.rows.map((row) => row.id);
+  const reworded = changeRow(NO_EDITS, advice, { text: '2 ml per liter' });
+  await scratch.set(
+    editsKey(id),
+    removeRow(changeRow(reworded, purchase, { quantity: '3' }), reminder),
+  );
+
+  const moved = await act(async (action) =>
+    moveVisit(action, id, (await addFarm(action, 'Creek')).id),
+  );
+  expect(moved.draft!.rows).toMatchObject([
+    { text: '2 ml per liter' },
+    { product: 'copper', quantity: 3 },
+  ]);
 });

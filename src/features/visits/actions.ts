@@ -6,9 +6,9 @@ import type { Visit } from '@/core/records/entities';
 import { sameValue } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
 import { correctionKey, notesKey } from '@/features/dictation/actions';
-import { keepUnsavedWork } from '@/features/review/actions';
+import { keepNotes, keepUnsavedWork, rowsAsEdited } from '@/features/review/actions';
 import { editsKey } from '@/features/review/edits';
-import { readStanding } from '@/features/review/standing';
+import { deleteTask } from '@/features/tasks/actions';
 
 type Plan = { farmId: string; scheduledFor: Day; placeId?: string | null };
 
@@ -19,13 +19,16 @@ export async function planVisit(action: Action, plan: Plan): Promise<Visit> {
 
 export const successorId = (visitId: string): string => deriveId(visitId, 'rescheduled');
 
+/** What an adviser can edit. A move gives the rows new ids, and a glance settles a doubt. */
+const contentOf = ({ rows }: Draft): unknown => rows.map(({ id, doubts, ...content }) => content);
+
 /** Null for a draft that is only what the sorter made, and so can be made again. */
 function editedDraft({ draft, ...visit }: Visit): Draft | null {
   if (!draft) return null;
   const transcript = visit.transcript.slice(0, draft.sortedLength);
   // The schema puts its keys in the stored order, on which the comparison depends.
   const sorted = storedDraft.safeParse(extendDraft(null, { ...visit, transcript })).data;
-  return sameValue(draft, sorted) ? null : draft;
+  return sorted && sameValue(contentOf(draft), contentOf(sorted)) ? null : draft;
 }
 
 /**
@@ -74,7 +77,7 @@ export async function deleteVisit(action: Action, id: string): Promise<void> {
   }
   for (const itemId of await idsIn('purchaseItem')) await action.remove('purchaseItem', itemId);
   for (const taskId of await idsIn('task')) {
-    if ((await action.get('task', taskId)).status === 'open') await action.remove('task', taskId);
+    if ((await action.get('task', taskId)).status === 'open') await deleteTask(action, taskId);
   }
   await action.remove('visit', id);
   for (const key of [notesKey, editsKey, correctionKey]) await action.dropScratch(key(id));
@@ -82,12 +85,14 @@ export async function deleteVisit(action: Action, id: string): Promise<void> {
 
 /** A visit's farm is fixed, so at another it is a new visit with the same rows, still to confirm. */
 export async function moveVisit(action: Action, id: string, farmId: string): Promise<Visit> {
-  await keepUnsavedWork(action, id);
+  await keepNotes(action, id);
   const visit = await action.get('visit', id);
   const { adviserId, scheduledFor, transcript, language, structuring, draft } = visit;
-  const { rows } = await action.query((db) => readStanding(db, visit));
+  const rows = await rowsAsEdited(action, visit);
+  const movedId = deriveId(id, farmId);
   await deleteVisit(action, id);
   return action.create('visit', {
+    id: movedId,
     farmId,
     adviserId,
     scheduledFor,
@@ -95,7 +100,10 @@ export async function moveVisit(action: Action, id: string, farmId: string): Pro
     language,
     structuring,
     // A row's id becomes its purchase's or task's, and the old ones may be taken.
-    draft: draft && { ...draft, rows: rows.map((row) => ({ ...row, id: action.newId() })) },
+    draft: draft && {
+      ...draft,
+      rows: rows.map((row) => ({ ...row, id: deriveId(movedId, row.id) })),
+    },
   });
 }
 

@@ -38,6 +38,7 @@ export const route = {
   sameDay: 'The visit is already on that day. Choose another.',
   wordsMove: 'What you dictated moves to the new visit.',
   openNewVisit: 'Open the new visit',
+  newVisitGone: 'The new visit was deleted or moved to another farm.',
   cancel: 'Cancel visit',
   cancelled: 'Visit cancelled',
   reinstate: 'Put back on the route',

@@ -31,6 +31,8 @@ export const visits = {
   questionAbout: 'I have a question about the visit of {{day}} ({{matter}}).',
   share: 'Share this visit',
   move: 'Move to another farm',
+  moveWarning:
+    'The visit leaves this farm, with its purchases and open tasks. You then confirm it again at the other.',
   moved: 'Moved to {{farm}}',
   delete: 'Delete visit',
   deleteTitle: 'Delete this visit?',

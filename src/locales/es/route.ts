@@ -39,6 +39,7 @@ export const route: typeof en = {
   sameDay: 'La visita ya es ese día. Elija otro.',
   wordsMove: 'Lo que dictó pasa a la nueva visita.',
   openNewVisit: 'Abrir la nueva visita',
+  newVisitGone: 'La nueva visita se eliminó o se pasó a otra finca.',
   cancel: 'Cancelar visita',
   cancelled: 'Visita cancelada',
   reinstate: 'Devolver a la ruta',

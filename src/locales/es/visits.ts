@@ -33,6 +33,8 @@ export const visits: typeof en = {
   questionAbout: 'Tengo una pregunta sobre la visita del {{day}} ({{matter}}).',
   share: 'Compartir esta visita',
   move: 'Pasar a otra finca',
+  moveWarning:
+    'La visita sale de esta finca, con sus compras y tareas pendientes. Luego la confirma de nuevo en la otra.',
   moved: 'Se pasó a {{farm}}',
   delete: 'Eliminar visita',
   deleteTitle: '¿Eliminar esta visita?',

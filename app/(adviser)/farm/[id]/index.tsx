@@ -8,6 +8,7 @@ import { RecordScreen } from '@/components/RecordScreen';
 import { Screen } from '@/components/Screen';
 import { ContactCard } from '@/features/contact/components/ContactCard';
 import { useDictateAtFarm } from '@/features/dictation/useOpenDictation';
+import { deleteFarm } from '@/features/farms/actions';
 import { FarmFacts } from '@/features/farms/components/FarmFacts';
 import { useFarm } from '@/features/farms/queries';
 import { useNextVisit } from '@/features/history/queries';
@@ -42,7 +43,7 @@ export default function Farm(): ReactElement {
                   label={t('farm.delete')}
                   question={t('farm.deleteTitle', { name: farm.name })}
                   text={t('farm.deleteText')}
-                  remove={(action) => action.remove('farm', id)}
+                  remove={(action) => deleteFarm(action, id)}
                 />
               )}
             </>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/Loaded';
@@ -10,15 +10,21 @@ import type { ListedFarm } from '../reads';
 import { FarmRow } from './FarmRow';
 import { NoMatch } from './NoFarms';
 
-type Props = { onPick(farm: ListedFarm): void; onClose(): void };
+type Props = {
+  onPick(farm: ListedFarm): void;
+  onClose(): void;
+  /** Stands over the search field. */
+  children?: ReactNode;
+};
 
 /** Picking does not close it: its parent does. */
-export function FarmPicker({ onPick, onClose }: Props): ReactElement {
+export function FarmPicker({ onPick, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const farms = useFarmList(search);
   return (
     <Sheet tall title={t('clients.choose')} onClose={onClose}>
+      {children}
       <SearchField label={t('clients.search')} value={search} onChange={setSearch} />
       <LongList
         data={farms.data}

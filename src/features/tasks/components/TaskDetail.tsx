@@ -17,6 +17,7 @@ import { usePlace } from '@/features/places/queries';
 import { DeleteButton } from '@/features/saving/components/DeleteButton';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { useWrite } from '@/features/saving/useWrite';
+import { useVisit } from '@/features/visits/queries';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
 import { deleteTask, stopRepeating } from '../actions';
@@ -33,7 +34,8 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
   const write = useWrite();
   const place = usePlace(task.placeId).data;
   const lacksAccount = useLacksAccount(task.farmId);
-  const { id, visitId } = task;
+  const visit = useVisit(task.visitId ?? '').data;
+  const { id } = task;
   const isOpen = task.status === 'open';
   const couldNot = task.status === 'could_not';
   const repeats = task.recurrence !== 'none';
@@ -103,12 +105,12 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
             onPress={() => router.navigate(`/place/${place.id}`)}
           />
         )}
-        {visitId && (
+        {visit && (
           <MenuItem
             icon="time"
             tone="info"
             title={t('tasks.fromVisit')}
-            onPress={() => router.navigate(`/visit/${visitId}`)}
+            onPress={() => router.navigate(`/visit/${visit.id}`)}
           />
         )}
       </Menu>

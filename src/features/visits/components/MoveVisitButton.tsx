@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
 import { showToast } from '@/components/Toast';
+import type { Visit } from '@/core/records/entities';
 import { reviewHref } from '@/features/dictation/useOpenDictation';
 import { FarmPicker } from '@/features/farms/components/FarmPicker';
 import type { ListedFarm } from '@/features/farms/reads';
@@ -10,12 +12,10 @@ import { useGate } from '@/features/saving/useGate';
 import { useWrite } from '@/features/saving/useWrite';
 import { moveVisit } from '../actions';
 
+type Props = { visit: Pick<Visit, 'id' | 'farmId' | 'status'> };
+
 /** For a visit that was planned or dictated at the wrong farm. */
-export function MoveVisitButton({
-  visit,
-}: {
-  visit: { id: string; farmId: string };
-}): ReactElement {
+export function MoveVisitButton({ visit }: Props): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
   const mayWrite = useGate();
@@ -27,7 +27,9 @@ export function MoveVisitButton({
     await write(
       (action) => moveVisit(action, visit.id, farm.id),
       ({ id, structuring }) => {
-        router.replace(structuring ? reviewHref(id, farm.id) : `/visit/${id}`);
+        // The screens beneath are about the visit that is gone.
+        router.dismissTo('/route');
+        router.push(structuring ? reviewHref(id, farm.id) : `/visit/${id}`);
         showToast({ text: t('visits.moved', { farm: farm.name }) });
       },
     );
@@ -41,7 +43,11 @@ export function MoveVisitButton({
         label={t('visits.move')}
         onPress={() => setChoosing(mayWrite())}
       />
-      {choosing && <FarmPicker onPick={move} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <FarmPicker onPick={move} onClose={() => setChoosing(false)}>
+          {visit.status === 'done' && <Callout tone="warn" text={t('visits.moveWarning')} />}
+        </FarmPicker>
+      )}
     </>
   );
 }

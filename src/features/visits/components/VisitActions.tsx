@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { reviewHref, useOpenDictation } from '@/features/dictation/useOpenDictation';
 import { ShareVisitButton } from '@/features/history/components/ShareVisitButton';
@@ -9,8 +10,18 @@ import { useGate } from '@/features/saving/useGate';
 import { useGatedOpen } from '@/features/saving/useGatedOpen';
 import { useWrite } from '@/features/saving/useWrite';
 import { cancelVisit, reinstateVisit, successorId } from '../actions';
+import { useVisit } from '../queries';
 import type { ShownVisit } from '../reads';
 import { RescheduleSheet } from './RescheduleSheet';
+
+function OpenSuccessor({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  return useVisit(id).data === null ? (
+    <Text ink="quiet">{t('route.newVisitGone')}</Text>
+  ) : (
+    <Button label={t('route.openNewVisit')} onPress={() => router.replace(`/visit/${id}`)} />
+  );
+}
 
 /** The buttons that a visit's status calls for. */
 export function VisitActions({ visit }: { visit: ShownVisit }): ReactElement {
@@ -73,12 +84,7 @@ export function VisitActions({ visit }: { visit: ShownVisit }): ReactElement {
         </>
       );
     case 'rescheduled':
-      return (
-        <Button
-          label={t('route.openNewVisit')}
-          onPress={() => router.replace(`/visit/${successorId(id)}`)}
-        />
-      );
+      return <OpenSuccessor id={successorId(id)} />;
     case 'cancelled':
       return <Button variant="outline" label={t('route.reinstate')} onPress={reinstate} />;
   }
