@@ -15,7 +15,7 @@ const MAY_IMPORT = {
   'src/auth': ['src/stores', ...SERVICES, ...BASE],
   'src/stores': ['src/device', ...BASE],
   'src/components': BASE,
-  'src/device': BASE,
+  'src/device': ['src/db', ...BASE],
   'src/sync': ['src/db', 'src/api', 'core'],
   'src/db': ['core'],
   'src/api': ['core'],

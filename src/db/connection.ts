@@ -8,6 +8,7 @@ import {
   type Driver,
 } from 'kysely';
 import { BOOLEAN_COLUMNS, JSON_COLUMNS, type Database } from './schema';
+import { createTurns } from './turns';
 
 export type SqlValue = string | number | null;
 type Row = Record<string, unknown>;
@@ -38,40 +39,39 @@ function decode(rows: Row[]): Row[] {
   return rows;
 }
 
-/** Queries and transactions take turns, so no query lands inside another's transaction. */
+/**
+ * A transaction runs alone, so no query lands inside another's. Between transactions, reads run side
+ * by side: each takes three trips to SQLite's thread, and a screen makes several.
+ */
 function queuedDriver(sqlite: SqliteConnection): Driver {
-  const connection: DatabaseConnection = {
+  const turns = createTurns();
+  let holder: { connection: DatabaseConnection; endTurn(): void } | undefined;
+
+  const newConnection = (): DatabaseConnection => ({
     async executeQuery<R>({ sql, parameters }: CompiledQuery) {
-      const { rows, changes } = await sqlite.run(sql, parameters.map(encode));
+      const run = () => sqlite.run(sql, parameters.map(encode));
+      const { rows, changes } = await (holder?.connection === this ? run() : turns.share(run));
       return { rows: decode(rows) as R[], numAffectedRows: BigInt(changes) };
     },
     streamQuery() {
       throw new Error('The logbook does not stream.');
     },
-  };
-  let lastInLine = Promise.resolve();
-  let endTurn = (): void => {};
-
-  const acquireConnection = (): Promise<DatabaseConnection> =>
-    new Promise((begin) => {
-      lastInLine = lastInLine.then(
-        () =>
-          new Promise((end) => {
-            endTurn = end;
-            begin(connection);
-          }),
-      );
-    });
+  });
 
   return {
     init: async () => {},
-    acquireConnection,
-    releaseConnection: async () => endTurn(),
-    beginTransaction: () => sqlite.exec('BEGIN IMMEDIATE'),
+    acquireConnection: async () => newConnection(),
+    async beginTransaction(connection) {
+      holder = { connection, endTurn: await turns.takeAlone() };
+      await sqlite.exec('BEGIN IMMEDIATE');
+    },
     commitTransaction: () => sqlite.exec('COMMIT'),
     // On a full disk SQLite has rolled back already, and that first error is the one to report.
     rollbackTransaction: () => sqlite.exec('ROLLBACK').catch(() => {}),
-    destroy: () => acquireConnection().then(() => sqlite.close().finally(endTurn)),
+    async releaseConnection(connection) {
+      if (holder?.connection === connection) holder.endTurn();
+    },
+    destroy: () => turns.takeAlone().then((endTurn) => sqlite.close().finally(endTurn)),
   };
 }
 

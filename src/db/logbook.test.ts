@@ -55,6 +55,22 @@ test('the first write of a burst already stores its last words', async () => {
   expect(await scratch.get('words')).toBeUndefined();
 });
 
+test('a read sees the actions begun before it, and nothing of one that fails', async () => {
+  const logbook = await memoryLogbook();
+  const { id } = await addFarm(logbook);
+  const crop = async () => (await logbook.db.selectFrom('farm').select('crop').execute())[0].crop;
+  const plant = (name, then = () => {}) =>
+    logbook.act(async (action) => {
+      await action.update('farm', id, { crop: name });
+      await action.query(() => new Promise((resume) => setTimeout(resume, 5)));
+      then();
+    });
+  const fail = () => JSON.parse('');
+  const seen = [crop(), plant('Rice'), crop(), plant('Oats', fail).catch(() => {}), crop()];
+
+  expect((await Promise.all(seen)).join()).toBe(',,Rice,,Rice');
+});
+
 test('a query inside an action sees its writes so far', async () => {
   const logbook = await memoryLogbook();
   const { id } = await addFarm(logbook);

@@ -100,10 +100,8 @@ export async function resend({ logbook, calls }: Round): Promise<void> {
 
 /** New records may be the ones that copies were waiting for. Gives whether any were waiting. */
 export async function wakeOwedCopies({ logbook }: Round): Promise<boolean> {
-  const woken = await logbook.db
-    .updateTable('owedCopy')
-    .set({ isWaiting: false })
-    .returning('position')
-    .execute();
+  const woken = await logbook.write(({ db }) =>
+    db.updateTable('owedCopy').set({ isWaiting: false }).returning('position').execute(),
+  );
   return woken.length > 0;
 }

@@ -17,7 +17,10 @@ export function useMonth(): UseQueryResult<MonthRow[]> {
     tables,
     keepPrevious: true,
     read: async (db) =>
-      monthRows(await readContacts(db, 'owner'), await readMonthTasks(db, today, kept), today),
+      monthRows(
+        ...(await Promise.all([readContacts(db, 'owner'), readMonthTasks(db, today, kept)])),
+        today,
+      ),
   });
 }
 

@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { ContactCard } from '@/features/contact/components/ContactCard';
 import { VisitReport } from '@/features/history/components/VisitReport';
+import { useVisitReport } from '@/features/history/queries';
 import { PlaceField } from '@/features/places/components/PlaceField';
 import { DeleteButton } from '@/features/saving/components/DeleteButton';
 import { useWrite } from '@/features/saving/useWrite';
@@ -50,6 +51,8 @@ export function AdviserVisit({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
   const query = useVisit(id);
+  // Begun here, the report is read beside the visit and not after it.
+  useVisitReport(id);
   return (
     <Screen
       title={t('route.visit')}
