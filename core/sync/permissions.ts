@@ -20,6 +20,9 @@ export const mayHide = ({ role }: Actor, entity: Entity): boolean =>
 const BLANKS: Partial<Record<Entity, Fields>> = {
   user: SCHEMAS.user.pick({ voiceAssistant: true }).parse({}),
   visit: SCHEMAS.visit.partial().parse({}),
+  // These two cannot be empty.
+  purchaseItem: { product: '-' },
+  task: { title: '-' },
 };
 
 /** The record as this person may see it. A hidden field is blank, and has no stamp. */

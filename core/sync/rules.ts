@@ -10,7 +10,7 @@ type Rule<Field extends string = string> = {
   writes: Record<Role, readonly Field[]>;
   /** Fields that make sense only as a whole, so a change to one carries the others. */
   together?: readonly (readonly Field[])[];
-  /** What the farm's owner is not shown. */
+  /** What the farm's owner is not shown. A deleted record may have been meant for another farm. */
   hiddenFromOwner?: (record: Record<string, unknown>) => readonly Field[];
 };
 
@@ -52,13 +52,15 @@ const TABLE: { [E in Entity]: Rule<keyof RecordOf<E> & string> } = {
       ['status', 'rescheduledTo'],
       ['transcript', 'structuring'],
     ],
-    hiddenFromOwner: ({ status }) => (status === 'done' ? DICTATION : [...DICTATION, ...FINDINGS]),
+    hiddenFromOwner: ({ status, deletedAt }) =>
+      status === 'done' && !deletedAt ? DICTATION : [...DICTATION, ...FINDINGS],
   },
   purchaseItem: {
     createdBy: ['adviser'],
     // A corrected purchase is a new one, so an old "Bought" cannot land on a new amount.
     fixed: ['farmId', 'visitId', 'product', 'quantity', 'unit'],
     writes: { adviser: ['position', 'boughtAt', 'deletedAt'], owner: ['boughtAt'] },
+    hiddenFromOwner: ({ deletedAt }) => (deletedAt ? ['product'] : []),
   },
   task: {
     // An owner makes only a series' next instance, which the server works out for itself.
@@ -66,6 +68,7 @@ const TABLE: { [E in Entity]: Rule<keyof RecordOf<E> & string> } = {
     fixed: ['farmId', 'visitId', 'previousId'],
     writes: { adviser: [...TASK_PLAN, ...ANSWER, 'deletedAt'], owner: ANSWER },
     together: [ANSWER, ['dueDate', 'dayOfMonth']],
+    hiddenFromOwner: ({ deletedAt }) => (deletedAt ? ['title'] : []),
   },
   photo: { createdBy: [], writes: { adviser: CAPTION, owner: CAPTION } },
 };
