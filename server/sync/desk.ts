@@ -45,7 +45,7 @@ export class Desk {
     for (const { payload } of items) {
       for (const field of REFERENCES) {
         const id = (payload as Fields)?.[field];
-        if (isId(id)) ids.add(id);
+        if (isId(id) && !this.read.has(id)) ids.add(id);
       }
     }
     await this.fetch([...ids]);

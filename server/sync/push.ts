@@ -11,7 +11,7 @@ import { inChunks } from '@/server/db/records';
 import { statusOf } from '@/server/http/failures';
 import { readSent, type Desk } from './desk';
 import { hasNews, sendable } from './pull';
-import { successor } from './series';
+import { continueSeries, successor } from './series';
 import { edit, newRecord } from './writes';
 
 type Push = z.infer<typeof pushInput>;
@@ -133,6 +133,7 @@ export async function applyChanges(
     }
   }
 
+  await continueSeries(desk);
   await desk.save();
   for (const ids of inChunks([...appliedNow])) {
     const rows = ids.map((id) => ({ accountId: desk.actor.id, id }));

@@ -23,6 +23,20 @@ export async function successor(desk: Desk, sent: Fields, stamp: Instant): Promi
   return { ...held, copy: validRecord('task', { ...next, updatedAt: stamp }) };
 }
 
+/** A phone that answers a task may not have heard yet that it repeats. */
+export async function continueSeries(desk: Desk): Promise<void> {
+  const nextOnes = desk.changed().flatMap(({ entity, copy }) => {
+    const isAnswered = entity === 'task' && copy.status !== 'open' && !copy.deletedAt;
+    const payload = isAnswered && nextInstance(copy as Task);
+    return payload ? { entity, payload, stamp: copy.updatedAt } : [];
+  });
+  await desk.prepare(nextOnes);
+  for (const { payload, stamp } of nextOnes) {
+    if (await desk.find(payload.id)) continue;
+    await desk.attempt(async () => desk.put(await successor(desk, payload, stamp)));
+  }
+}
+
 /** Stops the instances that arrived before the news that their series was stopped. */
 export async function stopSuccessors(desk: Desk, taskId: string, stamp: Instant): Promise<void> {
   for (let id = nextInstanceId(taskId); ; id = nextInstanceId(id)) {

@@ -147,3 +147,19 @@ test('deleting a visit ends a series that the owner has answered meanwhile', asy
 
   expect((await owner.all('task')).filter(({ recurrence }) => recurrence !== 'none')).toEqual([]);
 });
+
+test.each([
+  ['the edit', [0, 1]],
+  ['the answer', [1, 0]],
+])('a task made weekly while it is answered goes on, when %s arrives first', async (_, order) => {
+  const { adviser, owner, sharedTask } = await openFarm();
+  const id = await sharedTask();
+  await adviser.act((action) => editTask(action, id, { recurrence: 'weekly' }));
+  await owner.act((action) => answerTask(action, id, 'done'));
+  await syncAll(...order.map((index) => [adviser, owner][index]));
+
+  expect(await owner.get('task', nextInstanceId(id))).toMatchObject({
+    dueDate: '2027-03-12',
+    status: 'open',
+  });
+});
