@@ -3,9 +3,10 @@ import { ApiError, isRefusal } from '@/api/failures';
 import { toInstant } from '@/core/days';
 import { SCHEMAS, type NewRecord } from '@/core/records/entities';
 import { parseOrRefuse } from '@/core/sync/validate';
+import { readKey, writeKey } from '@/db/keyed';
 import type { Logbook } from '@/db/logbook';
 import { anyOf, type Writer } from '@/db/rows';
-import type { PhotoUpload } from '@/db/schema';
+import type { Database, PhotoUpload } from '@/db/schema';
 import type { Round } from './round';
 
 /** The wait before each retry. After the last, the photo has failed. */
@@ -61,11 +62,29 @@ function updateUpload(logbook: Logbook, id: string, news: Partial<PhotoUpload>):
 export const retryPhoto = (logbook: Logbook, id: string): Promise<void> =>
   updateUpload(logbook, id, UNTRIED);
 
+/** Its upload may be under way or may have arrived, so the id is noted for `removeDiscarded`. */
 export function discardPhoto(logbook: Logbook, id: string): Promise<void> {
-  return logbook.write(async ({ db, changed }) => {
-    await db.deleteFrom('photoUpload').where('id', '=', id).execute();
-    changed.add('photoUpload');
+  return logbook.write(async (writer) => {
+    await writer.db.deleteFrom('photoUpload').where('id', '=', id).execute();
+    writer.changed.add('photoUpload');
+    await writeKey(writer, 'meta', DISCARDED, [...(await readDiscarded(writer.db)), id]);
   });
+}
+
+const DISCARDED = 'discardedPhotos';
+
+const readDiscarded = async (db: Database): Promise<string[]> =>
+  (await readKey<string[]>(db, 'meta', DISCARDED)) ?? [];
+
+/** Deletes the discarded photos that reached the server all the same. */
+export async function removeDiscarded(logbook: Logbook): Promise<void> {
+  const arrived = await logbook.db
+    .selectFrom('photo')
+    .select('id')
+    .where('id', 'in', anyOf(await readDiscarded(logbook.db)))
+    .where('deletedAt', 'is', null)
+    .execute();
+  for (const { id } of arrived) await logbook.act((action) => action.remove('photo', id));
 }
 
 /** An upload leaves the queue in the transaction that brings its record, so it is always shown. */

@@ -4,7 +4,7 @@ import type { Account } from '@/core/accounts';
 import { toInstant } from '@/core/days';
 import type { Page } from '@/core/sync/protocol';
 import type { Logbook } from '@/db/logbook';
-import { readyUploads, upload, type ReadPhoto } from './photos';
+import { readyUploads, removeDiscarded, upload, type ReadPhoto } from './photos';
 import type { Progress } from './progress';
 import { pull } from './pull';
 import { push } from './push';
@@ -48,7 +48,9 @@ async function exchange(round: Round, { onPage }: Hooks): Promise<boolean> {
     if (error instanceof ApiError && error.kind === 'serverFault') await pull(round, onPage);
     throw error;
   }
-  return pull(round, onPage);
+  const hasNews = await pull(round, onPage);
+  if (hasNews) await removeDiscarded(round.logbook);
+  return hasNews;
 }
 
 /** Sends and receives until nothing is left to do. With nothing new, that is one request. */

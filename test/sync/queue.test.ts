@@ -124,6 +124,18 @@ describe('photos', () => {
     expect(await adviser.all('photo')).toHaveLength(1);
   });
 
+  test('a photo discarded during its upload does not come back', async () => {
+    const { adviser, owner, farmId } = await openFarm();
+    const id = await owner.engine.queuePhoto(photo(farmId));
+    await owner.syncOver(async (request, deliver) => {
+      if (request.url === '/photos') await owner.engine.discardPhoto(id);
+      return deliver();
+    });
+    await syncAll(owner, adviser);
+
+    expect(await adviser.get('photo', id)).toMatchObject({ deletedAt: expect.any(String) });
+  });
+
   test('a refused photo fails at once, with the reason, and can be discarded', async () => {
     const { owner } = await openFarm();
     const id = await owner.engine.queuePhoto(photo(randomUUID()));
