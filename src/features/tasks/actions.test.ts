@@ -55,6 +55,19 @@ test('an answer undone and given again makes one next instance', async () => {
   expect(await close()).toEqual(['2027-02-28']);
 });
 
+test('an edit after an undone answer reaches the next instance, and spares its own edits', async () => {
+  const { act, id, open, close } = await series();
+  await close();
+  await act((action) => undoAnswer(action, id));
+  await act((action) => editTask(action, id, { title: 'Spray less', recurrence: 'weekly' }));
+  const next = { title: 'Spray less', dueDate: '2027-02-07', recurrence: 'weekly' };
+  expect(await open()).toMatchObject([{ id }, next]);
+
+  await act((action) => editTask(action, nextInstanceId(id), { dueDate: '2027-02-09' }));
+  await act((action) => editTask(action, id, { title: 'Dust' }));
+  expect(await open()).toMatchObject([{ id }, { title: 'Dust', dueDate: '2027-02-09' }]);
+});
+
 test('stopping an answered task stops the instance that is open', async () => {
   const { act, id, close } = await series();
   await close();

@@ -1,5 +1,7 @@
 import type { NewRecord, Task } from '@/core/records/entities';
 import { nextInstance, nextInstanceId } from '@/core/recurrence';
+import { pick } from '@/core/sync/merge';
+import type { Fields } from '@/core/sync/protocol';
 import type { Action } from '@/db/action';
 
 export type TaskFields = Pick<Task, 'title' | 'dueDate' | 'recurrence' | 'placeId'>;
@@ -24,6 +26,18 @@ export async function editTask(
     // A monthly series follows its new day.
     dayOfMonth: dueDate === task.dueDate ? task.dayOfMonth : null,
   });
+  await passOnEdit(action, task);
+}
+
+/** After an undone answer, an open task has a next instance already, made from its old plan. */
+async function passOnEdit(action: Action, before: Task): Promise<void> {
+  const next = await action.find('task', nextInstanceId(before.id));
+  const planned: Fields | null = nextInstance(await action.get('task', before.id));
+  if (next?.status !== 'open' || !planned) return;
+  const earlier: Fields = nextInstance(before) ?? next;
+  const edited = Object.keys(planned).filter((field) => planned[field] !== earlier[field]);
+  await action.update('task', next.id, pick(planned, edited));
+  await passOnEdit(action, next);
 }
 
 /** A task's farm is fixed, so on another farm it is a new task, and its series ends on the old one. */
@@ -46,7 +60,6 @@ export async function deleteTask(action: Action, id: string): Promise<void> {
   await action.remove('task', id);
 }
 
-/** After an undone answer, an open task has a next instance already. */
 async function removeOpenAfter(action: Action, id: string): Promise<void> {
   const next = await action.find('task', nextInstanceId(id));
   if (!next) return;
