@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { capitalize, shorten } from '@/core/text';
 import { WriteToAdviser } from '@/features/contact/components/WriteToAdviser';
 import { MATTER_LENGTH } from '@/features/contact/messageText';
-import { useWrite } from '@/features/saving/useWrite';
+import { useWriteAhead } from '@/features/saving/useWriteAhead';
 import { answerTask, undoAnswer } from '@/features/tasks/actions';
 import { TaskStatusPill } from '@/features/tasks/components/TaskStatusPill';
 import { repeatLabel } from '@/features/tasks/repeats';
@@ -24,8 +24,8 @@ export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const write = useWrite();
-  const { id, dueDate, recurrence, status, reason } = task;
+  const [status, write] = useWriteAhead(task.status);
+  const { id, dueDate, recurrence, reason } = task;
   const title = capitalize(task.title);
   const where = [namesFarm && farm.farmName, task.placeName].filter(Boolean).join(', ');
   const isLate = dueDate < today;
@@ -36,9 +36,9 @@ export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props
 
   function done(): Promise<void> {
     keepInPlace(id, today);
-    return write((action) => answerTask(action, id, 'done'));
+    return write('done', (action) => answerTask(action, id, 'done'));
   }
-  const undo = (): Promise<void> => write((action) => undoAnswer(action, id));
+  const undo = (): Promise<void> => write('open', (action) => undoAnswer(action, id));
 
   function excuse(): string {
     const day = format.day(dueDate, 'short');

@@ -11,7 +11,7 @@ import { capitalize, shorten } from '@/core/text';
 import { WriteToAdviser } from '@/features/contact/components/WriteToAdviser';
 import { MATTER_LENGTH } from '@/features/contact/messageText';
 import type { Contact } from '@/features/contact/reads';
-import { useWrite } from '@/features/saving/useWrite';
+import { useWriteAhead } from '@/features/saving/useWriteAhead';
 import { useFormat } from '@/locales/format';
 import { useScale } from '@/theme/scale';
 import { setBought } from '../actions';
@@ -32,7 +32,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { large } = useScale();
-  const write = useWrite();
+  const [isBought, write] = useWriteAhead(!!line.boughtAt);
   const isOwner = useRole() === 'owner';
   const product = capitalize(line.product);
   const land = landText(line, format);
@@ -41,7 +41,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
   const mayTick = isOwner || own.some(({ personId }) => !personId);
 
   const tick = (bought: boolean): Promise<void> =>
-    write((action) =>
+    write(bought, (action) =>
       setBought(
         action,
         line.parts.map(({ id }) => id),
@@ -59,7 +59,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
     <Card>
       <View>
         <Text variant={large ? 'heading' : 'strong'}>{product}</Text>
-        <Text variant={large ? 'heading' : 'body'} ink={line.boughtAt ? 'quiet' : 'brand'}>
+        <Text variant={large ? 'heading' : 'body'} ink={isBought ? 'quiet' : 'brand'}>
           {amountText(line, format)}
         </Text>
         {!!land && <Text ink="quiet">{land}</Text>}
@@ -69,7 +69,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
         <Pill {...BOUGHT} label={t('buying.boughtOn', { moment: format.moment(line.boughtAt) })} />
       )}
       {!mayTick && !line.boughtAt && <Pill tone="warn" icon="cart" label={t('buying.notBought')} />}
-      {mayTick && line.boughtAt && (
+      {mayTick && isBought && (
         <Answered
           {...BOUGHT}
           label={t('buying.bought')}
@@ -77,7 +77,7 @@ export function PurchaseCard({ line, farms, children }: Props): ReactElement {
           onUndo={() => tick(false)}
         />
       )}
-      {mayTick && !line.boughtAt && (
+      {mayTick && !isBought && (
         <ButtonRow>
           <Button
             grow
