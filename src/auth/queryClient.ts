@@ -13,7 +13,12 @@ notifyManager.setScheduler(queueMicrotask);
 /** Reads go to SQLite: they need no network, and go stale only when a table changes. */
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+    queries: {
+      networkMode: 'always',
+      staleTime: Infinity,
+      retry: false,
+      notifyOnChangeProps: ['data', 'isError'],
+    },
     mutations: { networkMode: 'always' },
   },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AddButton } from './AddButton';
 import { Heading } from './Heading';
-import { Loaded, type Reading } from './Loaded';
+import { Loaded, Spinner, type Reading } from './Loaded';
 import { LongList } from './LongList';
 import { ScreenFrame, usePullToRefresh, type FrameProps } from './ScreenFrame';
 
@@ -42,6 +42,8 @@ export function ListScreen<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   const refreshControl = usePullToRefresh();
   const items = query.data ?? [];
+  // A list drawn before its rows would be measured twice.
+  const isWaiting = !query.data && !query.isError;
 
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
     const group = groupOf?.(item);
@@ -52,30 +54,34 @@ export function ListScreen<Item extends { id: string }>({
 
   return (
     <ScreenFrame {...frame}>
-      {(title) => (
-        <>
-          <LongList
-            data={items}
-            numColumns={columns}
-            renderItem={renderCell}
-            onEndReached={query.loadMore}
-            refreshControl={refreshControl}
-            contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: add ? 88 : 16 }}
-            ListHeaderComponent={
-              <View className="gap-3 px-1 py-3">
-                {title}
-                {header}
-              </View>
-            }
-            ListEmptyComponent={
-              <View className="px-1">
-                <Loaded query={query}>{() => empty}</Loaded>
-              </View>
-            }
-          />
-          {add && <AddButton {...add} />}
-        </>
-      )}
+      {(title) =>
+        isWaiting ? (
+          <Spinner />
+        ) : (
+          <>
+            <LongList
+              data={items}
+              numColumns={columns}
+              renderItem={renderCell}
+              onEndReached={query.loadMore}
+              refreshControl={refreshControl}
+              contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: add ? 88 : 16 }}
+              ListHeaderComponent={
+                <View className="gap-3 px-1 py-3">
+                  {title}
+                  {header}
+                </View>
+              }
+              ListEmptyComponent={
+                <View className="px-1">
+                  <Loaded query={query}>{() => empty}</Loaded>
+                </View>
+              }
+            />
+            {add && <AddButton {...add} />}
+          </>
+        )
+      }
     </ScreenFrame>
   );
 }

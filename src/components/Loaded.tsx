@@ -6,6 +6,8 @@ import { COLORS } from '@/theme/tokens';
 import { Blank } from './Blank';
 import { Button } from './Button';
 import { goBack } from './goBack';
+import { useElapsed } from './useElapsed';
+import { PATIENCE_MS } from './usePress';
 
 export type Reading<Data> = Pick<UseQueryResult<Data>, 'data' | 'isError'> & { refetch(): unknown };
 
@@ -35,8 +37,9 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   return children(query.data);
 }
 
-export function Spinner(): ReactElement {
+export function Spinner(): ReactElement | null {
   const { t } = useTranslation();
+  if (!useElapsed(PATIENCE_MS)) return null;
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useScale } from '@/theme/scale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useElapsed } from './useElapsed';
 
 type FilledIcon = {
   [Name in IconName]: `${Name}-outline` extends IconName ? Name : never;
@@ -65,10 +66,17 @@ function TabBar({
   );
 }
 
+/** The other tabs are drawn while the first is being read, so that a tap finds them ready. */
+const HEAD_START_MS = 1_000;
+
 /** Bottom tabs, whose outline icons fill when active. Each name is a route in the same folder. */
 export function TabScreens({ tabs }: { tabs: Tab[] }): ReactElement {
+  const lazy = !useElapsed(HEAD_START_MS);
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}>
+    <Tabs
+      screenOptions={{ headerShown: false, lazy }}
+      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+    >
       {tabs.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -8,11 +8,11 @@ import { fieldSurface, Labelled, type FieldText } from './Labelled';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-function BareInput({ wrong, ...props }: InputProps & { wrong?: boolean }): ReactElement {
+function BareInput({ className = '', ...props }: InputProps): ReactElement {
   const scale = useScale();
   const height = props.multiline ? 'min-h-28 py-3' : scale.target;
-  // A browser scrolls to a focused field and rings it. Its label and its red must stay in sight.
-  const focus = `web:scroll-my-16 ${wrong ? 'web:outline-brand' : ''}`;
+  // A browser scrolls to a focused field. Its label and its error must stay in sight.
+  const focus = `web:scroll-my-16 ${className}`;
   return (
     <TextInput
       placeholderTextColor={scale.ink.quiet}
@@ -41,7 +41,12 @@ export function TextField({
   return (
     <Labelled label={label} hint={hint} error={error}>
       <View className={fieldSurface(error)}>
-        <BareInput aria-label={label} wrong={!!error} {...secrecy} {...input} />
+        <BareInput
+          aria-label={label}
+          className={error && 'web:outline-brand'}
+          {...secrecy}
+          {...input}
+        />
         {trailing}
         {secret && (
           <IconButton
@@ -62,10 +67,11 @@ export function SearchField({ label, value, onChange }: SearchProps): ReactEleme
   const { t } = useTranslation();
   const { large } = useScale();
   const field = (
-    <View className={`${fieldSurface()} pl-3`}>
+    <View className={`${fieldSurface()} pl-3 web:focus-within:outline web:focus-within:outline-2`}>
       <Icon name="search" ink="quiet" />
       <BareInput
         role="searchbox"
+        className="web:outline-none"
         aria-label={label}
         placeholder={large ? undefined : label}
         value={value}

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 
 export type PressHandler = () => unknown;
 
-/** Most writes end sooner than this, and a spinner would only flicker. */
-const PATIENCE_MS = 200;
+/** Most reads and writes end sooner than this, and a spinner would only flicker. */
+export const PATIENCE_MS = 200;
 
 /** Ignores further taps until a handler's promise has settled, and reports `busy` if it is slow. */
 export function usePress(onPress: PressHandler): { busy: boolean; press: () => void } {

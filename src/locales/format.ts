@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { plusDays, toDate, type Day, type Instant } from '@/core/days';
 import type { Language } from '@/core/languages';
 import { capitalize } from '@/core/text';
@@ -73,4 +73,11 @@ const formats: Partial<Record<Language, Format>> = {};
 export const formatFor = (language: Language): Format =>
   (formats[language] ??= createFormat(language));
 
-export const useFormat = (): Format => formatFor(useTranslation().i18n.language as Language);
+function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+const currentFormat = (): Format => formatFor(i18n.language as Language);
+
+export const useFormat = (): Format => useSyncExternalStore(onLanguageChange, currentFormat);

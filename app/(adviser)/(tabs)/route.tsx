@@ -30,10 +30,12 @@ export default function Route(): ReactElement {
   const offersDictate = useStanding().kind === 'readOnly' || hasFarms;
   // Null follows the calendar, so that an app left open moves on to the new week.
   const [otherWeek, setOtherWeek] = useState<Day | null>(null);
-  const monday = otherWeek ?? mondayOf(today);
+  const thisWeek = mondayOf(today);
+  const monday = otherWeek ?? thisWeek;
   const week = useWeek(monday);
 
-  const isEarlier = ({ scheduledFor }: RouteStop): boolean => !otherWeek && scheduledFor < today;
+  const isEarlier = ({ scheduledFor }: RouteStop): boolean =>
+    thisWeek <= scheduledFor && scheduledFor < today;
 
   function groupOf(stop: RouteStop): { id: string; title: string } {
     if (isEarlier(stop)) return { id: 'earlier', title: t('route.earlier') };
@@ -59,7 +61,7 @@ export default function Route(): ReactElement {
           {hasFarms && (
             <WeekSelector
               monday={monday}
-              onChange={(day) => setOtherWeek(day === mondayOf(today) ? null : day)}
+              onChange={(day) => setOtherWeek(day === thisWeek ? null : day)}
             />
           )}
           <WeekMap stops={week.data ?? []} />

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { goBack } from '@/components/goBack';
 import { hideToast, showToast } from '@/components/Toast';
+import { useElapsed } from '@/components/useElapsed';
 import { useWrite } from '@/features/saving/useWrite';
 import { confirmVisit } from '../actions';
 import { checkRow } from '../rows';
@@ -19,12 +20,7 @@ export function ConfirmButton({ review, onInvalid }: Props): ReactElement {
   // The screen can still be tapped while it slides away.
   const confirmed = useRef(false);
   const { id, draft, status } = review.visit;
-
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setArmed, ARMING_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
+  const armed = useElapsed(ARMING_MS);
 
   // An Undo must not outlive the rows that it acts on.
   useEffect(() => () => void (confirmed.current || hideToast()), []);

@@ -9,25 +9,28 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useScale } from '@/theme/scale';
 import { COLORS } from '@/theme/tokens';
 
+function SignInNeeded(): ReactElement | null {
+  const { t } = useTranslation();
+  if (usePathname() === '/sign-in-again') return null;
+  return (
+    <View role="banner" className="bg-warn-tint p-2">
+      <Button
+        variant="outline"
+        icon="key-outline"
+        label={t('shell.signInNeeded')}
+        onPress={() => router.navigate('/sign-in-again')}
+      />
+    </View>
+  );
+}
+
 export function ConnectionStrip(): ReactElement | null {
   const { t } = useTranslation();
   const { large } = useScale();
   const connection = useSyncStatus('connection');
-  const signingIn = usePathname() === '/sign-in-again';
 
-  if (connection === 'online' || signingIn) return null;
-  if (connection === 'signInNeeded') {
-    return (
-      <View role="banner" className="bg-warn-tint p-2">
-        <Button
-          variant="outline"
-          icon="key-outline"
-          label={t('shell.signInNeeded')}
-          onPress={() => router.navigate('/sign-in-again')}
-        />
-      </View>
-    );
-  }
+  if (connection === 'online') return null;
+  if (connection === 'signInNeeded') return <SignInNeeded />;
   return (
     <View
       role="status"
