@@ -21,7 +21,8 @@ export type MonthRow = { id: string } & (
 
 /**
  * Each adviser's card, then what is overdue on their farms, then the rest by farm. So the card
- * above a task is always its own adviser's. The adviser with the most pressing work comes first.
+ * above a task is always its own adviser's. The adviser, and the farm, with the most pressing
+ * work comes first. `tasks` are in order of due date.
  */
 export function monthRows(
   farms: readonly Contact[],
@@ -29,6 +30,7 @@ export function monthRows(
   today: Day,
 ): MonthRow[] {
   const isOverdue = (task: MonthTask): boolean => task.isCurrent && task.dueDate < today;
+  const ahead = tasks.filter((task) => task.isCurrent && !isOverdue(task));
   const advisers = groupBy(farms, ({ personId }) => personId);
 
   const rowsOf = (farm: Contact, overdue: boolean): MonthRow[] =>
@@ -43,13 +45,17 @@ export function monthRows(
         namesFarm: overdue && farms.length > 1,
       }));
 
+  const firstTaskAt = ({ farmId }: Contact): number =>
+    ahead.concat(tasks).findIndex((task) => task.farmId === farmId);
+
   const blocks = advisers.map((own) => {
     const id = own[0].farmId;
     const overdue = under(
       { id: `late/${id}`, kind: 'stillToDo' },
       own.flatMap((farm) => rowsOf(farm, true)),
     );
-    const rest = own.flatMap((farm) =>
+    const bySoonest = [...own].sort((a, b) => firstTaskAt(a) - firstTaskAt(b));
+    const rest = bySoonest.flatMap((farm) =>
       under({ id: farm.farmId, kind: 'farm', name: farm.farmName }, rowsOf(farm, false)),
     );
     const card: MonthRow = {

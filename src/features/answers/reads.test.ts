@@ -21,7 +21,7 @@ async function month(farms, tasks, keptTitles = []) {
   );
 }
 
-test('overdue tasks come first, then each farm with its open tasks above its answered ones', async () => {
+test('overdue tasks come first, then the farms by their next task, open tasks above answered ones', async () => {
   const tasks = [
     [hill, 'answered', '2027-03-01', 'done'],
     [hill, 'last day', '2027-03-31'],
@@ -34,11 +34,11 @@ test('overdue tasks come first, then each farm with its open tasks above its ans
     'Ana',
     'stillToDo',
     'late',
+    'Creek',
+    'today',
     'Hill',
     'last day',
     'answered',
-    'Creek',
-    'today',
   ]);
 });
 

@@ -41,6 +41,8 @@ test.each([
   [' FOSFO ', ['Fósforo 46%']],
   ['fosforo roya', ['Fósforo 46%']],
   ['fosforo broca', []],
+  ['brocas', ['Broca']],
+  ['azufres', ['Aplicar AZÚFRE']],
   ['azufre', ['Aplicar AZÚFRE']],
   ['azufre broca', ['Aplicar AZÚFRE']],
   ['azufre roya', []],

@@ -29,12 +29,15 @@ type Listing = { scope: HistoryScope; search: string; confirmedOnly: boolean; li
 const ofVisit = sql`from purchaseItem where visitId = visit.id and deletedAt is null`;
 const SEPARATOR = '\u001f';
 
+/** Near enough for a search, which also takes the start of a word: "ticks" finds "tick". */
+const singular = (word: string): string => word.replace(/^([a-z]{4,}?)e?s$/, '$1');
+
 /** Newest first. Each word of the search must be in the visit, its products or its tasks. */
 export async function readHistory(
   db: Database,
   { scope, search, confirmedOnly, limit }: Listing,
 ): Promise<PastVisit[]> {
-  const words = fold(search).split(' ').filter(Boolean);
+  const words = fold(search).split(' ').filter(Boolean).map(singular);
   const tasks = await tasksWith(db, scope, words);
   const hits = tasks.map(({ visitId, word }) => `${visitId} ${word}`);
   const rows = await db

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import type { Day } from '@/core/days';
 import type { Task } from '@/core/records/entities';
 import type { Database } from '@/db/schema';
 import { farmMatches } from '@/features/farms/reads';
@@ -53,7 +55,16 @@ export const readTasksAt = (db: Database, placeId: string, limit: number): Promi
     .limit(limit)
     .execute();
 
-export type TaskInFull = Task & { farmName: string; placeName: string | null };
+export type TaskInFull = Task & {
+  farmName: string;
+  placeName: string | null;
+  /** When the same work is next due there. */
+  nextDue: Day | null;
+};
+
+const NEXT_DUE = sql<Day | null>`(select min(dueDate) from task as other
+  where other.farmId = task.farmId and other.status = 'open' and other.deletedAt is null
+    and other.title = task.title and other.placeId is task.placeId)`;
 
 export async function readTask(db: Database, id: string): Promise<TaskInFull | null> {
   const task = await db
@@ -61,6 +72,7 @@ export async function readTask(db: Database, id: string): Promise<TaskInFull | n
     .innerJoin('farm', 'farm.id', 'task.farmId')
     .selectAll('task')
     .select(['farm.name as farmName', placeNameOf('task').as('placeName')])
+    .select(NEXT_DUE.as('nextDue'))
     .where('task.id', '=', id)
     .where('task.deletedAt', 'is', null)
     .where('farm.deletedAt', 'is', null)

@@ -6,6 +6,7 @@ export const answers = {
   done: 'Done',
   couldNot: "Couldn't",
   setAgain: 'Set it for another day',
+  nextDue: 'Due again: {{day}}',
   send: 'Send',
   sendHint: 'You can also send this to {{name}} as a text message.',
   // A curly apostrophe would more than halve what one SMS holds.

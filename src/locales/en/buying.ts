@@ -5,6 +5,7 @@ export const buying = {
   land: '{{name}} has {{area}} ha',
   bought: 'Bought',
   boughtOn: 'Bought {{moment}}',
+  boughtBefore: 'Already bought',
   notBought: 'Not bought yet',
   ask: 'Ask',
   askAbout: 'Ask about this: {{matter}}',

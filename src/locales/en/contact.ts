@@ -9,6 +9,7 @@ export const contact = {
   messageName: 'Message {{name}}',
   noNumber: 'No phone number yet.',
   adviserAsked: 'No phone number yet. The app is asking your adviser for one.',
+  countryCode: 'Country code +{{code}}. For another country, start with + and its code.',
   addNumber: 'Add a number',
   gone: 'This account was closed. The farm’s records stay here.',
   notHereYet: 'The name and number will arrive when there is signal.',

@@ -8,6 +8,7 @@ export const visits = {
   emptyAdviserHint: 'Plan a visit or dictate one from the farm’s screen.',
   noMatch: 'No visit mentions “{{search}}”',
   noMatchHint: 'Try fewer letters, or another word.',
+  lookIn: 'Look in {{farm}}',
   showAll: 'Show all visits',
   visit: 'Visit',
   visitHelp:

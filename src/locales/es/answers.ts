@@ -8,6 +8,7 @@ export const answers: typeof en = {
   done: 'Hecho',
   couldNot: 'No pude',
   setAgain: 'Ponerla para otro día',
+  nextDue: 'Vuelve a tocar: {{day, midLine}}',
   send: 'Enviar',
   sendHint: 'También puede enviárselo a {{name}} por mensaje de texto.',
   couldNotMessage: 'No pude hacer esta tarea: {{task}} ({{day}}).',

@@ -7,6 +7,7 @@ export const buying: typeof en = {
   land: '{{name}} tiene {{area}} ha',
   bought: 'Comprado',
   boughtOn: 'Comprado: {{moment}}',
+  boughtBefore: 'Ya se compró',
   notBought: 'Sin comprar',
   ask: 'Preguntar',
   askAbout: 'Preguntar sobre esto: {{matter}}',

@@ -11,6 +11,7 @@ export const contact: typeof en = {
   messageName: 'Mensaje a {{name}}',
   noNumber: 'Aún no tiene número de teléfono.',
   adviserAsked: 'Su asesor aún no ha dado su número. Ya se lo pedimos.',
+  countryCode: 'Código de país +{{code}}. Para otro país, empiece con + y su código.',
   addNumber: 'Agregar un número',
   gone: 'Esta cuenta se cerró. Los registros de la finca siguen aquí.',
   notHereYet: 'El nombre y el número llegarán cuando haya señal.',

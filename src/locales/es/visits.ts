@@ -10,6 +10,7 @@ export const visits: typeof en = {
   emptyAdviserHint: 'Programe o dicte una visita desde la pantalla de la finca.',
   noMatch: 'Ninguna visita menciona «{{search}}»',
   noMatchHint: 'Pruebe con menos letras o con otra palabra.',
+  lookIn: 'Buscar en {{farm}}',
   showAll: 'Ver todas las visitas',
   visit: 'Visita',
   visitHelp:

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { SearchField } from '@/components/TextField';
 import { firstOfMonth } from '@/core/days';
 import { useContact } from '@/features/contact/queries';
+import { OtherFarms } from '@/features/history/components/OtherFarms';
 import { VisitCard } from '@/features/history/components/VisitCard';
 import { useNextVisit, useVisitHistory } from '@/features/history/queries';
 import type { PastVisit } from '@/features/history/reads';
@@ -63,6 +64,7 @@ export default function Visits(): ReactElement {
             title={t('visits.noMatch', { search: search.trim() })}
             text={t('visits.noMatchHint')}
           >
+            {isOwner && <OtherFarms farmId={farmId} />}
             <Button variant="outline" label={t('visits.showAll')} onPress={() => setSearch('')} />
           </Blank>
         ) : (

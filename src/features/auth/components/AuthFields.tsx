@@ -5,6 +5,7 @@ import { FormText, useBinding, type Binding } from '@/components/FormFields';
 import { Labelled } from '@/components/Labelled';
 import { OptionCards } from '@/components/OptionCards';
 import { ROLES } from '@/core/accounts';
+import { FormPhone } from '@/features/contact/components/FormPhone';
 
 type Props<Values extends FieldValues, Output> = Omit<Binding<Values, Output>, 'label'> & {
   label?: string;
@@ -87,13 +88,7 @@ export function PhoneField<Values extends FieldValues, Output>(
 ): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormText
-      label={t('auth.phone')}
-      hint={t('auth.phoneHint')}
-      inputMode="tel"
-      autoComplete="tel"
-      {...props}
-    />
+    <FormPhone label={t('auth.phone')} hint={t('auth.phoneHint')} autoComplete="tel" {...props} />
   );
 }
 

@@ -6,6 +6,7 @@ import { FormText } from '@/components/FormFields';
 import { goBack } from '@/components/goBack';
 import { Text } from '@/components/Text';
 import type { Farm } from '@/core/records/entities';
+import { FormPhone } from '@/features/contact/components/FormPhone';
 import { useLacksAccount } from '@/features/contact/queries';
 import { FormScreen } from '@/features/saving/components/FormScreen';
 import { useRecordForm } from '@/features/saving/useRecordForm';
@@ -61,11 +62,10 @@ export function FarmForm({ farm }: { farm?: Farm }): ReactElement {
             autoCapitalize="words"
             autoComplete="off"
           />
-          <FormText
+          <FormPhone
             control={control}
             name="contactPhone"
             label={t('farm.contactPhone')}
-            inputMode="tel"
             autoComplete="off"
           />
         </>

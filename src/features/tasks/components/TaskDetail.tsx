@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { IconButton } from '@/components/IconButton';
@@ -82,8 +83,16 @@ export function TaskDetail({ task }: { task: TaskInFull }): ReactElement {
         />
         <Fact icon="repeat" label={t('tasks.repeat')} text={repeatLabel(task.recurrence, t)} />
         {repeats && <Button variant="outline" label={t('tasks.stopRepeating')} onPress={stop} />}
+        {couldNot && task.nextDue && (
+          <Callout
+            tone="info"
+            icon="calendar"
+            text={t('answers.nextDue', { day: format.nearDay(task.nextDue, today) })}
+          />
+        )}
         {couldNot && (
           <Button
+            variant={task.nextDue ? 'outline' : 'brand'}
             icon="calendar-outline"
             label={t('answers.setAgain')}
             onPress={() => open(`/task/new?like=${id}`)}

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { FormChips, FormDay, FormText } from '@/components/FormFields';
 import { goBack } from '@/components/goBack';
 import { showToast } from '@/components/Toast';
+import { plusDays } from '@/core/days';
 import type { Task } from '@/core/records/entities';
 import * as field from '@/core/records/fields';
 import { FarmField } from '@/features/farms/components/FarmField';
@@ -27,7 +28,7 @@ const schema = z.object({
 
 type Props = {
   task?: Task;
-  /** A new task starts with this one's title, farm and place. */
+  /** A new task starts with this one's title, farm and place, on a later day. */
   like?: Task | null;
 };
 
@@ -41,7 +42,7 @@ export function TaskForm({ task, like = task }: Props): ReactElement {
     values: {
       title: like?.title ?? '',
       farmId: like?.farmId ?? '',
-      dueDate: task?.dueDate ?? today,
+      dueDate: task?.dueDate ?? (like && like.dueDate >= today ? plusDays(like.dueDate, 1) : today),
       recurrence: task?.recurrence ?? 'none',
       placeId: like?.placeId ?? null,
     },
