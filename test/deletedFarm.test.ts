@@ -1,7 +1,6 @@
-import { notesKey } from '@/features/dictation/actions';
+import { editsKey, notesKey } from '@/features/dictation/scratchKeys';
 import { deleteFarm } from '@/features/farms/actions';
 import { readVisitReport } from '@/features/history/reads';
-import { editsKey } from '@/features/review/edits';
 import { addTask } from '@/features/tasks/actions';
 import { readTask } from '@/features/tasks/reads';
 import { planVisit } from '@/features/visits/actions';

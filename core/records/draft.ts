@@ -45,7 +45,7 @@ const origin = {
   doubts: z.array(z.enum(DOUBTS)).max(DOUBTS.length),
 };
 
-export const draftRow = z.discriminatedUnion('section', [
+const draftRow = z.discriminatedUnion('section', [
   z.object({ ...origin, section: z.literal('diagnosis'), text: words }),
   z.object({ ...origin, section: z.literal('recommendations'), text: words }),
   z.object({
@@ -69,6 +69,8 @@ export const draft = z.object({
   rows: field.rows(draftRow),
   /** How much of the transcript the rows cover, so that more dictation only adds rows. */
   sortedLength: offset,
+  /** From each sorting until Confirm, so that every phone knows of rows that are still to review. */
+  unconfirmed: z.literal(true).optional(),
 });
 
 export type DraftRow = z.infer<typeof draftRow>;

@@ -6,7 +6,7 @@ import { SYNC_LIMITS, type Copy, type Fields } from '@/core/sync/protocol';
 import { FIELDS, isEditable, withCompanions } from '@/core/sync/rules';
 import { basisOf } from '@/core/sync/transcripts';
 import { validFields, validRecord } from '@/core/sync/validate';
-import { dropKey, writeKey } from './keyed';
+import { dropKey } from './keyed';
 import { insertRows, type Writer } from './rows';
 import type { Database } from './schema';
 import { workingSet } from './workingSet';
@@ -29,7 +29,6 @@ export type Action = {
   /** Only the fields that `core/sync/rules` lists as writable can change. */
   update<E extends Entity>(entity: E, id: string, fields: Partial<NewRecord<E>>): Promise<void>;
   remove(entity: Entity, id: string): Promise<void>;
-  setScratch(key: string, value: unknown): Promise<void>;
   dropScratch(key: string): Promise<void>;
   /** Takes a farm's photos out of the upload queue. */
   dropUploads(farmId: string): Promise<void>;
@@ -124,7 +123,6 @@ export async function runAction<T>(
     },
     update,
     remove: (entity, id) => update(entity, id, { deletedAt: now }),
-    setScratch: (key, value) => writeKey(writer, 'scratch', key, value),
     dropScratch: (key) => dropKey(writer, 'scratch', key),
     async dropUploads(farmId) {
       await writer.db.deleteFrom('photoUpload').where('farmId', '=', farmId).execute();

@@ -65,6 +65,18 @@ const MIGRATIONS = [
   CREATE TABLE scratch (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
   CREATE TABLE meta (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
   `,
+  `
+  DROP INDEX purchaseToBuy;
+  CREATE INDEX purchaseByBought ON purchaseItem (boughtAt);
+  CREATE INDEX visitToCorrect ON visit (status)
+    WHERE status = 'done' AND (structuring <> 'ready' OR draft ->> 'unconfirmed');
+
+  -- An empty layer of edits keeps a visit among those that wait, as the older mark did.
+  INSERT OR IGNORE INTO scratch
+    SELECT replace(key, 'correction/', 'review/'), '{"added":[],"changed":{},"removed":[]}'
+    FROM scratch WHERE key LIKE 'correction/%';
+  DELETE FROM scratch WHERE key LIKE 'correction/%';
+  `,
 ];
 
 export class NewerLogbookError extends Error {

@@ -7,8 +7,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { signOut } from '@/auth/session';
 import { mondayOf, toDay } from '@/core/days';
 import { docxParagraphs } from '@/test/support/documents';
-import { addDictation } from '@/features/dictation/actions';
-import { sortNow } from '@/features/review/actions';
+import { addDictation, sortNow } from '@/features/dictation/actions';
 import { planVisit } from '@/features/visits/actions';
 import { launchApp, phone, setSignal, tap, world } from './support/app';
 

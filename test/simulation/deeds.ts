@@ -2,9 +2,9 @@ import { plusDays } from '@/core/days';
 import type { Entity, RecordOf } from '@/core/records/entities';
 import { RECURRENCES } from '@/core/records/fields';
 import type { Action } from '@/db/action';
-import { addDictation } from '@/features/dictation/actions';
+import { addDictation, sortNow } from '@/features/dictation/actions';
 import { setBought } from '@/features/purchases/actions';
-import { confirmVisit, sortNow } from '@/features/review/actions';
+import { confirmVisit } from '@/features/review/actions';
 import { addTask, answerTask, editTask, stopRepeating, undoAnswer } from '@/features/tasks/actions';
 import {
   cancelVisit,

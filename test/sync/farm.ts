@@ -1,5 +1,5 @@
-import { addDictation } from '@/features/dictation/actions';
-import { confirmVisit, sortNow } from '@/features/review/actions';
+import { addDictation, sortNow } from '@/features/dictation/actions';
+import { confirmVisit } from '@/features/review/actions';
 import { addTask } from '@/features/tasks/actions';
 import { planVisit } from '@/features/visits/actions';
 import { change, type Member } from '@/test/support/client';

@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { NewerLogbookError } from '@/db/migrations';
+import { readWaitingVisits } from '@/features/dictation/reads';
 import { addTask } from '@/features/tasks/actions';
 import { OFFLINE, openPhone, syncAll } from '@/test/support/phone';
 import { addManyTasks, openFarm } from './farm';
@@ -43,11 +44,12 @@ test('on a full disk a pull keeps its place, and is reported', async () => {
   expect(await owner.all('task')).toHaveLength(500);
 });
 
+const firstFormat = () =>
+  new Sqlite(':memory:').exec(readFileSync(join(__dirname, 'samples/logbook-1.sql'), 'utf8'));
+
 test('a logbook of the first format opens, with its records and its unsent work', async () => {
   const { server, members } = await openFarm();
-  const sqlite = new Sqlite(':memory:');
-  sqlite.exec(readFileSync(join(__dirname, 'samples/logbook-1.sql'), 'utf8'));
-  const phone = await openPhone(server, members.adviser, { sqlite });
+  const phone = await openPhone(server, members.adviser, { sqlite: firstFormat() });
   expect(await phone.all('visit')).toMatchObject([{ status: 'done', draft: { sortedLength: 71 } }]);
   expect(await phone.all('purchaseItem')).toMatchObject([{ quantity: 2, unit: 'liter' }]);
   expect(await phone.logbook.scratch.get('words')).toBe('buy two');
@@ -58,6 +60,14 @@ test('a logbook of the first format opens, with its records and its unsent work'
   expect(JSON.parse(sent[0]).changes).toMatchObject([
     { entity: 'farm', payload: { crop: 'Rice' } },
   ]);
+});
+
+test('a correction that waited in the first format still waits', async () => {
+  const { server, members } = await openFarm();
+  const sqlite = firstFormat();
+  sqlite.exec(`insert into scratch select 'correction/' || id, '{}' from visit`);
+  const { logbook } = await openPhone(server, members.adviser, { sqlite });
+  expect(await readWaitingVisits(logbook.db)).toMatchObject([{ step: 'correcting' }]);
 });
 
 test('a logbook from a newer app is refused untouched', async () => {

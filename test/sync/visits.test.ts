@@ -1,5 +1,8 @@
-import { addDictation } from '@/features/dictation/actions';
-import { sortNow } from '@/features/review/actions';
+import { addDictation, sortNow } from '@/features/dictation/actions';
+import { readWaitingVisits } from '@/features/dictation/reads';
+import { readShoppingList } from '@/features/purchases/reads';
+import { moveVisit, rescheduleVisit } from '@/features/visits/actions';
+import { addFarm } from '@/test/support/adviser';
 import { OFFLINE, syncAll } from '@/test/support/phone';
 import { confirm, dictate, MINUTE, openFarm, WORDS } from './farm';
 
@@ -34,6 +37,54 @@ test('an owner gets the findings once confirmed, and never the dictation', async
   });
   expect(await owner.all('purchaseItem')).toMatchObject([{ quantity: 2, unit: 'liter' }]);
   expect(await owner.all('task')).toMatchObject([{ dueDate: '2027-03-16' }]);
+});
+
+test('a visit moved off the wrong farm leaves its owner none of its words', async () => {
+  const { server, members, adviser, owner, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await confirm(adviser, id);
+  await syncAll(adviser, owner);
+  await adviser.act(async (action) => moveVisit(action, id, (await addFarm(action, 'Creek')).id));
+  await syncAll(adviser, owner);
+
+  const exported = await server.call('GET', '/me/export', members.owner);
+  expect(exported.body.records.visit).toHaveLength(1);
+  expect(JSON.stringify([owner.contents(), exported.body])).not.toMatch(/rust|fungicide|fumigate/);
+});
+
+test('a visit confirmed on one phone and rescheduled on another keeps its purchases', async () => {
+  const { server, adviser, owner, newPhone, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.sync();
+  const other = await newPhone('adviser');
+  await confirm(adviser, id);
+  server.clock.advance(MINUTE);
+  const next = await other.act((action) => rescheduleVisit(action, id, '2027-03-02'));
+  await syncAll(adviser, other);
+  await confirm(other, next.id);
+  await syncAll(other, owner);
+
+  expect(await readShoppingList(owner.logbook.db, '2027-03-02')).toMatchObject([{ quantity: 2 }]);
+});
+
+test.each([
+  ['before', [1, 0]],
+  ['after', [0, 1]],
+])("words that arrive %s another phone's Confirm wait for review on both", async (_, order) => {
+  const { server, adviser, newPhone, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.sync();
+  const phones = [adviser, await newPhone('adviser')];
+  const waiting = () => Promise.all(phones.map(({ logbook }) => readWaitingVisits(logbook.db)));
+  await phones[1].act((action) => addDictation(action, id, 'buy 5 kg lime', 'en'));
+  server.clock.advance(MINUTE);
+  await confirm(adviser, id);
+  await syncAll(...order.map((index) => phones[index]));
+  expect(await waiting()).toMatchObject(Array(2).fill([{ id, step: 'correcting' }]));
+
+  await confirm(adviser, id);
+  await syncAll(...phones);
+  expect(await waiting()).toEqual([[], []]);
 });
 
 test('words added while the server was sorting the first ones are sorted too', async () => {

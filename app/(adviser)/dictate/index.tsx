@@ -13,7 +13,7 @@ import { NoFarms } from '@/features/farms/components/NoFarms';
 import { useFarmList } from '@/features/farms/queries';
 
 const record = (visitId: string, farmId: string): void =>
-  router.replace(dictateHref(visitId, farmId, true));
+  router.replace(dictateHref({ id: visitId, farmId }, true));
 
 export default function ChooseVisitScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,6 +3,8 @@ import { extendDraft } from '@/core/dictation/draft';
 import type { Language } from '@/core/languages';
 import type { Visit } from '@/core/records/entities';
 import type { Action } from '@/db/action';
+import { readKey } from '@/db/keyed';
+import { notesKey } from './scratchKeys';
 
 /** Words spoken or typed for a visit, kept on the phone until they join its transcript. */
 export type Notes = {
@@ -14,13 +16,6 @@ export type Notes = {
   words: string;
 };
 
-export const NOTES_PREFIX = 'dictation/';
-export const notesKey = (visitId: string): string => NOTES_PREFIX + visitId;
-
-/** Marks a confirmed visit that has new words, until those are confirmed too. */
-export const CORRECTION_PREFIX = 'correction/';
-export const correctionKey = (visitId: string): string => CORRECTION_PREFIX + visitId;
-
 /** Adds words to a visit's transcript, to be sorted at the next sync. */
 export async function addDictation(
   action: Action,
@@ -29,8 +24,8 @@ export async function addDictation(
   language: Language,
 ): Promise<void> {
   const visit = await action.get('visit', visitId);
-  // A visit names one language, so words that wait in another are sorted before it changes.
-  const leftOver = visit.structuring === 'pending' && visit.language !== language;
+  // Each take is sorted alone, in its own language, so one that still waits is sorted now.
+  const leftOver = visit.structuring === 'pending';
   await action.update('visit', visitId, {
     transcript: visit.transcript ? `${visit.transcript}\n${words}` : words,
     language,
@@ -47,7 +42,21 @@ export async function saveNotes(action: Action, visitId: string, notes: Notes): 
   if (isUntouched(visit)) await action.update('visit', visitId, { scheduledFor: day });
   await addDictation(action, visitId, words.trim(), language);
   await action.dropScratch(notesKey(visitId));
-  if (visit.status === 'done') await action.setScratch(correctionKey(visitId), {});
+}
+
+/** Sorts on the phone what the server would sort after a sync. */
+export async function sortNow(action: Action, visitId: string): Promise<void> {
+  const visit = await action.get('visit', visitId);
+  if (visit.structuring === 'ready') return;
+  const draft = extendDraft(visit.draft, visit);
+  await action.update('visit', visitId, { draft, structuring: 'ready' });
+}
+
+/** Adds a visit's broken-off words to its transcript. */
+export async function keepNotes(action: Action, visitId: string): Promise<void> {
+  const notes = await action.query((db) => readKey<Notes>(db, 'scratch', notesKey(visitId)));
+  if (notes) await addDictation(action, visitId, notes.words, notes.language);
+  await action.dropScratch(notesKey(visitId));
 }
 
 /** Planned, with nothing dictated yet. */

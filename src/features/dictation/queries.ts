@@ -5,8 +5,9 @@ import { readKey } from '@/db/keyed';
 import { speechSetup, type SpeechSetup } from '@/device/offlineSpeech';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useFormat } from '@/locales/format';
-import { notesKey, type Notes } from './actions';
+import { type Notes } from './actions';
 import * as reads from './reads';
+import { notesKey } from './scratchKeys';
 
 export const useSubject = (id: string, farmId?: string): UseQueryResult<reads.Subject | null> =>
   useLocalQuery({

@@ -3,8 +3,8 @@ import type { Day } from '@/core/days';
 import type { Farm, Visit } from '@/core/records/entities';
 import { anyOf } from '@/db/rows';
 import type { Database } from '@/db/schema';
-import { EDITS_PREFIX } from '@/features/review/edits';
-import { CORRECTION_PREFIX, NOTES_PREFIX, type Notes } from './actions';
+import type { Notes } from './actions';
+import { EDITS_PREFIX, NOTES_PREFIX } from './scratchKeys';
 
 /** What Dictate and Visit Review work on. An unplanned visit is null until its first words. */
 export type Subject = {
@@ -13,12 +13,15 @@ export type Subject = {
   farm: Pick<Farm, 'id' | 'name' | 'hectares'>;
 };
 
+export const readWholeVisit = (db: Database, id: string): Promise<Visit | undefined> =>
+  db.selectFrom('visit').selectAll().where('id', '=', id).executeTakeFirst();
+
 export async function readSubject(
   db: Database,
   id: string,
   farmId: string | undefined,
 ): Promise<Subject | null> {
-  const visit = await db.selectFrom('visit').selectAll().where('id', '=', id).executeTakeFirst();
+  const visit = await readWholeVisit(db, id);
   const farm = await db
     .selectFrom('farm')
     .select(['id', 'name', 'hectares'])
@@ -85,12 +88,16 @@ export type WaitingVisit = {
   step: 'interrupted' | 'sorting' | 'review' | 'correcting';
 };
 
+/** Worded as in the index `visitToCorrect`, or SQLite would not use that. */
+const DICTATED_SINCE_CONFIRM = sql<boolean>`
+  status = 'done' and (structuring <> 'ready' or draft ->> 'unconfirmed')`;
+
 /** Visits with work that the owner has not seen: broken off first, then the newest. */
 export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
   const unsaved = await readUnsaved(db);
   const notes = unsaved(NOTES_PREFIX);
   const interrupted = new Set(notes.map(({ id }) => id));
-  const edited = [EDITS_PREFIX, CORRECTION_PREFIX].flatMap(unsaved).map(({ id }) => id);
+  const edited = unsaved(EDITS_PREFIX).map(({ id }) => id);
   const visits = db
     .selectFrom('visit')
     .select(['id', 'farmId', 'scheduledFor as day', 'status', 'structuring'])
@@ -99,6 +106,7 @@ export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
     .where('status', '=', 'scheduled')
     .where('structuring', 'is not', null)
     .union(visits.where('id', 'in', anyOf(edited)))
+    .union(visits.where(DICTATED_SINCE_CONFIRM))
     .orderBy('day', 'desc')
     .execute();
 

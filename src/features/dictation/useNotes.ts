@@ -1,14 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useSession } from '@/auth/store';
 import type { Day } from '@/core/days';
 import { LIMITS } from '@/core/limits';
-import { sortNow } from '@/features/review/actions';
+import * as field from '@/core/records/fields';
 import { useScratch } from '@/features/saving/useScratch';
 import { useWrite } from '@/features/saving/useWrite';
 import { useToday } from '@/hooks/useToday';
 import { useFormat } from '@/locales/format';
-import { notesKey, saveNotes, type Notes } from './actions';
+import { saveNotes, sortNow, type Notes } from './actions';
 import type { Subject } from './reads';
+import { notesKey } from './scratchKeys';
 
 export type NotePad = Pick<Notes, 'words' | 'day'> & {
   /** How many characters the transcript can still take. */
@@ -32,7 +34,8 @@ export function useNotes({ id, visit, farm }: Subject): NotePad | null {
   const { language } = useFormat();
   const write = useWrite();
   const [saving, setSaving] = useState(false);
-  const blank: Notes = { farmId: farm.id, day: useToday(), language, words: '' };
+  const day = field.day.catch(useToday()).parse(useLocalSearchParams().day);
+  const blank: Notes = { farmId: farm.id, day, language, words: '' };
   const scratch = useScratch(notesKey(id), blank, hasWords);
   if (!scratch) return null;
   const { value: notes, latest, update, clear } = scratch;

@@ -1,15 +1,20 @@
 import { router, type Href } from 'expo-router';
 import { useSession } from '@/auth/store';
-import { toDay } from '@/core/days';
+import { toDay, type Day } from '@/core/days';
 import { useGate } from '@/features/saving/useGate';
 import { visitIdAt } from './reads';
 
-/** The farm travels along, since an unplanned visit has no record to name it yet. */
-export const dictateHref = (id: string, farmId: string, start = false): Href =>
-  `/dictate/${id}?farmId=${farmId}${start ? '&start=1' : ''}`;
+/** Until it has words, nothing on the phone names an unplanned visit's farm, or a chosen day. */
+type Whereabouts = { id: string; farmId: string; day?: Day };
 
-export const reviewHref = (id: string, farmId: string, typing = false): Href =>
-  `/review/${id}?farmId=${farmId}${typing ? '&typing=1' : ''}`;
+const addressOf = ({ id, farmId, day }: Whereabouts): string =>
+  `${id}?farmId=${farmId}${day ? `&day=${day}` : ''}`;
+
+export const dictateHref = (visit: Whereabouts, start = false): Href =>
+  `/dictate/${addressOf(visit)}${start ? '&start=1' : ''}`;
+
+export const reviewHref = (visit: Whereabouts, typing = false): Href =>
+  `/review/${addressOf(visit)}${typing ? '&typing=1' : ''}`;
 
 /** Opens Dictate for a visit, or with none, the choice of a visit or a farm. */
 export function useOpenDictation(): (visitId?: string) => void {
@@ -31,6 +36,6 @@ export function useDictateAtFarm(): (farmId: string) => Promise<void> {
   const mayWrite = useGate();
   const idAt = useVisitIdAt();
   return async (farmId) => {
-    if (mayWrite()) router.navigate(dictateHref(await idAt(farmId), farmId));
+    if (mayWrite()) router.navigate(dictateHref({ id: await idAt(farmId), farmId }));
   };
 }

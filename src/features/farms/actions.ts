@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Action } from '@/db/action';
-import { NOTES_PREFIX } from '@/features/dictation/actions';
+import { NOTES_PREFIX } from '@/features/dictation/scratchKeys';
 
 /** No read passes a deleted farm, so only what takes room or waits to be sent is removed with it. */
 export async function deleteFarm(action: Action, id: string): Promise<void> {

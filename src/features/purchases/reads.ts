@@ -39,7 +39,8 @@ export async function readShoppingList(db: Database, today: Day): Promise<Line[]
   return shoppingList(listed, today);
 }
 
-const RECENT_PURCHASES = 300;
+/** About a year of a busy adviser's. Older ones are not searched. */
+const RECENT_PURCHASES = 2_000;
 
 /** What this adviser has lately told clients to buy, the most usual first. */
 export async function readPastProducts(
@@ -51,7 +52,6 @@ export async function readPastProducts(
     .selectFrom('purchaseItem')
     .select(['product', 'searchText'])
     .where('deletedAt', 'is', null)
-    .where(sql<number>`instr(searchText, ${fold(search)})`, '>', 0)
     // A long line is a sentence that was not understood, and no product's name.
     .where(sql<number>`length(product)`, '<=', 60)
     .orderBy(sql`rowid`, 'desc')
@@ -59,6 +59,7 @@ export async function readPastProducts(
   const rows = await db
     .selectFrom(recent.as('recent'))
     .select('product')
+    .where(sql<number>`instr(searchText, ${fold(search)})`, '>', 0)
     .groupBy('searchText')
     .orderBy(sql`count(*)`, 'desc')
     .limit(limit)

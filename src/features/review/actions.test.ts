@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Action } from '@/db/action';
 import { openLogbook } from '@/db/logbook';
-import { addDictation, notesKey, saveNotes } from '@/features/dictation/actions';
+import { addDictation, saveNotes, sortNow } from '@/features/dictation/actions';
 import { readWaitingVisits } from '@/features/dictation/reads';
+import { editsKey, notesKey } from '@/features/dictation/scratchKeys';
 import { setBought } from '@/features/purchases/actions';
 import { readPastProducts } from '@/features/purchases/reads';
 import { answerTask, editTask, undoAnswer } from '@/features/tasks/actions';
 import { planVisit, rescheduleVisit } from '@/features/visits/actions';
 import { sqliteConnection } from '@/test/support/sqlite';
-import { confirmVisit, keepUnsavedWork, sortNow } from './actions';
-import { applyEdits, changeRow, editsKey, NO_EDITS, removeRow } from './edits';
+import { confirmVisit, keepUnsavedWork } from './actions';
+import { applyEdits, changeRow, NO_EDITS, removeRow } from './edits';
 import { checkRow, toRow, totalFor, wordsOf } from './rows';
-import { readStanding } from './standing';
+import { readStanding } from './reads';
 
 const DAY = '2027-03-01';
 const WORDS = `diagnosis leaf rust, buy 2 liters fungicide, buy 3 bags urea,

@@ -1,5 +1,4 @@
 import type { Instant } from '@/core/days';
-import { extendDraft } from '@/core/dictation/draft';
 import { joinDiagnosis } from '@/core/dictation/sort';
 import { deriveId } from '@/core/ids';
 import type { Draft, DraftRow, RowOf } from '@/core/records/draft';
@@ -8,26 +7,12 @@ import { sameValue } from '@/core/sync/merge';
 import { fold } from '@/core/text';
 import type { Action } from '@/db/action';
 import { readKey } from '@/db/keyed';
-import { addDictation, correctionKey, notesKey, type Notes } from '@/features/dictation/actions';
+import { keepNotes } from '@/features/dictation/actions';
+import { editsKey } from '@/features/dictation/scratchKeys';
 import { addTask, deleteTask, editTask } from '@/features/tasks/actions';
-import { applyEdits, editsKey, type Edits } from './edits';
+import { applyEdits, type Edits } from './edits';
+import { readStanding } from './reads';
 import { checkRow, rowsOf, textsOf, toRow } from './rows';
-import { readStanding } from './standing';
-
-/** Sorts on the phone what the server would sort after a sync. */
-export async function sortNow(action: Action, visitId: string): Promise<void> {
-  const visit = await action.get('visit', visitId);
-  if (visit.structuring === 'ready') return;
-  const draft = extendDraft(visit.draft, visit);
-  await action.update('visit', visitId, { draft, structuring: 'ready' });
-}
-
-/** Adds a visit's broken-off words to its transcript. */
-export async function keepNotes(action: Action, visitId: string): Promise<void> {
-  const notes = await action.query((db) => readKey<Notes>(db, 'scratch', notesKey(visitId)));
-  if (notes) await addDictation(action, visitId, notes.words, notes.language);
-  await action.dropScratch(notesKey(visitId));
-}
 
 /** The rows as Review shows them. An edit that could not be confirmed gives way to its row. */
 export async function rowsAsEdited(action: Action, visit: Visit): Promise<DraftRow[]> {
@@ -69,12 +54,11 @@ export async function confirmVisit(action: Action, visitId: string, draft: Draft
   }
   const rows = draft.rows.map((row) => ({ ...row, id: itemIds.get(row.id) ?? row.id }));
   await action.update('visit', visitId, {
-    draft: { ...draft, rows },
+    draft: { rows, sortedLength: draft.sortedLength },
     // Words that came from another phone meanwhile are still to be sorted.
     structuring: draft.sortedLength < visit.transcript.length ? 'pending' : 'ready',
   });
   await action.dropScratch(editsKey(visitId));
-  await action.dropScratch(correctionKey(visitId));
 }
 
 type Ordered = Pick<PurchaseItem, 'quantity' | 'unit' | 'product'>;

@@ -25,9 +25,6 @@ export type Edits = {
 
 export const NO_EDITS: Edits = { added: [], changed: {}, removed: [] };
 
-export const EDITS_PREFIX = 'review/';
-export const editsKey = (visitId: string): string => EDITS_PREFIX + visitId;
-
 /** Rows that are `fixed` stand as they are, whatever was done to them before they became so. */
 export function applyEdits(
   rows: readonly Row[],

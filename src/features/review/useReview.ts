@@ -7,14 +7,14 @@ import { unitLabel } from '@/core/dictation/units';
 import type { Section } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import type { Subject } from '@/features/dictation/reads';
-import { readPlace } from '@/features/places/reads';
+import { editsKey } from '@/features/dictation/scratchKeys';
 import { useScratch } from '@/features/saving/useScratch';
-import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useFormat } from '@/locales/format';
 import * as edit from './edits';
 import type { Row, RowChange } from './edits';
+import { useReviewed } from './queries';
+import type { Standing } from './reads';
 import { blankRow, toRow, wordsOf } from './rows';
-import { readStanding, type Standing } from './standing';
 
 /** Land over which a rate can be totalled. */
 export type Area = { name: string; hectares: number };
@@ -40,21 +40,8 @@ export function useReview({ id: visitId, farm }: Subject): Review | null {
   const { t } = useTranslation();
   const { newId } = useSession().logbook;
   const { typed, language } = useFormat();
-  const scratch = useScratch(edit.editsKey(visitId), edit.NO_EDITS, edit.hasEdits);
-  const { data } = useLocalQuery({
-    key: ['review', visitId],
-    tables: ['visit', 'purchaseItem', 'task', 'plot'],
-    async read(db) {
-      const visit = await db
-        .selectFrom('visit')
-        .selectAll()
-        .where('id', '=', visitId)
-        .executeTakeFirst();
-      if (!visit) return null;
-      const place = await readPlace(db, visit.placeId);
-      return { visit, place, ...(await readStanding(db, visit)) };
-    },
-  });
+  const scratch = useScratch(editsKey(visitId), edit.NO_EDITS, edit.hasEdits);
+  const { data } = useReviewed(visitId);
   const standing = useMemo(() => data?.rows.map((row) => toRow(row, typed)), [data, typed]);
   const place = data?.place;
   const areas = useMemo(

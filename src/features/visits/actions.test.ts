@@ -1,7 +1,8 @@
-import { addDictation, notesKey } from '@/features/dictation/actions';
+import { addDictation, sortNow } from '@/features/dictation/actions';
 import { readWaitingVisits } from '@/features/dictation/reads';
-import { confirmVisit, sortNow } from '@/features/review/actions';
-import { changeRow, editsKey, NO_EDITS, removeRow } from '@/features/review/edits';
+import { editsKey, notesKey } from '@/features/dictation/scratchKeys';
+import { confirmVisit } from '@/features/review/actions';
+import { changeRow, NO_EDITS, removeRow } from '@/features/review/edits';
 import { readWeek } from '@/features/route/reads';
 import { addTask } from '@/features/tasks/actions';
 import { addFarm } from '@/test/support/adviser';
@@ -62,15 +63,33 @@ test('dictated and broken-off words move to the new visit, and count from its da
   expect(draft!.rows).toContainEqual(expect.objectContaining({ dueDate: '2027-03-25' }));
 });
 
-test('an edited draft moves to the new visit as it is', async () => {
+test('edits move to the new visit, where only the dates that were not edited count anew', async () => {
+  const { act, id, dictate, scratch } = await planned();
+  const { rows } = await dictate(`${WORDS}, remind in 2 days prune, remind on March 20 weed`);
+  const edits = changeRow(removeRow(NO_EDITS, rows[0].id), rows[2].id, { dueDate: '2027-04-01' });
+  await scratch.set(editsKey(id), changeRow(edits, rows[1].id, { title: 'spray' }));
+  const { draft, structuring } = await act((action) => rescheduleVisit(action, id, '2027-03-10'));
+
+  expect(structuring).toBe('ready');
+  expect(draft!.rows).toMatchObject([
+    { title: 'spray', dueDate: '2027-03-25' },
+    { title: 'prune', dueDate: '2027-04-01' },
+    { title: 'weed', dueDate: '2027-03-20' },
+  ]);
+});
+
+test('takes stay apart with no signal and through a rescheduling, in either language', async () => {
   const { act, id, dictate } = await planned();
-  const sorted = await dictate();
-  const draft = { ...sorted, rows: sorted.rows.slice(1) };
-  await act((action) => action.update('visit', id, { draft }));
-  expect(await act((action) => rescheduleVisit(action, id, '2027-03-10'))).toMatchObject({
-    draft,
-    structuring: 'ready',
-  });
+  await act((action) => addDictation(action, id, 'recordar en 3 días podar', 'es'));
+  await act((action) => addDictation(action, id, 'remind in 15 days spray', 'en'));
+  await dictate('leaves are yellow');
+  const { draft } = await act((action) => rescheduleVisit(action, id, '2027-03-25'));
+
+  expect(draft!.rows).toMatchObject([
+    { title: 'podar', dueDate: '2027-03-28' },
+    { title: 'spray', dueDate: '2027-04-09' },
+    { section: 'diagnosis', text: 'leaves are yellow' },
+  ]);
 });
 
 test('a cancelled visit keeps its words, and waits again once it is put back', async () => {

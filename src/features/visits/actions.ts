@@ -1,13 +1,12 @@
 import type { Day } from '@/core/days';
-import { extendDraft } from '@/core/dictation/draft';
+import { countedFrom } from '@/core/dictation/draft';
 import { deriveId } from '@/core/ids';
-import { draft as storedDraft, type Draft } from '@/core/records/draft';
+import type { Draft } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
-import { sameValue } from '@/core/sync/merge';
 import type { Action } from '@/db/action';
-import { correctionKey, notesKey } from '@/features/dictation/actions';
-import { keepNotes, keepUnsavedWork, rowsAsEdited } from '@/features/review/actions';
-import { editsKey } from '@/features/review/edits';
+import { keepNotes } from '@/features/dictation/actions';
+import { editsKey, notesKey } from '@/features/dictation/scratchKeys';
+import { keepUnsavedWork, rowsAsEdited } from '@/features/review/actions';
 import { deleteTask } from '@/features/tasks/actions';
 
 type Plan = { farmId: string; scheduledFor: Day; placeId?: string | null };
@@ -19,27 +18,17 @@ export async function planVisit(action: Action, plan: Plan): Promise<Visit> {
 
 export const successorId = (visitId: string): string => deriveId(visitId, 'rescheduled');
 
-/** What an adviser can edit. A move gives the rows new ids, and a glance settles a doubt. */
-const contentOf = ({ rows }: Draft): unknown => rows.map(({ id, doubts, ...content }) => content);
+/** A row's id becomes its purchase's or task's, and the first visit may have taken the old ones. */
+const copyFor = (visitId: string, { rows, sortedLength }: Draft): Draft => ({
+  rows: rows.map((row) => ({ ...row, id: deriveId(visitId, row.id) })),
+  sortedLength,
+});
 
-/** Null for a draft that is only what the sorter made, and so can be made again. */
-function editedDraft({ draft, ...visit }: Visit): Draft | null {
-  if (!draft) return null;
-  const transcript = visit.transcript.slice(0, draft.sortedLength);
-  // The schema puts its keys in the stored order, on which the comparison depends.
-  const sorted = storedDraft.safeParse(extendDraft(null, { ...visit, transcript })).data;
-  return sorted && sameValue(contentOf(draft), contentOf(sorted)) ? null : draft;
-}
-
-/**
- * The original stays on record, and anything dictated for it moves on to its successor. There it
- * is sorted anew, so that reminders count from the new day, unless that would undo an edit.
- */
+/** The original stays on record, and anything dictated for it moves on to its successor. */
 export async function rescheduleVisit(action: Action, id: string, day: Day): Promise<Visit> {
   await keepUnsavedWork(action, id);
   const visit = await action.get('visit', id);
-  const { farmId, adviserId, placeId, transcript, language, structuring } = visit;
-  const draft = editedDraft(visit);
+  const { farmId, adviserId, placeId, transcript, language, structuring, draft } = visit;
   await action.update('visit', id, { status: 'rescheduled', rescheduledTo: day });
   return action.create('visit', {
     id: successorId(id),
@@ -49,8 +38,8 @@ export async function rescheduleVisit(action: Action, id: string, day: Day): Pro
     scheduledFor: day,
     transcript,
     language,
-    draft,
-    structuring: draft ? structuring : transcript ? 'pending' : null,
+    structuring,
+    draft: draft && copyFor(successorId(id), countedFrom(day, draft, visit)),
   });
 }
 
@@ -80,7 +69,7 @@ export async function deleteVisit(action: Action, id: string): Promise<void> {
     if ((await action.get('task', taskId)).status === 'open') await deleteTask(action, taskId);
   }
   await action.remove('visit', id);
-  for (const key of [notesKey, editsKey, correctionKey]) await action.dropScratch(key(id));
+  for (const key of [notesKey, editsKey]) await action.dropScratch(key(id));
 }
 
 /** A visit's farm is fixed, so at another it is a new visit with the same rows, still to confirm. */
@@ -99,11 +88,7 @@ export async function moveVisit(action: Action, id: string, farmId: string): Pro
     transcript,
     language,
     structuring,
-    // A row's id becomes its purchase's or task's, and the old ones may be taken.
-    draft: draft && {
-      ...draft,
-      rows: rows.map((row) => ({ ...row, id: deriveId(movedId, row.id) })),
-    },
+    draft: draft && copyFor(movedId, { ...draft, rows }),
   });
 }
 

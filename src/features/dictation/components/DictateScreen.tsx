@@ -30,7 +30,8 @@ export function DictateScreen({ subject, notes }: VisitProps): ReactElement {
   const { words, saving } = notes;
 
   function openReview(typing = false): void {
-    ifStillHere(() => router.replace(reviewHref(subject.id, subject.farm.id, typing)));
+    const visit = { id: subject.id, farmId: subject.farm.id, day: notes.day };
+    ifStillHere(() => router.replace(reviewHref(visit, typing)));
   }
   const finish = (): Promise<void> => notes.save(openReview);
 

@@ -8,8 +8,8 @@ import { RecordScreen } from '@/components/RecordScreen';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showFailure } from '@/features/saving/failureText';
-import { notesKey } from '../actions';
 import { useUnsavedWords } from '../queries';
+import { notesKey } from '../scratchKeys';
 import { DiscardButton } from './DiscardButton';
 
 type Props = { visitId: string; title: string };

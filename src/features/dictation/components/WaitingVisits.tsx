@@ -42,7 +42,7 @@ export function WaitingVisits(): ReactElement | null {
             title={farmName ?? t('dictate.stranded.farm')}
             detail={`${format.nearDay(day, today)} · ${t(`dictate.waiting.${step}`)}`}
             onPress={() =>
-              router.navigate((step === 'interrupted' ? dictateHref : reviewHref)(id, farmId))
+              router.navigate((step === 'interrupted' ? dictateHref : reviewHref)({ id, farmId }))
             }
           />
         ))}

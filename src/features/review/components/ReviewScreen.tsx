@@ -6,13 +6,12 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { Text } from '@/components/Text';
-import { isUntouched } from '@/features/dictation/actions';
+import { isUntouched, sortNow } from '@/features/dictation/actions';
 import { VisitDay, VisitHeading } from '@/features/dictation/components/VisitHeading';
 import type { VisitProps } from '@/features/dictation/components/WithNotes';
 import { dictateHref } from '@/features/dictation/useOpenDictation';
 import { useGate } from '@/features/saving/useGate';
 import { useWrite } from '@/features/saving/useWrite';
-import { sortNow } from '../actions';
 import { useReview } from '../useReview';
 import { ConfirmButton } from './ConfirmButton';
 import { ReviewFooter } from './ReviewFooter';
@@ -41,6 +40,11 @@ export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
   function typeMore(): void {
     setAskedToType(true);
     list.current?.showTop();
+  }
+
+  function dictateMore(): void {
+    const href = dictateHref({ id: subject.id, farmId: subject.farm.id, day: notes.day }, true);
+    if (mayWrite()) router.replace(href);
   }
 
   const guesses = sorted?.rows.filter(({ doubts }) => doubts.length > 0).length ?? 0;
@@ -87,7 +91,7 @@ export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
         icon="mic-outline"
         label={t(begun ? 'review.dictateMore' : 'dictate.title')}
         disabled={notes.saving}
-        onPress={() => mayWrite() && router.replace(dictateHref(subject.id, subject.farm.id, true))}
+        onPress={dictateMore}
       />
       {mainButton()}
     </ButtonRow>

@@ -55,6 +55,9 @@ function Line({ row, review, onOpen }: Props): ReactElement {
           {[...problems].map(([field, problem]) => (
             <Pill key={field} tone="brand" icon="alert-circle" label={problem} />
           ))}
+          {review.bought.includes(row.id) && (
+            <Pill tone="good" icon="checkmark-circle" label={t('buying.boughtBefore')} />
+          )}
           {answer && <TaskStatusPill status={answer} />}
           {answer && (
             <Text variant="detail" ink="quiet">
@@ -84,5 +87,6 @@ export const RowLine = memo(
   (before, after) =>
     before.row === after.row &&
     before.review.answers === after.review.answers &&
+    before.review.bought === after.review.bought &&
     before.review.areas === after.review.areas,
 );

@@ -29,7 +29,7 @@ export function MoveVisitButton({ visit }: Props): ReactElement {
       ({ id, structuring }) => {
         // The screens beneath are about the visit that is gone.
         router.dismissTo('/route');
-        router.push(structuring ? reviewHref(id, farm.id) : `/visit/${id}`);
+        router.push(structuring ? reviewHref({ id, farmId: farm.id }) : `/visit/${id}`);
         showToast({ text: t('visits.moved', { farm: farm.name }) });
       },
     );

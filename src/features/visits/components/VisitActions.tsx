@@ -33,7 +33,7 @@ export function VisitActions({ visit }: { visit: ShownVisit }): ReactElement {
   const [rescheduling, setRescheduling] = useState(false);
   const { id, farmId, status, structuring } = visit;
 
-  const review = (): void => open(reviewHref(id, farmId));
+  const review = (): void => open(reviewHref({ id, farmId }));
   const reinstate = (): Promise<void> => write((action) => reinstateVisit(action, id));
   const cancel = (): Promise<void> =>
     write(

@@ -3,6 +3,8 @@ import { deriveId } from '@/core/ids';
 import type { DraftRow } from '@/core/records/draft';
 import type { Task, Visit } from '@/core/records/entities';
 import type { Database } from '@/db/schema';
+import { readWholeVisit } from '@/features/dictation/reads';
+import { readPlace, type Place } from '@/features/places/reads';
 import { textsOf } from './rows';
 
 /** A visit's rows as they stand before any edit in Review. */
@@ -68,4 +70,16 @@ export async function readStanding(db: Database, visit: Visit): Promise<Standing
     answers: Object.fromEntries(answered.map(({ id, status }) => [id, status])),
     bought: items.flatMap(({ id, boughtAt }) => (boughtAt ? id : [])),
   };
+}
+
+export type Reviewed = Standing & { visit: Visit; place: Place | null };
+
+export async function readReviewed(db: Database, visitId: string): Promise<Reviewed | null> {
+  const visit = await readWholeVisit(db, visitId);
+  if (!visit) return null;
+  const [place, standing] = await Promise.all([
+    readPlace(db, visit.placeId),
+    readStanding(db, visit),
+  ]);
+  return { visit, place, ...standing };
 }
