@@ -156,3 +156,23 @@ test.each([
 ])('moved in %s to %s: %s', (language, section, words, expected) => {
   expect(lines(readAs(section, words, { visitDate, language }))).toEqual([expected]);
 });
+
+describe('"the first" with no month', () =>
+  sortsInto([
+    [
+      'es',
+      'recordar aplicar la segunda dosis 15 días después de la primera.',
+      'aplicar la segunda dosis 15 días después de la primera ?defaultDate',
+    ],
+    [
+      'es',
+      'recordar vacunar a los 21 días de la primera',
+      'vacunar a los 21 días de la primera ?defaultDate',
+    ],
+    ['es', 'recordar el viernes aplicar la segunda', 'aplicar la segunda'],
+    ['en', 'remind to dose 15 days after the first', 'dose 15 days after the first ?defaultDate'],
+    ['en', 'remind to dose in a week from the first', 'dose in a week from the first ?defaultDate'],
+    ['en', 'remind to spray the second', 'spray ?dateGuess'],
+    ['en', 'remind to spray on the second', 'spray'],
+    ['en', 'remind to spray 3 days after the first of March', 'spray'],
+  ]));

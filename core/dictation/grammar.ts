@@ -214,3 +214,7 @@ export function endingLength(part: Part, tokens: Token[]): number {
 }
 
 export const endsWith = (part: Part, tokens: Token[]): boolean => endingLength(part, tokens) > 0;
+
+/** Whether the part reads all of the tokens. */
+export const isOnly = (part: Part, tokens: Token[]): boolean =>
+  read(part, tokens, 0)?.end === tokens.length;

@@ -4,6 +4,7 @@ import { openingTiming, timing } from '../dates/timings';
 import {
   endsWith,
   followedBy,
+  isOnly,
   maybe,
   notFollowedBy,
   oneOf,
@@ -38,7 +39,7 @@ function opensTitle({ tokens, current }: Spot, cue: Cue): boolean {
   const first = tokens[cue.start];
   const said = tokens.slice(Math.max(current.body, cue.start - LOOK_BACK), cue.start);
   if (first?.gap === 'stop') return false;
-  if (said.length === cue.start - current.body && untitled(said, 0)?.end === said.length)
+  if (said.length === cue.start - current.body && isOnly(untitled, said))
     return cue.section !== 'diagnosis' || !said.length;
   if (cue.section !== 'purchases') return false;
   return (!isApart(first) && endsWith(anotherDate, said)) || is(first, 'cueLink');

@@ -1,12 +1,22 @@
 import { plusDays, type Day } from '@/core/days';
 import { ordinal, smallNumber } from '../amounts/numbers';
-import { maybe, notFollowedBy, oneOf, sequence, where, type Rule } from '../grammar';
+import {
+  followedBy,
+  isOnly,
+  maybe,
+  notFollowedBy,
+  oneOf,
+  sequence,
+  where,
+  withWords,
+  type Rule,
+} from '../grammar';
 import type { Edge } from '../vocabulary/terms';
 import { inWeekOf, plus, SATURDAY, weekdayAfter } from './calendar';
 import { DAY, inDays, length, times, WEEK, YEAR, type SpokenLength } from './lengths';
 import { monthDay, type SpokenDate } from './monthDays';
 import { stepsAhead } from './months';
-import { edge, nth } from './places';
+import { edge, nth, rank } from './places';
 
 /** A working week's Monday, Wednesday and Friday. */
 const WEEKDAY_AT: Record<Edge, number> = { start: 0, middle: 2, end: 4 };
@@ -121,8 +131,12 @@ const nearDay = sequence(['nearDay', maybe(theWeekday)], ([count]) =>
   after({ days: count, months: 0 }),
 );
 
-/** A date that others can be counted from. */
-const anchor: Rule<SpokenDate> = oneOf(nearDay, dayOfWeek, monthDay, nextPeriod, partOfYear);
+const sureMonthDay = sequence([withWords(monthDay)], ([{ value, words }]) =>
+  isOnly(rank, words) ? null : value,
+);
+
+/** A date that others can be counted from. "15 days after the first" counts from a dose. */
+const anchor: Rule<SpokenDate> = oneOf(nearDay, dayOfWeek, sureMonthDay, nextPeriod, partOfYear);
 
 const direction = oneOf(
   sequence(['after'], () => 1),
@@ -177,8 +191,12 @@ const offset: Rule<SpokenDate> = oneOf(
   ),
 );
 
-/** "(30 days) after sowing", "(a los 30 días) de la siembra". */
-const fromEvent = sequence([oneOf('after', 'before', 'of'), maybe('determiner'), 'cropEvent']);
+/** "(30 days) after sowing", "(a los 30 días) de la siembra", "(in a week) from the first". */
+const fromEvent = sequence([
+  oneOf('after', 'before', 'of'),
+  maybe('determiner'),
+  oneOf('cropEvent', rank),
+]);
 const wholeDays = where(length, (value) => inDays(value) >= 1);
 
 const fromVisit: Rule<SpokenDate> = oneOf(
@@ -196,7 +214,9 @@ const fromVisit: Rule<SpokenDate> = oneOf(
   ),
 );
 
-const single = oneOf(anchor, offset, fromVisit);
+const rankAsDay = sequence([followedBy(rank), monthDay], ([, date]) => guess(date));
+
+const single = oneOf(anchor, offset, fromVisit, rankAsDay);
 
 const introduced: Rule<SpokenDate> = oneOf(
   single,

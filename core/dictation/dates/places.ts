@@ -1,6 +1,6 @@
 import { lastOfMonth, plusDays, type Day } from '@/core/days';
 import { ordinal, smallNumber } from '../amounts/numbers';
-import { maybe, oneOf, sequence, where, withWords, type Rule } from '../grammar';
+import { maybe, notFollowedBy, oneOf, sequence, where, withWords, type Rule } from '../grammar';
 import { correction } from '../prose';
 import { is } from '../tokens';
 import {
@@ -28,7 +28,7 @@ function dayBy(number: Rule<number>): Rule<number> {
   return where(day, isDayNumber);
 }
 
-export const ordinalDay = dayBy(ordinal);
+export const ordinalDay = dayBy(sequence([notFollowedBy('notADay'), ordinal], ([, day]) => day));
 export const cardinalDay = dayBy(smallNumber);
 export const dayNumber = oneOf(ordinalDay, cardinalDay);
 
@@ -58,6 +58,8 @@ const towards = where(
 export const edge = sequence([maybe(towards), maybe('the'), 'edge'], ([, , value]) => value);
 
 export const nth = where(ordinal, (value) => value <= 5);
+/** "The first", in words. By itself it is as often a dose or a plot as a day. */
+export const rank = sequence([maybe('the'), where('ordinal', (value) => value <= 5)]);
 const workingDay = where('period', ({ isWorking }) => !!isWorking);
 
 /** A day that needs its month said: "the first Friday", "the last day", "the middle". */

@@ -2,13 +2,12 @@ import type { Doubt } from '@/core/records/draft';
 import {
   endsWith,
   followedBy,
+  isOnly,
   maybe,
   notFollowedBy,
   oneOf,
-  read,
   sequence,
   several,
-  type Part,
   type Rule,
 } from '../grammar';
 import { trim } from '../prose';
@@ -32,8 +31,6 @@ const firstLeadIn = sequence([followedBy(leadIn), notFollowedBy(timing), leadIn]
 export const afterLeadIn = (tokens: Token[]): Token[] => trim(tokens, firstLeadIn);
 export const titleOf = (tokens: Token[]): Token[] => trim(tokens, leadIn);
 export const hasTitle = (tokens: Token[]): boolean => titleOf(tokens).length > 0;
-
-const isOnly = (part: Part, title: Token[]): boolean => read(part, title, 0)?.end === title.length;
 
 const runningOn = (word: Token): Token => ({
   ...word,

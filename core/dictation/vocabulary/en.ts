@@ -195,6 +195,7 @@ export const en: Vocabulary = {
     clock: 'am, pm, a m, p m, oclock, in the (morning|afternoon|evening)',
     onOrdinalDay: '(on|by|before|starting|from|around|beginning) [the]',
     onCardinalDay: '(on|by) the',
+    notADay: '',
     counted: `dose[s], application, plot[s], row[s], round, lot, field, paddock, block, pen, batch, group,
       floor, terrace, bed, leaf, node, cutting, flush, week, month, year, time, one, half, stage, pass,
       tree[s], line, greenhouse, pond, tank, shot, injection, day (after|of (treatment|age)), rain[s]`,

@@ -182,6 +182,7 @@ export const es: Vocabulary = {
     clock: 'am, pm, a m, p m, en punto, de la (mañana|tarde|noche)',
     onOrdinalDay: '[el] día',
     onCardinalDay: '[para] el [día|próximo], (a partir|antes) del [día], día',
+    notADay: 'primera, segunda, tercera, cuarta, quinta',
     counted: 'dosis, aplicación, lote, corte, semana, mes, vez, pase, abono, riego',
     beforeNoDate: 'hasta, pasado, don, señor, (sembrad|nacid|aplicad)(o|a)[s]',
     butRather: 'sino',

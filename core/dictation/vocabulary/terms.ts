@@ -126,6 +126,7 @@ export type Role =
   | 'clock' // (5) pm
   | 'onOrdinalDay' // on the (18th)
   | 'onCardinalDay' // el (18)
+  | 'notADay' // (la) primera: an ordinal that no day of the month takes
   | 'counted' // (on the second) plot
   | 'beforeNoDate' // until (Friday)
   | 'butRather' // (not tomorrow) but
