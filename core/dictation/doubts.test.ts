@@ -176,3 +176,9 @@ describe('"the first" with no month', () =>
     ['en', 'remind to spray on the second', 'spray'],
     ['en', 'remind to spray 3 days after the first of March', 'spray'],
   ]));
+
+describe('"de hoy en ocho"', () =>
+  sortsInto([
+    ['es', 'recordar podar de hoy en ocho', 'podar'],
+    ['es', 'recordar podar de hoy en ocho días', 'podar ?dateGuess'],
+  ]));

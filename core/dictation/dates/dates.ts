@@ -167,16 +167,20 @@ const offset: Rule<SpokenDate> = oneOf(
     ],
     ([date, by]) => moved(date, (day) => plus(day, by)),
   ),
-  // "De hoy en ocho"
+  // "De hoy en ocho" counts both ends, so it is a week. A number of "días" is literal, but in doubt.
   sequence(
     [
       maybe('from'),
       oneOf(nearDay, dayOfWeek),
       'daysOn',
       where(smallNumber, (count) => count === 8 || count === 15),
-      oneOf(DAY, notFollowedBy('period', 'unit')),
+      maybe(DAY),
+      notFollowedBy('period', 'unit'),
     ],
-    ([, date, , count]) => moved(date, (day) => plusDays(day, count)),
+    ([, date, , count, daysSaid]) =>
+      daysSaid
+        ? guess(moved(date, (day) => plusDays(day, count)))
+        : moved(date, (day) => plusDays(day, count - 1)),
   ),
   sequence(['from', nearDay, 'daysOn', length], ([, date, , by]) =>
     moved(date, (day) => plus(day, by)),
