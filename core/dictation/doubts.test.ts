@@ -182,3 +182,22 @@ describe('"de hoy en ocho"', () =>
     ['es', 'recordar podar de hoy en ocho', 'podar'],
     ['es', 'recordar podar de hoy en ocho días', 'podar ?dateGuess'],
   ]));
+
+describe('a price stays with its product', () =>
+  sortsInto([
+    [
+      'es',
+      'comprar 1 litro de propiconazol que vale como 80.000 pesos',
+      'propiconazol que vale como 80.000 pesos',
+    ],
+    [
+      'en',
+      'buy 2 liters of glyphosate it costs about 40 dollars',
+      'glyphosate it costs about 40 dollars',
+    ],
+    ['en', 'Buy 2 kg lime. It costs $4 a kilo. And 3 traps.', 'lime. It costs $4 a kilo', 'traps'],
+    ['en', 'buy urea 3 bags about 90 dollars lime 2 bags', 'urea about 90 dollars', 'lime'],
+    ['es', 'comprar 3 bultos de sal, cuesta 95 mil y 2 palas', 'sal, cuesta 95 mil', 'palas'],
+    ['es', 'comprar 3 sacos de sal vale 2 litros de cobre', 'sal', 'cobre'],
+    ['es', 'comprar 50 mil pesos de urea', '50 mil pesos de urea ?noAmount'],
+  ]));

@@ -15,12 +15,19 @@ import { opensRemark } from '../remarks';
 import { is, isApart, type Token } from '../tokens';
 import { amount, amountWithUnit, isUsable, numberedName, perDose, type Amount } from './amounts';
 import { number } from './numbers';
+import { price } from './prices';
 
 /** What stands between a piece and the one before it, from the weakest parting to the strongest. */
 export type Joint = 'none' | 'pause' | 'and' | 'comma' | 'break' | 'correction';
 
-/** A shopping list is a run of pieces: amounts, and the words between them. */
-export type Piece = { joint: Joint; jointWords: Token[]; words: Token[]; amount?: Amount };
+/** A shopping list is a run of pieces: amounts, prices, and the words between them. */
+export type Piece = {
+  joint: Joint;
+  jointWords: Token[];
+  words: Token[];
+  amount?: Amount;
+  isPrice?: boolean;
+};
 
 const dose = sequence([amountWithUnit, perDose]);
 const rate = sequence(
@@ -99,13 +106,23 @@ function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Am
     : null;
 }
 
-/** "30 dollars a bag". */
-const price = sequence([number, 'money', 'per', 'unit', notFollowedBy('of')]);
-const keptWhole = oneOf(numberedName, dose, price, sequence(['some', notFollowedBy(number)]));
+const priceAside = oneOf(price, sequence([connective, price]));
+const keptWhole = oneOf(numberedName, dose, sequence(['some', notFollowedBy(number)]));
 
 export function readPieces(tokens: Token[]): Piece[] {
   const pieces: Piece[] = [];
   for (let at = 0; at < tokens.length;) {
+    const priced = priceAside(tokens, at);
+    if (priced) {
+      pieces.push({
+        joint: 'none',
+        jointWords: [],
+        words: tokens.slice(at, priced.end),
+        isPrice: true,
+      });
+      at = priced.end;
+      continue;
+    }
     const { value: joint, end: start } = readJoint(tokens, at);
     if (start === tokens.length && joint !== 'correction') break;
     const opensClause = at === 0 || (joint !== 'none' && joint !== 'pause');
@@ -115,7 +132,8 @@ export function readPieces(tokens: Token[]): Piece[] {
     const end = (amount ?? kept ?? number(tokens, start))?.end ?? start + 1;
     const words = tokens.slice(start, end);
     const last = pieces.at(-1);
-    if (!amount && joint === 'none' && last && !last.amount) last.words.push(...words);
+    if (!amount && joint === 'none' && last && !last.amount && !last.isPrice)
+      last.words.push(...words);
     else pieces.push({ joint, jointWords: tokens.slice(at, start), words, amount: amount?.value });
     at = end;
   }

@@ -25,7 +25,7 @@ const isTight = (piece?: Piece): boolean => piece?.joint === 'none' || piece?.jo
 
 /** Whether the words name a product. "Of urea" does; "for the maize" and "of 50 kg" do not. */
 function namesProduct(piece?: Piece): boolean {
-  if (!piece || piece.amount || !isTight(piece)) return false;
+  if (!piece || piece.amount || piece.isPrice || !isTight(piece)) return false;
   const { words } = piece;
   if (!is(words[0], 'of')) return !qualifier(words, 0);
   return !is(words.at(-1), 'unit') || words.length === 1;
@@ -66,7 +66,8 @@ function wordsStartLine(line: Line, { piece, next, closing }: Outlook): boolean 
   const { joint, words } = piece;
   const hasAmount =
     !!next?.amount && (isTight(next) || next.joint === 'comma') && closing.has(next);
-  if (joint === 'correction' || (line.counted && !line.product.length)) return false;
+  if (joint === 'correction' || piece.isPrice || (line.counted && !line.product.length))
+    return false;
   if (qualifier(words, 0) && !vagueAmount(words, 0))
     return !isTight(piece) && isTight(next) && !!next?.amount;
   if (joint === 'break' || joint === 'comma') return true;

@@ -91,6 +91,9 @@ export type Role =
   | 'need' // (he also) needs (2 bags)
   | 'per'
   | 'money'
+  | 'currencySign' // $ (40)
+  | 'costs' // it costs (40)
+  | 'beforePrice' // that is (40 dollars)
   | 'atRate'
   | 'doseBasis' // (per) plant
   | 'qualifier' // goes on about the same product: preferably, each
