@@ -201,3 +201,27 @@ describe('a price stays with its product', () =>
     ['es', 'comprar 3 sacos de sal vale 2 litros de cobre', 'sal', 'cobre'],
     ['es', 'comprar 50 mil pesos de urea', '50 mil pesos de urea ?noAmount'],
   ]));
+
+describe('something to buy instead', () =>
+  sortsInto([
+    [
+      'es',
+      'comprar 5 kilos de oxicloruro o si no hay 2 litros de Score',
+      'oxicloruro o si no hay 2 litros de Score ?twoProducts',
+    ],
+    [
+      'es',
+      'Comprar 5 kg de cal. Si no hay, 2 kg de yeso y 3 palas',
+      'cal. Si no hay, 2 kg de yeso ?twoProducts',
+      'palas',
+    ],
+    [
+      'en',
+      'buy 5 kg lime or if they are out 2 kg gypsum 3 traps',
+      'lime or if they are out 2 kg gypsum ?twoProducts',
+      'traps',
+    ],
+    ['en', 'buy 5 kg lime or maybe 2 kg gypsum', 'lime or maybe 2 kg gypsum ?twoProducts'],
+    ['en', 'buy 5 kg lime or 2 kg gypsum', 'lime or 2 kg gypsum ?twoProducts'],
+    ['en', 'buy 5 kg lime or gypsum 3 traps', 'lime or gypsum', 'traps'],
+  ]));

@@ -5,6 +5,7 @@ import { remark, runsOn } from '../remarks';
 import { rowsOfAll, type SortedRow } from '../rows';
 import { is, spanOf, textOf, type Token } from '../tokens';
 import { correct, perArea, perDose, type Amount } from './amounts';
+import { fallback, holdsChoice, leadsToChoice } from './choices';
 import { qualifier, readPieces, vagueAmount, type Piece } from './pieces';
 
 type Line = {
@@ -16,6 +17,8 @@ type Line = {
   productFirst?: boolean;
   /** The amount was just corrected, so the product may be said again. */
   isRestated?: boolean;
+  /** It offers something to buy instead, whose amount is still to come or has been said. */
+  choice?: 'awaited' | 'said';
 };
 
 type Counted = Piece & { amount: Amount };
@@ -79,6 +82,12 @@ function wordsStartLine(line: Line, { piece, next, closing }: Outlook): boolean 
   );
 }
 
+function startsLine(line: Line, outlook: Outlook): boolean {
+  const { amount, joint, words } = outlook.piece;
+  if (!amount) return !fallback(words, 0) && wordsStartLine(line, outlook);
+  return (line.choice !== 'awaited' || joint === 'and') && amountStartsLine(line, outlook);
+}
+
 function addAmount(line: Line, piece: Counted): void {
   const { counted } = line;
   if (!counted) {
@@ -86,6 +95,9 @@ function addAmount(line: Line, piece: Counted): void {
     line.counted = piece;
   } else if (piece.joint === 'correction') {
     line.counted = { ...piece, amount: correct(counted.amount, piece.amount) };
+  } else if (line.choice) {
+    line.product.push(...piece.jointWords, ...piece.words);
+    line.choice = 'said';
   } else if (line.productFirst && piece.amount.unit?.isPack && !counted.amount.unit?.isPack) {
     // "Ivermectin 500 ml 2 bottles": the first amount was the size.
     line.product.push(...counted.words);
@@ -100,13 +112,13 @@ function addWords(line: Line, piece: Piece): void {
   if (line.isRestated && namesProduct(piece)) line.product = [];
   for (const word of piece.jointWords.concat(piece.words)) line.product.push(word);
   line.isRestated = false;
+  if (leadsToChoice(piece.words)) line.choice = 'awaited';
 }
 
 function readLines(pieces: Piece[]): Line[] {
   const closing = findClosingAmounts(pieces);
   const lines: Line[] = [];
   pieces.forEach((piece, at) => {
-    const startsLine = piece.amount ? amountStartsLine : wordsStartLine;
     let line = lines.at(-1);
     if (!line || startsLine(line, { piece, next: pieces[at + 1], closing })) {
       line = { words: [], product: [] };
@@ -172,7 +184,7 @@ function toRow(line: Line): SortedRow<'purchases'> {
       (!line.productFirst && !is(line.product[0], 'of') && is(product[0], 'preposition')));
   const name = unit && !packIsProduct ? unit.name : 'unit';
   const doubts: Doubt[] = amount.isRange ? ['amountRange'] : [];
-  if (mayBeTwo(product)) doubts.push('twoProducts');
+  if (line.choice || holdsChoice(product) || mayBeTwo(product)) doubts.push('twoProducts');
   return {
     section,
     source,

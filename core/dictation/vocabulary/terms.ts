@@ -16,6 +16,7 @@ export type Role =
   | 'of'
   | 'and'
   | 'or'
+  | 'condition' // if (it rains)
   | 'preposition'
   | 'linkingVerb' // looks (okay)
   | 'stateVerb' // (the fence) is (down): the verb of a remark
@@ -89,6 +90,7 @@ export type Role =
   | 'packSize' // (two) large (bags)
   | 'some'
   | 'need' // (he also) needs (2 bags)
+  | 'otherwise' // (copper,) failing that (2 liters of Score)
   | 'per'
   | 'money'
   | 'currencySign' // $ (40)
