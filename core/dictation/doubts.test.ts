@@ -225,3 +225,22 @@ describe('something to buy instead', () =>
     ['en', 'buy 5 kg lime or 2 kg gypsum', 'lime or 2 kg gypsum ?twoProducts'],
     ['en', 'buy 5 kg lime or gypsum 3 traps', 'lime or gypsum', 'traps'],
   ]));
+
+test.each([
+  [
+    'en',
+    'Buy half a liter of Coragen, 4 bags of 10-20-20 and 1,500 seedlings. Actually make that 6 bags.',
+    ['0.5 liter', '6 bag', '1500 unit'],
+  ],
+  ['es', 'comprar 4 bultos de urea y 200 colinos perdón 6 bultos', ['6 bulto', '200 unit']],
+  ['en', 'buy 4 bags of urea and 2 bags of lime make that 6 bags of urea', ['6 bag', '2 bag']],
+  ['en', 'buy 4 bags of urea and 2 bags of lime make that 6 bags', ['4 bag', '6 bag']],
+  ['en', 'buy 4 bags of urea and 2 kg of lime make that 6 bags', ['6 bag ?amountRange', '2 kg']],
+  ['en', 'buy 4 bags of urea and 2 kg of lime sorry 2 bags', ['4 bag', '2 bag ?amountRange']],
+  ['en', 'buy 4 bags of urea buy 90 stakes make that 6 bags', ['4 bag', '6 bag ?amountRange']],
+])('a late correction finds its line in %s: %s', (language, words, expected) => {
+  const amounts = sort(language, words).map(({ quantity, unit, doubts }) =>
+    [`${quantity} ${unit}`, ...doubts].join(' ?'),
+  );
+  expect(amounts).toEqual(expected);
+});

@@ -9,7 +9,7 @@ export type Section = (typeof SECTIONS)[number];
 export const DOUBTS = [
   /** No amount was heard, so the line is 1 unit. */
   'noAmount',
-  /** "4 to 5 bales" became 5. */
+  /** "4 to 5 bales" became 5, or "make that 6 bags" could be meant for another line. */
   'amountRange',
   /** "By 2 liters…" was taken for "buy". */
   'heardBy',

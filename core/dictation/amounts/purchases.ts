@@ -6,6 +6,7 @@ import { rowsOfAll, type SortedRow } from '../rows';
 import { is, spanOf, textOf, type Token } from '../tokens';
 import { correct, perArea, perDose, type Amount } from './amounts';
 import { fallback, holdsChoice, leadsToChoice } from './choices';
+import { findCorrected } from './corrections';
 import { qualifier, readPieces, vagueAmount, type Piece } from './pieces';
 
 type Line = {
@@ -17,11 +18,16 @@ type Line = {
   productFirst?: boolean;
   /** The amount was just corrected, so the product may be said again. */
   isRestated?: boolean;
+  /** A correction may have been meant for another line. */
+  isGuess?: boolean;
   /** It offers something to buy instead, whose amount is still to come or has been said. */
   choice?: 'awaited' | 'said';
 };
 
 type Counted = Piece & { amount: Amount };
+
+/** How many lines back a correction can reach. */
+const MOST_LINES_BACK = 12;
 
 const isCounted = (piece: Piece): piece is Counted => !!piece.amount;
 const isTight = (piece?: Piece): boolean => piece?.joint === 'none' || piece?.joint === 'pause';
@@ -115,10 +121,29 @@ function addWords(line: Line, piece: Piece): void {
   if (leadsToChoice(piece.words)) line.choice = 'awaited';
 }
 
+/** Applies a correction that is meant for a line before the last, and gives the pieces it took. */
+function correctEarlier(lines: Line[], piece: Counted, next?: Piece): Piece[] {
+  const recent = lines.slice(-MOST_LINES_BACK);
+  const named = next && namesProduct(next) ? [next] : [];
+  const { at, isGuess } = findCorrected(
+    recent.map(({ counted, product }) => ({ amount: counted?.amount, product })),
+    { amount: piece.amount, product: named[0]?.words ?? [] },
+  );
+  const line = recent[at];
+  if (line) line.isGuess ||= isGuess;
+  if (!line || line === lines.at(-1)) return [];
+  addAmount(line, piece);
+  return [piece, ...named];
+}
+
 function readLines(pieces: Piece[]): Line[] {
   const closing = findClosingAmounts(pieces);
   const lines: Line[] = [];
+  let taken: Piece[] = [];
   pieces.forEach((piece, at) => {
+    if (piece.joint === 'correction' && isCounted(piece))
+      taken = correctEarlier(lines, piece, pieces[at + 1]);
+    if (taken.includes(piece)) return;
     let line = lines.at(-1);
     if (!line || startsLine(line, { piece, next: pieces[at + 1], closing })) {
       line = { words: [], product: [] };
@@ -183,7 +208,7 @@ function toRow(line: Line): SortedRow<'purchases'> {
     (!product.length ||
       (!line.productFirst && !is(line.product[0], 'of') && is(product[0], 'preposition')));
   const name = unit && !packIsProduct ? unit.name : 'unit';
-  const doubts: Doubt[] = amount.isRange ? ['amountRange'] : [];
+  const doubts: Doubt[] = amount.isRange || line.isGuess ? ['amountRange'] : [];
   if (line.choice || holdsChoice(product) || mayBeTwo(product)) doubts.push('twoProducts');
   return {
     section,

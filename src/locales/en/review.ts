@@ -30,7 +30,7 @@ export const review = {
   },
   doubts: {
     noAmount: 'No amount heard',
-    amountRange: 'You gave a range',
+    amountRange: 'Check the amount',
     heardBy: 'Heard “by”, took it as “buy”',
     defaultDate: 'No date heard',
     dateGuess: 'Check the date',
@@ -43,7 +43,8 @@ export const review = {
   },
   doubtHints: {
     noAmount: 'No amount was heard, so this is 1.',
-    amountRange: 'This is the upper end of your range.',
+    amountRange:
+      'This is the upper end of your range, or a correction that may be for another line.',
     heardBy: 'If this is not something to buy, move it below.',
     defaultDate: 'No date was heard, so it is due a week after the visit.',
     dateGuess: 'You gave a range or a rough date, and this is the closest guess.',

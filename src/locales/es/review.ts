@@ -32,7 +32,7 @@ export const review: typeof en = {
   },
   doubts: {
     noAmount: 'No se oyó la cantidad',
-    amountRange: 'Dijo un rango',
+    amountRange: 'Revise la cantidad',
     heardBy: 'Se tomó como compra',
     defaultDate: 'No se oyó la fecha',
     dateGuess: 'Revise la fecha',
@@ -45,7 +45,8 @@ export const review: typeof en = {
   },
   doubtHints: {
     noAmount: 'No se oyó la cantidad, así que quedó en 1.',
-    amountRange: 'Es el valor más alto del rango que dijo.',
+    amountRange:
+      'Es el valor más alto del rango que dijo, o una corrección que puede ser de otra línea.',
     heardBy: 'Si no es algo para comprar, cámbielo de sección.',
     defaultDate: 'No se oyó la fecha, así que vence una semana después de la visita.',
     dateGuess: 'Dijo un rango o una fecha aproximada, y esta es la más cercana.',
