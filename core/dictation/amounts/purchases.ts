@@ -8,6 +8,7 @@ import { correct, perArea, perDose, type Amount } from './amounts';
 import { fallback, holdsChoice, leadsToChoice } from './choices';
 import { findCorrected } from './corrections';
 import { qualifier, readPieces, vagueAmount, type Piece } from './pieces';
+import { price } from './prices';
 
 type Line = {
   /** Everything that was said for it. */
@@ -169,6 +170,7 @@ function shareUnit(line: Line, before?: Line): void {
 /** Applies a "per" said after the product: an area makes a rate, anything else a dose. */
 function applyPer(amount: Amount, product: Token[]): { amount?: Amount; product: Token[] } {
   for (let at = 1; at < product.length && !is(product[at - 1], 'atRate'); at++) {
+    at = price(product, at)?.end ?? at;
     if (is(product[at - 1], 'unit')) continue;
     const rate = perArea(product, at);
     if (rate)
