@@ -244,3 +244,50 @@ test.each([
   );
   expect(amounts).toEqual(expected);
 });
+
+describe('the end of one clause is no lead-in to the next cue', () =>
+  sortsInto([
+    [
+      'en',
+      "remind him to call me if they're not better\nremind him to move the herd on Friday",
+      "call me if they're not better ?defaultDate",
+      'move the herd',
+    ],
+    [
+      'en',
+      "remind him to call today if they're not better remind him to dip Friday",
+      "call if they're not better",
+      'dip',
+    ],
+    ['en', 'remind him to call today if he can\nremind him to dip Friday', 'call if he can', 'dip'],
+    [
+      'en',
+      'hard to say if it is rust or not\nbuy 2 kg copper',
+      'hard to say if it is rust or not',
+      'copper',
+    ],
+    [
+      'es',
+      'las vacas van mejor\nrecomiendo rotar potreros',
+      'las vacas van mejor',
+      'rotar potreros',
+    ],
+    ['es', 'el cultivo está mejor recomiendo podar', 'el cultivo está mejor', 'podar'],
+    ['es', 'falta vitamina A\ncomprar 2 frascos de ADE', 'falta vitamina A', 'ADE'],
+    [
+      'en',
+      'recommend removing the lower leaves\nby 2 kg of mancozeb\norder 20 rolls of twine',
+      'removing the lower leaves',
+      'mancozeb ?heardBy',
+      'twine',
+    ],
+  ]));
+
+describe('a lead-in holds across a pause', () =>
+  sortsInto([
+    ['en', 'rust you need to\nbuy 2 kg copper', 'rust', 'copper'],
+    ['en', "rust you'd better buy 2 kg copper", 'rust', 'copper'],
+    ['en', "he didn't\nbuy the urea", "he didn't buy the urea"],
+    ['en', 'rust do not\nbuy urea', 'rust', 'do not buy urea'],
+    ['es', 'hay roya y mejor\ncompre 2 kg de cobre', 'hay roya', 'cobre'],
+  ]));

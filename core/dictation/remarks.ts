@@ -1,5 +1,6 @@
 import { notFollowedBy, oneOf, sequence, several, token } from './grammar';
 import { canBeAny } from './kinds';
+import { isAfterRest } from './pauses';
 import { connective } from './prose';
 import { is, isVerb, type Token } from './tokens';
 
@@ -23,13 +24,8 @@ const leadsOn = canBeAny(['preposition', 'determiner', 'qualifier', 'cueLink', '
 const goesOn = canBeAny(['preposition', 'qualifier', 'or', 'again']);
 
 /** Whether the speaker stopped before this word, at a place where a row could end. */
-function isAfterPause(tokens: Token[], at: number): boolean {
-  const [before, word] = [at > 0 && tokens[at - 1], tokens[at]];
-  if (!before || !word) return false;
-  if (word.gap !== 'pause') return word.gap === 'stop' || word.isBulleted;
-  // "Check… the traps"
-  return !leadsOn(before.kind) && !(isVerb(before) && is(word, 'determiner'));
-}
+const isAfterPause = (tokens: Token[], at: number): boolean =>
+  at > 0 && (tokens[at]?.gap === 'stop' || !!tokens[at]?.isBulleted || isAfterRest(tokens, at));
 
 /** A sentence of its own after a pause. It gets its own row, which one tap moves elsewhere. */
 export const opensRemark = (tokens: Token[], at: number): boolean =>

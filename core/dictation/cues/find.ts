@@ -14,6 +14,7 @@ import {
 } from '../grammar';
 import { canBeAny } from '../kinds';
 import type { Term } from '../lexicon';
+import { isAfterRest, isAfterVerdict } from '../pauses';
 import { subjectLength } from '../people';
 import { is, isApart, type Token } from '../tokens';
 import { instructionCue } from './instructions';
@@ -53,16 +54,16 @@ function withSubject({ tokens, at, before }: Spot, cue: Cue): Cue {
   return cue.body === cue.start ? advice(start) : { ...cue, start };
 }
 
+/** Whether the words before `at` are over, and so can neither lead in to a cue nor undo it. */
+const startsAfresh = (tokens: Token[], at: number): boolean =>
+  tokens[at]?.gap === 'stop' || isAfterRest(tokens, at) || isAfterVerdict(tokens, at);
+
 /** The cue whose own word is at `at`, if that word is a cue here. */
 function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
-  const recent = tokens.slice(Math.max(current.body, at - LOOK_BACK), at + 1);
-  const before = recent.slice(
-    Math.max(
-      0,
-      recent.findLastIndex(({ gap }) => gap === 'stop'),
-    ),
-    -1,
-  );
+  const earliest = Math.max(current.body, at - LOOK_BACK);
+  let start = at;
+  while (start > earliest && !startsAfresh(tokens, start)) start--;
+  const before = tokens.slice(start, at);
   const spot = { tokens, at, before, current };
   const cue =
     nounCue(spot) ?? verbCue(spot) ?? looseCue(spot) ?? misheardCue(spot) ?? instructionCue(spot);

@@ -14,7 +14,7 @@ import {
   several,
   token,
 } from '../grammar';
-import { subjectAndModal } from '../prose';
+import { connective, subjectAndModal } from '../prose';
 import { is, isApart } from '../tokens';
 import {
   advice,
@@ -112,13 +112,24 @@ const purchaseLine = sequence([
   close(token()),
 ]);
 
+const CHANGE_REACH = 6;
+/** "The lower leaves", but not "a drop in yield". */
+const described = sequence(['determiner', 'change', notFollowedBy('preposition')]);
+
+/** "Reduce the dose (by)", even with a pause between. */
+function followsChange({ tokens, at, current }: Spot): boolean {
+  const earliest = Math.max(current.body, at - CHANGE_REACH);
+  for (let each = at - 1; each >= earliest && !isApart(tokens[each + 1]); each--)
+    if (is(tokens[each], 'change') && !(each > 0 && described(tokens, each - 1))) return true;
+  return false;
+}
+
 /** "By 2 liters fungicide". */
 export function misheardCue(spot: Spot): Cue | null {
   const { tokens, at, before } = spot;
   if (!is(tokens[at], 'misheardBuy') || !purchaseLine(tokens, at + 1)) return null;
   const leadIn = endingLength(verbLeadIn, before);
-  const clause = before.slice(Math.max(before.findLastIndex(isApart), before.length - 6, 0));
-  if (!leadIn && !opensClause(spot, 0) && clause.some((word) => is(word, 'change'))) return null;
+  if (!leadIn && !endsWith(connective, before) && followsChange(spot)) return null;
   const negated = endingLength(negatedLeadIn, before);
   return negated > leadIn
     ? advice(at - negated)

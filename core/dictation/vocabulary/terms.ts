@@ -20,6 +20,8 @@ export type Role =
   | 'preposition'
   | 'linkingVerb' // looks (okay)
   | 'stateVerb' // (the fence) is (down): the verb of a remark
+  | 'unfinished' // avoid, very: no clause ends with it
+  | 'finished' // or not: a clause can end with it, though its last word often leads on
   | 'abbreviation' // its full stop ends no sentence
   // Words that carry nothing
   | 'hesitation' // dropped anywhere
@@ -39,6 +41,7 @@ export type Role =
   | 'toPerson' // (recordar) a (Pedro)
   | 'personLink' // (remind Pedro) to
   | 'modal'
+  | 'comparative' // a modal in "better buy", but not in "they look better"
   | 'personalModal' // (Pedro) should
   | 'needsSubject' // a modal that is not said without one
   | 'negation'

@@ -1,0 +1,45 @@
+import { endingLength, endsWith, oneOf, sequence } from './grammar';
+import { connective } from './prose';
+import { is, isVerb, type Token } from './tokens';
+
+// People pause between sentences and also in the middle of one. The words tell which it is.
+
+const LONGEST_LEAD = 5;
+
+const wordsBefore = (tokens: Token[], at: number): Token[] =>
+  tokens.slice(Math.max(0, at - LONGEST_LEAD), at);
+
+const leadsOn = oneOf(
+  'unfinished',
+  'preposition',
+  'determiner',
+  'qualifier',
+  'condition',
+  'cueLink',
+  'joiner',
+  'or',
+  'pronoun',
+  'modal',
+  'negation',
+  'stateVerb',
+  'preamble',
+  'beforeOrdinaryVerb',
+);
+const betterTo = oneOf('modal', sequence([connective, 'comparative']));
+
+/** Whether "better" has just closed a clause ("they are not better") and not opened one. */
+export function isAfterVerdict(tokens: Token[], at: number): boolean {
+  const last = at > 0 ? tokens[at - 1] : undefined;
+  if (last?.gap !== 'space' || !is(last, 'comparative')) return false;
+  if (tokens[at]?.gap === 'pause') return !is(tokens[at - 2], 'joiner');
+  return endingLength(betterTo, wordsBefore(tokens, at)) === 1;
+}
+
+/** Whether the speaker paused before `at`, after words that a clause can end with. */
+export function isAfterRest(tokens: Token[], at: number): boolean {
+  if (at === 0 || tokens[at]?.gap !== 'pause') return false;
+  const before = wordsBefore(tokens, at);
+  if (isAfterVerdict(tokens, at) || endsWith('finished', before)) return true;
+  // "Check… the traps"
+  return !endsWith(leadsOn, before) && !(isVerb(tokens[at - 1]) && is(tokens[at], 'determiner'));
+}
