@@ -291,3 +291,59 @@ describe('a lead-in holds across a pause', () =>
     ['en', 'rust do not\nbuy urea', 'rust', 'do not buy urea'],
     ['es', 'hay roya y mejor\ncompre 2 kg de cobre', 'hay roya', 'cobre'],
   ]));
+
+describe('a pause in plain text', () => {
+  describe('ends a sentence when both sides allow it', () =>
+    sortsInto([
+      [
+        'en',
+        'I recommend moving the calves to the dry pen\ngive electrolytes twice a day',
+        'moving the calves to the dry pen',
+        'give electrolytes twice a day',
+      ],
+      [
+        'es',
+        'le recomiendo ordeñar de últimas las vacas enfermas\nno vender la leche por 4 días',
+        'ordeñar de últimas las vacas enfermas',
+        'no vender la leche por 4 días',
+      ],
+      [
+        'en',
+        'recommend pruning the shade\nclearing the drains',
+        'pruning the shade',
+        'clearing the drains',
+      ],
+      ['es', 'recomiendo encalar\ndrenar el lote', 'encalar', 'drenar el lote'],
+      [
+        'en',
+        "I walked the plot\nthere's rust\nthe soil is hard",
+        "I walked the plot. there's rust. the soil is hard",
+      ],
+      ['es', 'roya en el lote\nbroca en la orilla', 'roya en el lote, broca en la orilla'],
+    ]));
+
+  describe('ends nothing in mid-sentence', () =>
+    sortsInto([
+      ['en', 'recommend apply the\nfungicide\ntwice a week', 'apply the fungicide twice a week'],
+      ['en', 'recommend 2 liters of\ncopper\nper hectare', '2 liters of copper per hectare'],
+      ['en', 'recommendations do not\nspray at noon', 'do not spray at noon'],
+      ['en', "recommendations if it rains\ndon't spray", "if it rains, don't spray"],
+      ['es', 'recomiendo evitar\nregar de noche', 'evitar regar de noche'],
+      [
+        'es',
+        'las vacas del lote norte\ntienen mastitis',
+        'las vacas del lote norte tienen mastitis',
+      ],
+    ]));
+
+  describe('is marked where it may do either', () =>
+    sortsInto([
+      ['en', 'recommend more shade\nfresh water', 'more shade fresh water ?twoTasks'],
+      [
+        'en',
+        'recommend spray today\nif it rains\nrepeat it',
+        'spray today if it rains repeat it ?twoTasks',
+      ],
+      ['en', "recommendations don't let the cows\ngo in", "don't let the cows go in ?twoTasks"],
+    ]));
+});

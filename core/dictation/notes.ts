@@ -1,20 +1,31 @@
+import type { Doubt } from '@/core/records/draft';
 import { endsWith, followedBy, notFollowedBy, oneOf, sequence, token } from './grammar';
 import { person } from './people';
 import { listItems, splitAt, trim } from './prose';
-import type { SortedRow } from './rows';
+import { rowsOfAll, type SortedRow } from './rows';
+import { readPauses, type Pause } from './sentences';
 import { spanOf, textOf, type Token } from './tokens';
 
 // The two sections that are plain text.
 
-function notes(section: 'diagnosis' | 'recommendations', parts: Token[][]): SortedRow[] {
-  return parts
-    .map((part) => trim(part))
-    .filter((words) => words.length)
-    .map((words) => ({ section, text: textOf(words), doubts: [], source: spanOf(words) }));
+type NoteSection = 'diagnosis' | 'recommendations';
+
+function note(section: NoteSection, part: Token[], doubts: Doubt[]): SortedRow[] {
+  const words = trim(part);
+  return words.length ? [{ section, text: textOf(words), doubts, source: spanOf(words) }] : [];
 }
 
-export const readDiagnosis = (tokens: Token[]): SortedRow[] =>
-  notes('diagnosis', listItems(tokens));
+/** Findings are often a bare list, so a comma suits a pause that may or may not end one. */
+const PUNCTUATION: Record<Pause, string> = { nothing: ' ', comma: ', ', unsure: ', ', end: '. ' };
+
+const punctuated = (word: Token, pause: Pause | undefined): Token =>
+  pause ? { ...word, spacing: PUNCTUATION[pause] } : word;
+
+export function readDiagnosis(tokens: Token[]): SortedRow[] {
+  const pauses = readPauses(tokens);
+  const words = tokens.map((word) => punctuated(word, pauses.get(word)));
+  return rowsOfAll(listItems(words), (part) => note('diagnosis', part, []));
+}
 
 /** Not "in addition to", nor an "also" that closes its sentence. */
 const also = sequence(['also', notFollowedBy('of', 'cueLink'), followedBy(token())]);
@@ -27,5 +38,17 @@ const startsAnother = (tokens: Token[], at: number): boolean =>
   !!subjectAlso(tokens, at) ||
   (!!also(tokens, at) && !endsWith(midClause, tokens.slice(Math.max(0, at - 3), at)));
 
-export const readRecommendations = (tokens: Token[]): SortedRow[] =>
-  notes('recommendations', splitAt(tokens, startsAnother));
+export function readRecommendations(tokens: Token[]): SortedRow[] {
+  const pauses = readPauses(tokens);
+  const parts = splitAt(
+    tokens,
+    (_, at) => pauses.get(tokens[at]) === 'end' || startsAnother(tokens, at),
+  );
+  return rowsOfAll(parts, (part) => {
+    const mayBeTwo = part.some((word, at) => at > 0 && pauses.get(word) === 'unsure');
+    const words = part.map((word) =>
+      pauses.get(word) === 'comma' ? punctuated(word, 'comma') : word,
+    );
+    return note('recommendations', words, mayBeTwo ? ['twoTasks'] : []);
+  });
+}

@@ -22,6 +22,8 @@ export type Token = Span & {
   /** As it is looked up. */
   word: string;
   isPlural: boolean;
+  /** It has the form of "pruning" or "podar". */
+  mayBeAdvised: boolean;
   senses: Sense[];
   kind: Kind;
 };
@@ -133,6 +135,7 @@ export function tokenize(said: string, language: Language): Token[] {
       isBulleted: between !== ' ' && BULLET.test(between),
       word,
       isPlural: word[word.length - 1] === 's' && vocabulary.plural.test(word),
+      mayBeAdvised: vocabulary.advisedVerb.test(word),
       senses,
       kind: figure ? kindOf(senses) : entry.kind,
     };

@@ -23,7 +23,7 @@ export const DOUBTS = [
   'endlessRepeat',
   /** "3 bags of urea and gloves" is one line, and so are words said after a pause. */
   'twoProducts',
-  /** A title runs on after a pause or a correction. */
+  /** A title or a recommendation runs on after a pause or a correction. */
   'twoTasks',
   /** The whole title is "repeat" or "again". */
   'bareRepeat',

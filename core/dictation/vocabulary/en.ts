@@ -26,6 +26,7 @@ export const en: Vocabulary = {
       (if|when|as) (he|she|you|they) (can|cant|could|(need[s]|has|have|want[s]) to), vitamin a,
       (call|see|tell|with|for|to|on) (you|her), (treat|isolate|separate|sell|cull|move|check|watch|milk) her,
       (do|like|about|of|for|with|fix) this, (do|like|about|of|with|fix) that, over, so far`,
+    thereIs: 'there (is|are|was|were), theres, found, noticed',
     abbreviation: `jan, feb, mar, apr, jun, jul, aug, sep[t], oct, nov, dec, mon, tue[s], wed,
       thu[r|rs], fri, sat, sun, approx, mr[s], dr, no, lb[s], oz, gal, kg[s], ml, l, g, wk[s], sp[p]`,
 
@@ -120,7 +121,7 @@ export const en: Vocabulary = {
       open, close, burn, bury, dig, mow, renew, review, pay, order, schedule, ask, look, go, come,
       see, change, turn, transplant, castrate, dehorn, wean, inseminate, discard, reapply, respray,
       recheck, retest, revisit, infuse, rotate, soak, sprinkle, rub, prepare, finish,
-      confirm, verify, reduce, increase, tell, buy, shake, stir, (side|top) dress`,
+      confirm, verify, reduce, increase, tell, buy, shake, stir, sell, cull, (side|top) dress`,
     verbOrNoun: `spray, mix, drench, feed, dip, dose, water, plant, broadcast, store, wash, cover, dust,
       test, sample, harvest, weed, cut, drain, paint, top, band, mulch, visit, service, trim, rinse, work,
       bait, set, book, pick, fill, return, scatter`,
@@ -129,6 +130,10 @@ export const en: Vocabulary = {
     goods: `nozzle[s], oil, tank[s], gun[s], pump[s], bottle[s], paint, adjuvant, trough[s], supplement[s],
       additive[s], pellets, kit[s], strips, bag[s], cup[s], filter[s], hose[s], pipe[s], killer, mask[s],
       crop[s], seed[s], film, soluble, brush[es], suit[s]`,
+    causative: 'let[ting], allow[ing], (make|making|be) sure, ensure',
+    manner: `using, including, following, especially, mainly, thoroughly, carefully, early, late, immediately,
+      it, them, up, down, out, off, between, through, along, across, above, below, behind, inside, outside,
+      about, where, except, instead, away, like`,
     again: '[once] again, once more, one more time, a second time',
     redo: 'repeat [it|this|that], do (it|this|that|the same), [the] same',
 
@@ -362,6 +367,7 @@ export const en: Vocabulary = {
   spokenCues: ['diagnosis', 'recommend', 'buy', 'purchase', 'shopping list', 'remind', 'reminder'],
   lookalikes: ["i'd", "i'll", "we'd", "we'll", "we're", "he'd", "he'll", "she'd", "she'll"],
   plural: /([^siuo]|[^fh]o)s$/,
+  advisedVerb: /^(?!.*thing|morning|evening|spring).{3,}ing$/,
   decimalMark: '.',
   monthFirst: true,
 };

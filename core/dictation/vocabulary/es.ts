@@ -32,6 +32,7 @@ export const es: Vocabulary = {
     finished: `o no, (todavía|aún) no, (que|otr(o|a)s) sí, (si|cuando|apenas) [se] (puede[n]|toca|es necesario|hace falta),
       vitamina (a|e), (con|para|de) (ella|ellos|usted), (nada|vez|días|semana[s]|mes[es]) más,
       (días|semanas|horas) (antes|después), en total, cada un(o|a), aproximadamente`,
+    thereIs: 'hay, había, se (observa|nota|encuentra)[n], encontr(é|amos), veo, vi[mos], falta[n]',
     abbreviation: `ene, feb, mar, abr, jun, jul, ago, sep[t], oct, nov, dic, lun, mié, jue, vie, sáb,
       dom, aprox, sr[a], dr[a], ing, no, núm, lb[s], kg[s], ml, lt[s], l, g, gr, sp[p]`,
 
@@ -114,6 +115,9 @@ export const es: Vocabulary = {
     verbOrNoun: 'mezcla, usa, echa, riega, fumiga, inyecta, agrega',
     object: 'el, la, los, las, todo[s], cada, bien, temprano, en, con',
     goods: 'de, mineral, física, para',
+    causative: 'dej(ar|e)[lo|la|los|las], permit(ir|a), que',
+    manner: `usando, incluyendo, especialmente, principalmente, bien, temprano, inmediatamente, como, donde,
+      (cerca|alrededor|debajo|encima|dentro|lejos) (de|del), hacia, bajo, excepto, ni, sino`,
     again: 'otra vez, de nuevo, nuevamente, una vez más, por segunda vez',
     redo: '(repetir|repita)[lo|la], hacerlo, [hacer] lo mismo, volver a hacerlo',
 
@@ -384,6 +388,7 @@ export const es: Vocabulary = {
   ],
   lookalikes: ['compré', 'diagnosticó', 'recordé', 'uña', 'dé'],
   plural: /([^siuo]|[^fh]o)s$/,
+  advisedVerb: /^(?!foliar|azucar|lugar|ayer|cualquier|.*ular$).{2,}[aei]r(l[aeo]s?|se)?$/,
   decimalMark: ',',
   monthFirst: false,
 };

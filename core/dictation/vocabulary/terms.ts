@@ -22,6 +22,7 @@ export type Role =
   | 'stateVerb' // (the fence) is (down): the verb of a remark
   | 'unfinished' // avoid, very: no clause ends with it
   | 'finished' // or not: a clause can end with it, though its last word often leads on
+  | 'thereIs' // opens a finding that has no subject
   | 'abbreviation' // its full stop ends no sentence
   // Words that carry nothing
   | 'hesitation' // dropped anywhere
@@ -67,6 +68,8 @@ export type Role =
   | 'verbOrNoun' // spray, mix
   | 'object' // (spray) it
   | 'goods' // (spray) nozzles
+  | 'causative' // let (the cows go): a verb that follows is no new instruction
+  | 'manner' // (spray) thoroughly
   | 'again'
   | 'redo' // repeat it
   // Numbers
@@ -210,6 +213,8 @@ export type Vocabulary = {
   /** Words that would pass for another without their accent or apostrophe. */
   lookalikes: string[];
   plural: RegExp;
+  /** The form of a verb after "I recommend", by which one that is not listed is known. */
+  advisedVerb: RegExp;
   decimalMark: '.' | ',';
   /** Whether 3/4 is in March. */
   monthFirst: boolean;
