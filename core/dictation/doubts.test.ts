@@ -347,3 +347,35 @@ describe('a pause in plain text', () => {
       ['en', "recommendations don't let the cows\ngo in", "don't let the cows go in ?twoTasks"],
     ]));
 });
+
+describe('a purchase with no cue', () => {
+  sortsInto([
+    [
+      'en',
+      'the soil is poor\nhe needs to get 3 bags of urea\nthe fence is down',
+      'the soil is poor',
+      'he needs to get 3 bags of urea ?heardBy',
+      'the fence is down',
+    ],
+    [
+      'es',
+      'Hay trips. Necesita 2 litros de abamectina.',
+      'Hay trips',
+      'Necesita 2 litros de abamectina ?heardBy',
+    ],
+    ['en', 'recommend staking\norder 200 stakes', 'staking', 'order 200 stakes ?heardBy'],
+    [
+      'en',
+      'recommend cutting the weeds\nby 2 kg of lime',
+      'cutting the weeds by 2 kg of lime ?heardBy',
+    ],
+    ['en', 'the crop needs 3 more weeks', 'the crop needs 3 more weeks'],
+    ['es', 'no necesita 2 bultos de urea', 'no necesita 2 bultos de urea'],
+  ]);
+
+  test('moves to the purchases as its lines', () => {
+    const words = 'he needs to get 3 bags of urea 2 liters of Amistar and a new knapsack sprayer';
+    const rows = readAs('purchases', words, { visitDate, language: 'en' });
+    expect(lines(rows)).toEqual(['urea', 'Amistar', 'new knapsack sprayer']);
+  });
+});

@@ -1,7 +1,8 @@
 import type { Doubt } from '@/core/records/draft';
+import { soundsLikePurchase } from './cues/needs';
 import { endsWith, followedBy, notFollowedBy, oneOf, sequence, token } from './grammar';
 import { person } from './people';
-import { listItems, splitAt, trim } from './prose';
+import { splitAt, trim } from './prose';
 import { rowsOfAll, type SortedRow } from './rows';
 import { readPauses, type Pause } from './sentences';
 import { spanOf, textOf, type Token } from './tokens';
@@ -12,6 +13,7 @@ type NoteSection = 'diagnosis' | 'recommendations';
 
 function note(section: NoteSection, part: Token[], doubts: Doubt[]): SortedRow[] {
   const words = trim(part);
+  if (soundsLikePurchase(words)) doubts.push('heardBy');
   return words.length ? [{ section, text: textOf(words), doubts, source: spanOf(words) }] : [];
 }
 
@@ -21,10 +23,30 @@ const PUNCTUATION: Record<Pause, string> = { nothing: ' ', comma: ', ', unsure: 
 const punctuated = (word: Token, pause: Pause | undefined): Token =>
   pause ? { ...word, spacing: PUNCTUATION[pause] } : word;
 
+const isAfterStop = (word: Token | undefined): boolean =>
+  word?.gap === 'stop' || !!word?.isBulleted;
+
+/** A diagnosis is one row, but for the items of a list and any purchase, which may be moved. */
+function paragraphs(sentences: Token[][]): Token[][] {
+  const parts: Token[][] = [];
+  let wasPurchase = false;
+  for (const sentence of sentences) {
+    const [last, isPurchase] = [parts.at(-1), soundsLikePurchase(sentence)];
+    if (!last || isPurchase || wasPurchase || sentence[0]?.isBulleted) parts.push(sentence);
+    else for (const word of sentence) last.push(word);
+    wasPurchase = isPurchase;
+  }
+  return parts;
+}
+
 export function readDiagnosis(tokens: Token[]): SortedRow[] {
   const pauses = readPauses(tokens);
   const words = tokens.map((word) => punctuated(word, pauses.get(word)));
-  return rowsOfAll(listItems(words), (part) => note('diagnosis', part, []));
+  const sentences = splitAt(
+    words,
+    (_, at) => pauses.get(tokens[at]) === 'end' || isAfterStop(words[at]),
+  );
+  return rowsOfAll(paragraphs(sentences), (part) => note('diagnosis', part, []));
 }
 
 /** Not "in addition to", nor an "also" that closes its sentence. */
@@ -33,8 +55,7 @@ const subjectAlso = sequence([oneOf('pronoun', person), oneOf(also, sequence(['m
 const midClause = oneOf('pronoun', 'person', 'modal', 'linkingVerb');
 
 const startsAnother = (tokens: Token[], at: number): boolean =>
-  tokens[at]?.gap === 'stop' ||
-  tokens[at]?.isBulleted ||
+  isAfterStop(tokens[at]) ||
   !!subjectAlso(tokens, at) ||
   (!!also(tokens, at) && !endsWith(midClause, tokens.slice(Math.max(0, at - 3), at)));
 

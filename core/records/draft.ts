@@ -11,7 +11,7 @@ export const DOUBTS = [
   'noAmount',
   /** "4 to 5 bales" became 5, or "make that 6 bags" could be meant for another line. */
   'amountRange',
-  /** "By 2 liters…" was taken for "buy". */
+  /** "By 2 liters…" was taken for "buy", or "he needs 2 liters…" was left outside the purchases. */
   'heardBy',
   /** No date was heard, so the task is due in 7 days. */
   'defaultDate',

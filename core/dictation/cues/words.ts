@@ -105,7 +105,7 @@ export function looseCue(spot: Spot): Cue | null {
   return isAdvised ? open('purchases', spot, 0, buying.end) : null;
 }
 
-const purchaseLine = sequence([
+export const purchaseLine = sequence([
   amountWithUnit,
   maybe('of'),
   notFollowedBy(qualifier, 'joiner', 'cueVerb', 'cueNoun', timing),

@@ -163,6 +163,7 @@ export const en: Vocabulary = {
     need: 'get, need[s], pick up, grab, order, add, as well as, along with, together with',
     otherwise: `otherwise, alternatively, failing that, if (not|unavailable|theres none|there is none),
       if (he|she|you|they) (cant|cannot|dont|do not) (find|get|have)`,
+    lacks: 'need[s], require[s], get, pick up, grab, order, stock up on, bring in',
     per: 'per, /, a, an, (for|to|on|in|per) (each|every), to the, each',
     money: 'dollar[s], bucks, euro[s], shilling[s], rupee[s], peso[s], rand, naira, cents',
     currencySign: '$',

@@ -147,6 +147,8 @@ export const es: Vocabulary = {
     need: 'necesita[s|n|mos], (consiga|conseguir|traer|traiga|pedir|pida), hace[n] falta, junto con',
     otherwise: `o sino, en su defecto, de lo contrario, como alternativa,
       si no [lo|la|los|las|se] (hay|consigue[s|n]|encuentra[s|n]|tienen)`,
+    lacks: `necesit(a|as|an|amos|o|ar|ará|arán), requiere[n], (consiga|conseguir|traer|traiga|pedir|pida)[le|se],
+      encargar, encargue, adquirir, (hace|hacen) falta, le[s] falta[n]`,
     per: 'por, por cada, /, x, (para|en|a) cada, cada, a la, al, la',
     money: 'pesos, dólares, euros, soles, quetzales, colones, lempiras, córdobas, bolivianos',
     currencySign: '$',

@@ -97,6 +97,7 @@ export type Role =
   | 'some'
   | 'need' // (he also) needs (2 bags)
   | 'otherwise' // (copper,) failing that (2 liters of Score)
+  | 'lacks' // (he) needs (2 bags), said outside the purchases
   | 'per'
   | 'money'
   | 'currencySign' // $ (40)

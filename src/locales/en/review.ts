@@ -31,7 +31,7 @@ export const review = {
   doubts: {
     noAmount: 'No amount heard',
     amountRange: 'Check the amount',
-    heardBy: 'Heard “by”, took it as “buy”',
+    heardBy: 'Something to buy?',
     defaultDate: 'No date heard',
     dateGuess: 'Check the date',
     oddRepeat: 'Will not repeat',
@@ -45,7 +45,7 @@ export const review = {
     noAmount: 'No amount was heard, so this is 1.',
     amountRange:
       'This is the upper end of your range, or a correction that may be for another line.',
-    heardBy: 'If this is not something to buy, move it below.',
+    heardBy: 'This sounded like a purchase. If it is in the wrong section, move it below.',
     defaultDate: 'No date was heard, so it is due a week after the visit.',
     dateGuess: 'You gave a range or a rough date, and this is the closest guess.',
     oddRepeat: 'A task cannot repeat at that interval, so it is due once. You can choose another.',

@@ -33,7 +33,7 @@ export const review: typeof en = {
   doubts: {
     noAmount: 'No se oyó la cantidad',
     amountRange: 'Revise la cantidad',
-    heardBy: 'Se tomó como compra',
+    heardBy: '¿Es una compra?',
     defaultDate: 'No se oyó la fecha',
     dateGuess: 'Revise la fecha',
     oddRepeat: 'No se repetirá',
@@ -47,7 +47,7 @@ export const review: typeof en = {
     noAmount: 'No se oyó la cantidad, así que quedó en 1.',
     amountRange:
       'Es el valor más alto del rango que dijo, o una corrección que puede ser de otra línea.',
-    heardBy: 'Si no es algo para comprar, cámbielo de sección.',
+    heardBy: 'Sonó como una compra. Si no va aquí, cámbielo de sección.',
     defaultDate: 'No se oyó la fecha, así que vence una semana después de la visita.',
     dateGuess: 'Dijo un rango o una fecha aproximada, y esta es la más cercana.',
     oddRepeat:
