@@ -379,3 +379,25 @@ describe('a purchase with no cue', () => {
     expect(lines(rows)).toEqual(['urea', 'Amistar', 'new knapsack sprayer']);
   });
 });
+
+describe("the adviser's sign-off", () =>
+  sortsInto([
+    ['en', "remind him to dip Friday\nI'll be back on the 20th", 'dip', "I'll be back ?remindMe"],
+    [
+      'en',
+      "remind him to dip I'll be back on the 20th",
+      'dip ?defaultDate',
+      "I'll be back ?remindMe",
+    ],
+    ['es', 'recordar podar el lunes\nvuelvo en 15 días', 'podar', 'vuelvo ?remindMe'],
+    ['es', 'recordar podar\nen 15 días vuelvo', 'podar ?defaultDate', 'vuelvo ?remindMe'],
+    [
+      'es',
+      'Recordar podar hoy. La próxima visita es el 3 de febrero.',
+      'podar',
+      'La próxima visita es ?remindMe',
+    ],
+    ['en', "remind me Friday I'll call", "I'll call ?remindMe"],
+    ['en', "buy 2 kg lime I'll be back soon", 'lime', "I'll be back soon ?noAmount"],
+    ['es', 'recordar podar hoy antes de la próxima visita', 'podar antes de la próxima visita'],
+  ]));

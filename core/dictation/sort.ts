@@ -34,7 +34,7 @@ function readPassage(tokens: Token[], { cue, end }: Passage, visitDate: Day): So
   if (first && cueWords[0]) first.source.start = cueWords[0].start;
   if (cue.isMisheard) first?.doubts.push('heardBy');
   if (cue.section === 'reminders' && cueWords.some((word) => is(word, 'speaker')))
-    for (const row of rows) row.doubts.push('remindMe');
+    for (const { doubts } of rows) if (!doubts.includes('remindMe')) doubts.push('remindMe');
   return rows;
 }
 

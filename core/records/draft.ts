@@ -27,7 +27,7 @@ export const DOUBTS = [
   'twoTasks',
   /** The whole title is "repeat" or "again". */
   'bareRepeat',
-  /** "Remind me" makes a task for the owner, like any other reminder. */
+  /** "Remind me" or "I'll be back" makes a task for the owner, like any other reminder. */
   'remindMe',
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];

@@ -1,3 +1,4 @@
+import { opensPlan } from '../dates/signOffs';
 import {
   followedBy,
   maybe,
@@ -72,7 +73,12 @@ function readJoint(tokens: Token[], at: number): Match<Joint> {
   const needed = need(tokens, joined);
   if (needed) return { value: 'break', end: needed.end };
   const isAnd = joined === at + 1 && is(tokens[at], 'and');
-  if (gap === 'stop' || (joined > at && !isAnd) || (gap === 'pause' && opensRemark(tokens, at)))
+  if (
+    gap === 'stop' ||
+    (joined > at && !isAnd) ||
+    (gap === 'pause' && opensRemark(tokens, at)) ||
+    opensPlan(tokens, joined)
+  )
     return { value: 'break', end: joined };
   if (gap === 'comma') return { value: 'comma', end: joined };
   return { value: isAnd ? 'and' : gap === 'pause' ? 'pause' : 'none', end: joined };

@@ -10,6 +10,7 @@ import { days } from '../vocabulary/terms';
 import { plus } from './calendar';
 import { inDays } from './lengths';
 import { findPhrases, type Phrase } from './phrases';
+import { findSignOffs } from './signOffs';
 import { endsRepeat, recurrenceOf } from './timings';
 import {
   afterLeadIn,
@@ -185,12 +186,14 @@ function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
   });
 }
 
-/** A new order or a remark after a whole order is a task of its own, dated or not. */
+/** A sign-off, or a new order or a remark after a whole order, is a task of its own, dated or not. */
 export function readReminders(tokens: Token[], visitDate: Day): SortedRow[] {
+  const signOffs = findSignOffs(tokens);
   let hasOrder = false;
   const parts = splitAt(tokens, (_, at) => {
     const word = tokens[at];
-    hasOrder ||= isVerb(tokens[at - 1]);
+    hasOrder ||= isVerb(tokens[at - 1]) || signOffs.has(at - 1);
+    if (signOffs.has(at)) return true;
     if (!hasOrder || word?.gap === 'space') return false;
     const isNewSentence =
       word?.gap === 'stop' || word?.isBulleted || (word?.gap === 'pause' && is(word, 'also'));

@@ -78,6 +78,8 @@ export const en: Vocabulary = {
     cueFor: 'here, (for|of) (today|this visit|this farm|now), today',
     addressee: 'me, us, him, her, them, you, myself, for (me|myself)',
     speaker: 'me, myself',
+    ownPlan: `i'll, i (will|shall), (im|i am) (going to|coming|back), (we'll|we will) (be back|come back|return),
+      see you, [the|my|our] (next|follow up) visit`,
     cueLink: 'to, that, about, of, the following',
     buying: 'buying, purchasing, the purchase of',
     misheardBuy: 'by, bye',

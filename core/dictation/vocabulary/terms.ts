@@ -53,6 +53,7 @@ export type Role =
   | 'cueFor' // (the diagnosis) for today
   | 'addressee' // (remind) him
   | 'speaker' // (remind) me
+  | 'ownPlan' // I'll (be back): the adviser's doing, not the owner's
   | 'cueLink' // (remind him) to
   | 'buying' // a cue only as advice: (I recommend) buying
   | 'misheardBuy'

@@ -54,7 +54,7 @@ export const review = {
     twoTasks: 'If two things ran together, keep one here and add the other as its own line.',
     bareRepeat: 'The owner sees this task by itself, so say what is to be done.',
     remindMe:
-      'You said “remind me”, but every task goes to the owner. Remove it if it is only for you.',
+      'This sounds like your own plan, but every task goes to the owner. Remove it if it is only for you.',
   },
   unsorted: {
     noSignal:

@@ -57,7 +57,7 @@ export const review: typeof en = {
     twoTasks: 'Si se juntaron dos cosas, deje una aquí y agregue la otra en su propia línea.',
     bareRepeat: 'El dueño ve esta tarea por separado, así que diga qué hay que hacer.',
     remindMe:
-      'Dijo «recuérdame», pero todas las tareas le llegan al dueño. Quítela si es solo para usted.',
+      'Parece un plan suyo, pero todas las tareas le llegan al dueño. Quítela si es solo para usted.',
   },
   unsorted: {
     noSignal:
