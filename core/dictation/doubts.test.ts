@@ -273,6 +273,7 @@ describe('the end of one clause is no lead-in to the next cue', () =>
       'rotar potreros',
     ],
     ['es', 'el cultivo está mejor recomiendo podar', 'el cultivo está mejor', 'podar'],
+    ['es', 'están mucho mejor compre 2 kg de sal', 'están mucho mejor', 'sal'],
     ['es', 'falta vitamina A\ncomprar 2 frascos de ADE', 'falta vitamina A', 'ADE'],
     [
       'en',

@@ -26,13 +26,20 @@ const leadsOn = oneOf(
   'beforeOrdinaryVerb',
 );
 const betterTo = oneOf('modal', sequence([connective, 'comparative']));
+const verdict = sequence([
+  oneOf('linkingVerb', 'stateVerb', 'pronoun'),
+  oneOf('comparative', sequence(['degree', 'comparative'])),
+]);
 
 /** Whether "better" has just closed a clause ("they are not better") and not opened one. */
 export function isAfterVerdict(tokens: Token[], at: number): boolean {
   const last = at > 0 ? tokens[at - 1] : undefined;
   if (last?.gap !== 'space' || !is(last, 'comparative')) return false;
   if (tokens[at]?.gap === 'pause') return !is(tokens[at - 2], 'joiner');
-  return endingLength(betterTo, wordsBefore(tokens, at)) === 1;
+  const before = wordsBefore(tokens, at);
+  if (endingLength(betterTo, before) > 1) return false;
+  // Before a verb it needs one of its own: "están mucho mejor (compre)", not "hay roya mejor (compre)".
+  return !isVerb(tokens[at]) || endsWith(verdict, before);
 }
 
 /** Whether the speaker paused before `at`, after words that a clause can end with. */

@@ -57,6 +57,7 @@ export const en: Vocabulary = {
     toPerson: '',
     personLink: 'to, that, about',
     comparative: 'better',
+    degree: 'much, a (lot|bit|little), no, any, getting, slightly, even',
     personalModal: MUST,
     needsSubject: MUST,
     modal: `would, will, should, must, shall, ought to, [only] need[s] to, [only] (have|has) [got] to, got to, gotta,

@@ -58,6 +58,7 @@ export const es: Vocabulary = {
     toPerson: 'a',
     personLink: 'que, lo de',
     comparative: 'mejor',
+    degree: 'mucho, [un] (poco|poquito), cada vez, aún',
     personalModal: '[también] (debe[rá|ría]|(tiene|tendrá|tendría) que|necesita|va a|puede)',
     needsSubject: '',
     modal: `(hay|habrá|habría|tiene[s|n]|tenemos|tengo|tendrá|tendría[n]|tendrán|tener) que, toca[r|rá|ría], necesitar,

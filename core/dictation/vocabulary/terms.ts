@@ -43,6 +43,7 @@ export type Role =
   | 'personLink' // (remind Pedro) to
   | 'modal'
   | 'comparative' // a modal in "better buy", but not in "they look better"
+  | 'degree' // much (better)
   | 'personalModal' // (Pedro) should
   | 'needsSubject' // a modal that is not said without one
   | 'negation'
