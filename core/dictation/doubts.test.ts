@@ -398,6 +398,7 @@ describe("the adviser's sign-off", () =>
       'podar',
       'La próxima visita es ?remindMe',
     ],
+    ['en', 'Remind him to dip today. I will call on Friday.', 'dip', 'call ?remindMe'],
     ['en', "remind me Friday I'll call", "I'll call ?remindMe"],
     ['en', "buy 2 kg lime I'll be back soon", 'lime', "I'll be back soon ?noAmount"],
     ['es', 'recordar podar hoy antes de la próxima visita', 'podar antes de la próxima visita'],

@@ -10,7 +10,7 @@ import { days } from '../vocabulary/terms';
 import { plus } from './calendar';
 import { inDays } from './lengths';
 import { findPhrases, type Phrase } from './phrases';
-import { findSignOffs } from './signOffs';
+import { findSignOffs, holdsOwnPlan } from './signOffs';
 import { endsRepeat, recurrenceOf } from './timings';
 import {
   afterLeadIn,
@@ -160,6 +160,7 @@ function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
   if (repeated && recurrence === 'none') doubts.push('oddRepeat');
   else if (period && endsRepeat(title, period)) doubts.push('endlessRepeat');
   doubts.push(...doubtsOfTitle(title));
+  if (holdsOwnPlan(words)) doubts.push('remindMe');
   return {
     section: 'reminders',
     title: textOf(title),

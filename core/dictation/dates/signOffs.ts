@@ -19,8 +19,8 @@ export function opensPlan(tokens: Token[], at: number): boolean {
   return isApart(tokens[at]) || !endsWith(link, tokens.slice(Math.max(0, at - LONGEST_LINK), at));
 }
 
-export const holdsOwnPlan = (title: Token[]): boolean =>
-  title.some((_, at) => opensPlan(title, at));
+export const holdsOwnPlan = (words: Token[]): boolean =>
+  words.some((_, at) => opensPlan(words, at));
 
 /** Where each sign-off starts, with any date that is said ahead of it. */
 export function findSignOffs(tokens: Token[]): Set<number> {

@@ -13,7 +13,6 @@ import {
 import { trim } from '../prose';
 import { runsOn } from '../remarks';
 import { is, type Token } from '../tokens';
-import { holdsOwnPlan } from './signOffs';
 import { timing } from './timings';
 
 /** A longer title is a speech, and is not copied to a second date. */
@@ -55,6 +54,5 @@ const bareRepeat = oneOf('again', sequence(['redo', maybe('again')]));
 
 export function doubtsOfTitle(title: Token[]): Doubt[] {
   if (isOnly(bareRepeat, title)) return ['bareRepeat'];
-  const doubts: Doubt[] = runsOn(title) ? ['twoTasks'] : [];
-  return holdsOwnPlan(title) ? [...doubts, 'remindMe'] : doubts;
+  return runsOn(title) ? ['twoTasks'] : [];
 }
