@@ -195,7 +195,8 @@ describe('a price stays with its product', () =>
       'buy 2 liters of glyphosate it costs about 40 dollars',
       'glyphosate it costs about 40 dollars',
     ],
-    ['en', 'Buy 2 kg lime. It costs $4 a kilo. And 3 traps.', 'lime. It costs $4 a kilo', 'traps'],
+    ['en', 'Buy 2 kg lime, it costs $4 a kilo, and 3 traps', 'lime, it costs $4 a kilo', 'traps'],
+    ['es', 'comprar 2 palas a 9 mil cada una un galón de yodo', 'palas a 9 mil cada una', 'yodo'],
     ['en', 'buy urea 3 bags about 90 dollars lime 2 bags', 'urea about 90 dollars', 'lime'],
     ['es', 'comprar 3 bultos de sal, cuesta 95 mil y 2 palas', 'sal, cuesta 95 mil', 'palas'],
     ['es', 'comprar 3 sacos de sal vale 2 litros de cobre', 'sal', 'cobre'],
@@ -222,6 +223,7 @@ describe('something to buy instead', () =>
       'traps',
     ],
     ['en', 'buy 5 kg lime or maybe 2 kg gypsum', 'lime or maybe 2 kg gypsum ?twoProducts'],
+    ['en', 'Buy 5 kg lime. If not, buy 2 kg ash', 'lime. If not, buy 2 kg ash ?twoProducts'],
     ['en', 'buy 5 kg lime or 2 kg gypsum', 'lime or 2 kg gypsum ?twoProducts'],
     ['en', 'buy 5 kg lime or gypsum 3 traps', 'lime or gypsum', 'traps'],
   ]));

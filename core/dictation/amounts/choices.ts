@@ -1,5 +1,6 @@
-import { endsWith, maybe, oneOf, sequence, several } from '../grammar';
+import { endsWith, maybe, oneOf, sequence, several, where } from '../grammar';
 import { canBeAny } from '../kinds';
+import { subjectAndModal } from '../prose';
 import type { Token } from '../tokens';
 import { amountWithUnit } from './amounts';
 
@@ -8,11 +9,11 @@ import { amountWithUnit } from './amounts';
 /** "Or if (there is none)", "failing that". */
 export const fallback = oneOf('otherwise', sequence(['or', 'condition']));
 
-const bareOr = sequence([
-  'or',
-  several(oneOf('about', 'pronoun', 'modal'), 0, 3),
-  maybe('cueVerb'),
-]);
+export const buy = where('cueVerb', (section) => section === 'purchases');
+/** "If not, buy" goes on with the same line. */
+export const buyInstead = sequence([oneOf('or', 'otherwise'), subjectAndModal, buy]);
+
+const bareOr = sequence(['or', several(oneOf('about', 'pronoun', 'modal'), 0, 3), maybe(buy)]);
 const otherAmount = sequence([bareOr, amountWithUnit]);
 const mayOffer = canBeAny(['or', 'otherwise']);
 const hasOffer = (words: Token[]): boolean => words.some(({ kind }) => mayOffer(kind));

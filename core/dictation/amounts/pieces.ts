@@ -15,6 +15,7 @@ import { connective, correction, subjectAndModal } from '../prose';
 import { opensRemark } from '../remarks';
 import { is, isApart, type Token } from '../tokens';
 import { amount, amountWithUnit, isUsable, numberedName, perDose, type Amount } from './amounts';
+import { buy } from './choices';
 import { number } from './numbers';
 import { price } from './prices';
 
@@ -61,7 +62,7 @@ const need = oneOf(
 export const buyAgain = sequence([
   where(withWords('correction'), ({ words }) => words.length > 1),
   subjectAndModal,
-  where('cueVerb', (section) => section === 'purchases'),
+  buy,
 ]);
 const mend = oneOf('correction', buyAgain, sequence([correction, followedBy(amountWithUnit)]));
 

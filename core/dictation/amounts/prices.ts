@@ -20,7 +20,7 @@ const money = oneOf(
 );
 
 /** "A bag", "el bulto". In "a bag of lime" the next purchase has begun. */
-const perUnit = sequence([oneOf('per', 'the'), 'unit', notFollowedBy('of')]);
+const perUnit = oneOf('apiece', sequence([oneOf('per', 'the'), 'unit', notFollowedBy('of')]));
 
 const noProduct = followedBy(
   clauseEnd,

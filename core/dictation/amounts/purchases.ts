@@ -5,7 +5,7 @@ import { remark, runsOn } from '../remarks';
 import { rowsOfAll, type SortedRow } from '../rows';
 import { is, spanOf, textOf, type Token } from '../tokens';
 import { correct, perArea, perDose, type Amount } from './amounts';
-import { fallback, holdsChoice, leadsToChoice } from './choices';
+import { buy, fallback, holdsChoice, leadsToChoice } from './choices';
 import { findCorrected } from './corrections';
 import { qualifier, readPieces, vagueAmount, type Piece } from './pieces';
 import { price } from './prices';
@@ -91,7 +91,8 @@ function wordsStartLine(line: Line, { piece, next, closing }: Outlook): boolean 
 
 function startsLine(line: Line, outlook: Outlook): boolean {
   const { amount, joint, words } = outlook.piece;
-  if (!amount) return !fallback(words, 0) && wordsStartLine(line, outlook);
+  if (fallback(words, 0) || (line.choice && buy(words, words.length - 1))) return false;
+  if (!amount) return wordsStartLine(line, outlook);
   return (line.choice !== 'awaited' || joint === 'and') && amountStartsLine(line, outlook);
 }
 

@@ -1,4 +1,5 @@
 import { amount, numberedName } from '../amounts/amounts';
+import { buyInstead } from '../amounts/choices';
 import { buyAgain } from '../amounts/pieces';
 import { openingTiming, timing } from '../dates/timings';
 import {
@@ -75,7 +76,7 @@ const noCue = oneOf(
   'ordinary',
   sequence(['correction', notFollowedBy(numberedName), followedBy(amount)]),
 );
-const noCueInPurchases = oneOf(noCue, buyAgain);
+const noCueInPurchases = oneOf(noCue, buyAgain, buyInstead);
 
 const CUE_TERMS: Term[] = ['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy'];
 const mayBeCue = canBeAny(CUE_TERMS);

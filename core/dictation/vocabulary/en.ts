@@ -173,6 +173,7 @@ export const en: Vocabulary = {
     costs: `[it|that|which|they|each|each one] [will|should|would|only] cost[s|ing], (priced|selling) at,
       [it|that|which|they] (goes|go|sell[s]) for, [the] price (is|of), worth`,
     beforePrice: 'for, its, thats, theyre, [it|that|which|they] (is|are|(will|should) be|comes to)',
+    apiece: 'each, apiece',
     atRate: 'at, at (a|the) (rate|dose) of, @',
     doseBasis: `plant, tree, bush, vine, palm, hole, animal, head, cow, calf, heifer, pig, sow, sheep, ewe,
       goat, horse, bird, hen, hive, pump, tank, knapsack, backpack, sprayer, square (meter|metre), quarter`,

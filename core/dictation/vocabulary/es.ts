@@ -159,6 +159,7 @@ export const es: Vocabulary = {
     costs: `[que|eso|cada (uno|una)] [le|te] (vale[n]|cuesta[n]|costará[n]|sale[n] (a|en|por)),
       [que] está[n] [como] a, [que] (debe|puede)[n] (valer|costar), [el] precio (es [de]|de), por valor de`,
     beforePrice: 'por, en, [que] (son|es|serían)',
+    apiece: 'cada un(o|a)',
     atRate: 'a, a razón de, (en|a) dosis de, a una dosis de',
     doseBasis: `planta, árbol, mata, palma, palo, hoyo, sitio, animal, cabeza, vaca, terner(o|a), novilla,
       cerd(o|a), oveja, cabra, caballo, ave, gallina, colmena, bomba[da], tanque, mochila, metro cuadrado`,

@@ -105,6 +105,7 @@ export type Role =
   | 'currencySign' // $ (40)
   | 'costs' // it costs (40)
   | 'beforePrice' // that is (40 dollars)
+  | 'apiece' // (40 dollars) each
   | 'atRate'
   | 'doseBasis' // (per) plant
   | 'qualifier' // goes on about the same product: preferably, each
