@@ -372,6 +372,7 @@ describe('a purchase with no cue', () => {
       'recommend cutting the weeds\nby 2 kg of lime',
       'cutting the weeds by 2 kg of lime ?heardBy',
     ],
+    ['en', 'the cows get 2 kg of meal', 'the cows get 2 kg of meal'],
     ['en', 'the crop needs 3 more weeks', 'the crop needs 3 more weeks'],
     ['es', 'no necesita 2 bultos de urea', 'no necesita 2 bultos de urea'],
   ]);

@@ -1,35 +1,33 @@
 import { amount } from '../amounts/amounts';
-import { close, maybe, notFollowedBy, oneOf, sequence, token, where } from '../grammar';
+import { buy } from '../amounts/choices';
+import { close, followedBy, maybe, notFollowedBy, oneOf, sequence, token } from '../grammar';
 import { canBeAny } from '../kinds';
 import { is, type Token } from '../tokens';
 import { purchaseLine } from './words';
 
 // Only a cue opens the purchases, so "he needs 3 bags of urea" stays where it was said, marked.
 
-/** "(Needs) 20 traps", "a new sprayer", but not "3 days" nor "a rest". */
+/** "20 traps", "a new sprayer", but not "3 more days" nor "a rest". */
 const countedGoods = sequence([
   oneOf(sequence(['article', 'packSize']), sequence([notFollowedBy('article'), amount])),
+  maybe('more'),
   notFollowedBy('period', 'afterName', 'preposition', 'joiner'),
   close(token()),
 ]);
-const rate = where(amount, ({ area }) => !!area);
-const goods = sequence([notFollowedBy(rate), oneOf(purchaseLine, countedGoods)]);
-const needed = sequence(['lacks', maybe('addressee'), goods]);
+const goods = oneOf(purchaseLine, countedGoods);
+const opensPhrase = followedBy(token(({ gap }) => gap !== 'space'));
 
-const buy = oneOf(
-  'misheardBuy',
-  where('cueVerb', (section) => section === 'purchases'),
+const request = oneOf(
+  sequence(['lacks', maybe('addressee'), goods]),
+  // "Get 2 bags", but not "the cows get 2 kg"
+  sequence([opensPhrase, 'need', goods]),
+  // A cue that was undone from across a pause: "cut the weeds… by 2 kg of lime"
+  sequence([opensPhrase, oneOf(buy, 'misheardBuy'), purchaseLine]),
 );
-/** "Cut the weeds… by 2 kg of lime", "some are not… buy 2 doses of it": the pause may have ended a sentence. */
-const undoneCue = sequence([buy, purchaseLine]);
-
-const mayAsk = canBeAny(['lacks', 'misheardBuy', 'cueVerb']);
+const mayAsk = canBeAny(['lacks', 'need', 'misheardBuy', 'cueVerb']);
 
 /** Whether words outside the purchases seem to ask for something to be bought. */
 export const soundsLikePurchase = (words: Token[]): boolean =>
   words.some(
-    ({ kind, gap }, at) =>
-      mayAsk(kind) &&
-      ((needed(words, at) && !is(words[at - 1], 'negation')) ||
-        (gap === 'pause' && undoneCue(words, at))),
+    ({ kind }, at) => mayAsk(kind) && request(words, at) && !is(words[at - 1], 'negation'),
   );
