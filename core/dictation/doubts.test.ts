@@ -341,6 +341,12 @@ describe('a pause in plain text', () => {
 
   describe('is marked where it may do either', () =>
     sortsInto([
+      ['es', 'recomiendo que pode el lote\nque no riegue', 'pode el lote que no riegue ?twoTasks'],
+      [
+        'en',
+        'recommend spray today, the men\nshould wear masks\nnew gloves',
+        'spray today, the men should wear masks new gloves ?twoTasks',
+      ],
       ['en', 'recommend more shade\nfresh water', 'more shade fresh water ?twoTasks'],
       [
         'en',

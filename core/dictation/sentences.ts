@@ -1,6 +1,6 @@
 import { amount } from './amounts/amounts';
 import { timing } from './dates/timings';
-import { endsWith, maybe, oneOf, read, sequence, several, token } from './grammar';
+import { endsWith, isOnly, maybe, notFollowedBy, oneOf, sequence, several, token } from './grammar';
 import { isAfterRest } from './pauses';
 import { connective, subjectAndModal, trim } from './prose';
 import { remark } from './remarks';
@@ -36,7 +36,7 @@ const clause = oneOf(
 const predicate = oneOf('stateVerb', 'personalModal');
 /** Words that say when, where or how, of the clause before them or of the one after. */
 const circumstance = oneOf('condition', 'preposition', timing);
-const sequel = oneOf('and', 'or', 'of', 'manner', 'again');
+const sequel = sequence([notFollowedBy('thereIs'), oneOf('and', 'or', 'of', 'manner', 'again')]);
 const detail = oneOf(circumstance, 'qualifier', 'joiner', amount);
 
 const verbOfClause = oneOf(anyVerb, 'stateVerb', 'thereIs');
@@ -53,34 +53,40 @@ function breathFrom(tokens: Token[], at: number): Token[] {
   return end < 0 ? words : words.slice(0, end);
 }
 
-/** A clause follows, but the sentence so far may be waiting for it: "if it rains… don't spray". */
-function beforeClause(sentence: Token[]): Pause {
+/** The end of a sentence, from its last comma, pause or joining word. */
+function lastPhrase(sentence: Token[]): Token[] {
   const start = sentence.findLastIndex(
     (word, at) => word.gap === 'comma' || is(word, 'joiner') || isAfterRest(sentence, at),
   );
-  const last = trim(sentence.slice(Math.max(0, start)));
-  if (!circumstance(last, 0) || is(last[0], 'of')) return 'end';
-  if (holdsClause(last)) return is(last[0], 'condition') ? 'unsure' : 'end';
-  return start > 0 ? 'unsure' : 'comma';
+  return trim(sentence.slice(Math.max(0, start)));
 }
 
+/** A clause follows, but the sentence so far may be waiting for it: "if it rains… don't spray". */
+function beforeClause(sentence: Token[]): Pause {
+  const last = lastPhrase(sentence);
+  if (!circumstance(last, 0) || is(last[0], 'of')) return 'end';
+  if (holdsClause(last)) return is(last[0], 'condition') ? 'unsure' : 'end';
+  return last[0] === sentence[0] ? 'comma' : 'unsure';
+}
+
+const isSubject = (words: Token[]): boolean => is(words[0], 'determiner') && !holdsClause(words);
+
+/** "The cows in the north pen… (have mastitis)". */
+const awaitsVerb = (sentence: Token[]): boolean =>
+  isSubject(lastPhrase(sentence)) || !(advisedVerb(sentence, 0) || holdsClause(sentence));
+
+/** "Apply…", "the calves…". */
+const bareOpening = oneOf(anyVerb, advisedVerb, sequence(['determiner', token()]));
+
 function readPause(sentence: Token[], next: Token[]): Pause {
-  const [first] = sentence;
-  if (!first || !trim(next).length || sequel(next, 0)) return 'nothing';
-  const isSubject = is(first, 'determiner') && !holdsClause(sentence);
-  if (predicate(next, 0) && (isSubject || !(first.mayBeAdvised || holdsClause(sentence))))
-    return 'nothing';
-  // "Don't let the cows… go in"
-  if (anyVerb(next, 0) && sentence.some((_, at) => read('causative', sentence, at)))
-    return 'unsure';
-  if (clause(next, 0)) return beforeClause(sentence);
-  if (detail(next, 0)) return holdsClause(next) ? 'unsure' : 'nothing';
-  if (first.mayBeAdvised && advisedVerb(next, 0)) return beforeClause(sentence);
-  const needsMore =
-    sentence.length === 1
-      ? isVerb(first) || first.mayBeAdvised
-      : isSubject && sentence.length === 2;
-  return needsMore ? 'nothing' : 'unsure';
+  if (!sentence.length || !trim(next).length || sequel(next, 0)) return 'nothing';
+  if (predicate(next, 0) && awaitsVerb(sentence)) return 'nothing';
+  // "Don't let the cows… go in", "(recomiendo) que pode… que abone"
+  const isGoverned = anyVerb(next, 0) && sentence.some((word) => is(word, 'causative'));
+  if (clause(next, 0)) return isGoverned ? 'unsure' : beforeClause(sentence);
+  if (detail(next, 0)) return holdsClause(next) || is(next[0], 'causative') ? 'unsure' : 'nothing';
+  if (advisedVerb(sentence, 0) && advisedVerb(next, 0)) return beforeClause(sentence);
+  return isOnly(bareOpening, sentence) ? 'nothing' : 'unsure';
 }
 
 /** What each pause stands for, by the word that follows it. */

@@ -26,7 +26,7 @@ export const en: Vocabulary = {
       (if|when|as) (he|she|you|they) (can|cant|could|(need[s]|has|have|want[s]) to), vitamin a,
       (call|see|tell|with|for|to|on) (you|her), (treat|isolate|separate|sell|cull|move|check|watch|milk) her,
       (do|like|about|of|for|with|fix) this, (do|like|about|of|with|fix) that, over, so far`,
-    thereIs: 'there (is|are|was|were), theres, found, noticed',
+    thereIs: 'there (is|are|was|were), theres, its, it (is|was|has|looks), found, noticed',
     abbreviation: `jan, feb, mar, apr, jun, jul, aug, sep[t], oct, nov, dec, mon, tue[s], wed,
       thu[r|rs], fri, sat, sun, approx, mr[s], dr, no, lb[s], oz, gal, kg[s], ml, l, g, wk[s], sp[p]`,
 
@@ -136,7 +136,7 @@ export const en: Vocabulary = {
     causative: 'let[ting], allow[ing], (make|making|be) sure, ensure',
     manner: `using, including, following, especially, mainly, thoroughly, carefully, early, late, immediately,
       it, them, up, down, out, off, between, through, along, across, above, below, behind, inside, outside,
-      about, where, except, instead, away, like`,
+      where, except, instead, away, like`,
     again: '[once] again, once more, one more time, a second time',
     redo: 'repeat [it|this|that], do (it|this|that|the same), [the] same',
 
