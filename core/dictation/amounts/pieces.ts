@@ -132,13 +132,13 @@ export function readPieces(tokens: Token[]): Piece[] {
     }
     const { value: joint, end: start } = readJoint(tokens, at);
     if (start === tokens.length && joint !== 'correction') break;
-    const opensClause = at === 0 || (joint !== 'none' && joint !== 'pause');
+    const last = pieces.at(-1);
+    const opensClause = !last || !!last.isPrice || (joint !== 'none' && joint !== 'pause');
     const kept = keptWhole(tokens, start);
     const found = readAmount(tokens, start, opensClause);
     const amount = found && (!kept || found.end > kept.end) ? found : null;
     const end = (amount ?? kept ?? number(tokens, start))?.end ?? start + 1;
     const words = tokens.slice(start, end);
-    const last = pieces.at(-1);
     if (!amount && joint === 'none' && last && !last.amount && !last.isPrice)
       last.words.push(...words);
     else pieces.push({ joint, jointWords: tokens.slice(at, start), words, amount: amount?.value });

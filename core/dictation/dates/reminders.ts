@@ -172,7 +172,8 @@ function toRow(reminder: Reminder, title: Token[], visitDate: Day): SortedRow {
 }
 
 function readTasks(tokens: Token[], visitDate: Day): SortedRow[] {
-  const words = afterLeadIn(tokens);
+  // The "I will" of a sign-off is kept among its words, which it marks.
+  const words = holdsOwnPlan(tokens) ? trim(tokens) : afterLeadIn(tokens);
   if (!words.length) return [];
   const reminders = group(words, findPhrases(words, visitDate));
   const said = reminders.map(({ title }) => titleOf(title));
