@@ -291,6 +291,13 @@ describe('a lead-in holds across a pause', () =>
     ['en', 'rust you need to\nbuy 2 kg copper', 'rust', 'copper'],
     ['en', "rust you'd better buy 2 kg copper", 'rust', 'copper'],
     ['en', "he didn't\nbuy the urea", "he didn't buy the urea"],
+    ['en', 'rust no need\nto buy urea', 'rust', 'no need to buy urea'],
+    [
+      'en',
+      'rust the farmer\nshould buy 2 rolls of plastic\nmulch',
+      'rust',
+      'plastic mulch ?twoProducts',
+    ],
     ['en', 'rust do not\nbuy urea', 'rust', 'do not buy urea'],
     ['es', 'hay roya y mejor\ncompre 2 kg de cobre', 'hay roya', 'cobre'],
   ]));
@@ -346,6 +353,11 @@ describe('a pause in plain text', () => {
         'en',
         'recommend spray today, the men\nshould wear masks\nnew gloves',
         'spray today, the men should wear masks new gloves ?twoTasks',
+      ],
+      [
+        'en',
+        'recommend clean drinking\nwater for a week',
+        'clean drinking water for a week ?twoTasks',
       ],
       ['en', 'recommend more shade\nfresh water', 'more shade fresh water ?twoTasks'],
       [

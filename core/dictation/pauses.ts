@@ -24,6 +24,7 @@ const leadsOn = oneOf(
   'stateVerb',
   'preamble',
   'beforeOrdinaryVerb',
+  'beforeDoubtfulVerb',
 );
 const betterTo = oneOf('modal', sequence([connective, 'comparative']));
 const verdict = sequence([
@@ -42,10 +43,15 @@ export function isAfterVerdict(tokens: Token[], at: number): boolean {
   return !isVerb(tokens[at]) || endsWith(verdict, before);
 }
 
+/** "No need… (to)". */
+const endsMidPhrase = (words: Token[]): boolean =>
+  words.some(({ senses }, at) => senses.some(({ length }) => at + length > words.length));
+
 /** Whether the speaker paused before `at`, after words that a clause can end with. */
 export function isAfterRest(tokens: Token[], at: number): boolean {
   if (at === 0 || tokens[at]?.gap !== 'pause') return false;
   const before = wordsBefore(tokens, at);
+  if (endsMidPhrase(before)) return false;
   if (isAfterVerdict(tokens, at) || endsWith('finished', before)) return true;
   // "Check… the traps"
   return !endsWith(leadsOn, before) && !(isVerb(tokens[at - 1]) && is(tokens[at], 'determiner'));

@@ -25,14 +25,18 @@ const clause = oneOf(
     several(connective, 0, 3),
     maybe('preamble'),
     oneOf(
-      sequence([subjectAndModal, anyVerb]),
+      sequence([subjectAndModal, 'verb']),
+      // "Water the beds", but not "(drinking) water for five days"
+      sequence(['verbOrNoun', notFollowedBy('preposition'), oneOf('object', amount)]),
       sequence([subjectAndModal, 'negation', oneOf(anyVerb, advisedVerb, 'modal', 'thereIs')]),
-      sequence([several('modal', 1, 3), advisedVerb]),
+      sequence([several('modal', 1, 3), oneOf(anyVerb, advisedVerb)]),
       token((word) => is(word, 'pronoun') && !is(word, 'determiner')),
       'thereIs',
     ),
   ]),
 );
+/** "Clearing the drains", but not "(the old) bedding". */
+const advice = sequence([advisedVerb, notFollowedBy('preposition', 'joiner'), token()]);
 const predicate = oneOf('stateVerb', 'personalModal');
 /** Words that say when, where or how, of the clause before them or of the one after. */
 const circumstance = oneOf('condition', 'preposition', timing);
@@ -85,7 +89,7 @@ function readPause(sentence: Token[], next: Token[]): Pause {
   const isGoverned = anyVerb(next, 0) && sentence.some((word) => is(word, 'causative'));
   if (clause(next, 0)) return isGoverned ? 'unsure' : beforeClause(sentence);
   if (detail(next, 0)) return holdsClause(next) || is(next[0], 'causative') ? 'unsure' : 'nothing';
-  if (advisedVerb(sentence, 0) && advisedVerb(next, 0)) return beforeClause(sentence);
+  if (advisedVerb(sentence, 0) && advice(next, 0)) return beforeClause(sentence);
   return isOnly(bareOpening, sentence) ? 'nothing' : 'unsure';
 }
 

@@ -57,15 +57,23 @@ function withSubject({ tokens, at, before }: Spot, cue: Cue): Cue {
 
 /** Whether the words before `at` are over, and so can neither lead in to a cue nor undo it. */
 const startsAfresh = (tokens: Token[], at: number): boolean =>
-  tokens[at]?.gap === 'stop' || isAfterRest(tokens, at) || isAfterVerdict(tokens, at);
+  isAfterVerdict(tokens, at) || (isAfterRest(tokens, at) && !is(tokens[at], 'personalModal'));
 
-/** The cue whose own word is at `at`, if that word is a cue here. */
-function cueAt(tokens: Token[], at: number, current: Cue): Cue | null {
+function spotAt(tokens: Token[], at: number, current: Cue, isCueWord: boolean): Spot {
   const earliest = Math.max(current.body, at - LOOK_BACK);
   let start = at;
-  while (start > earliest && !startsAfresh(tokens, start)) start--;
-  const before = tokens.slice(start, at);
-  const spot = { tokens, at, before, current };
+  // A verb may still be part of a product: "two rolls of plastic… mulch".
+  while (
+    start > earliest &&
+    tokens[start]?.gap !== 'stop' &&
+    !(isCueWord && startsAfresh(tokens, start))
+  )
+    start--;
+  return { tokens, at, before: tokens.slice(start, at), current };
+}
+
+/** The cue whose own word is at the spot, if that word is a cue here. */
+function cueAt(spot: Spot): Cue | null {
   const cue =
     nounCue(spot) ?? verbCue(spot) ?? looseCue(spot) ?? misheardCue(spot) ?? instructionCue(spot);
   return cue && !opensTitle(spot, cue) ? withSubject(spot, cue) : null;
@@ -92,7 +100,8 @@ export function findCues(tokens: Token[]): Cue[] {
     const isBuying = current.section === 'purchases';
     readTo = (isBuying ? noCueInPurchases : noCue)(tokens, at)?.end ?? at;
     const mayOpen = isBuying ? mayEndPurchases : mayBeCue;
-    const cue = readTo === at && gap !== 'glued' && mayOpen(kind) && cueAt(tokens, at, current);
+    if (readTo > at || gap === 'glued' || !mayOpen(kind)) return;
+    const cue = cueAt(spotAt(tokens, at, current, mayBeCue(kind)));
     if (!cue) return;
     cues.push(cue);
     current = cue;

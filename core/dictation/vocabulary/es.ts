@@ -395,7 +395,8 @@ export const es: Vocabulary = {
   ],
   lookalikes: ['compré', 'diagnosticó', 'recordé', 'uña', 'dé'],
   plural: /([^siuo]|[^fh]o)s$/,
-  advisedVerb: /^(?!foliar|azucar|lugar|ayer|cualquier|.*ular$).{2,}[aei]r(l[aeo]s?|se)?$/,
+  advisedVerb:
+    /^(?!foliar|azucar|lugar|ayer|cualquier|radicular|granular).{2,}[aei]r(l[aeo]s?|se)?$/,
   decimalMark: ',',
   monthFirst: false,
 };
