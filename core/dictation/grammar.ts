@@ -1,4 +1,4 @@
-import { perKind } from './kinds';
+import { perKind, UNKNOWN, type Kind } from './kinds';
 import type { Meanings, Term } from './lexicon';
 import {
   ANY_WORDS,
@@ -55,16 +55,22 @@ export function read(part: Part, tokens: Token[], at: number): Match<unknown> | 
   return null;
 }
 
+/** Whether a rule with this outline can match at a word of a given kind. */
+const opener = (outline: Outline): ((word: Kind) => boolean) =>
+  perKind((word) => outline.mayEnd || goesOnWith(outline, word));
+
+const kindAt = (tokens: Token[], at: number): Kind =>
+  (at < tokens.length && tokens[at]?.kind) || UNKNOWN;
+
 /** The parts in order, within one sentence. `build` may still refuse them, by giving null. */
 export function sequence<const Parts extends Part[], Value = true>(
   parts: Parts,
   build?: (values: ValuesOf<Parts>) => Value | null,
 ): Rule<Value> {
   const outline = inOrder(parts.map(outlineOf));
-  const opens = perKind((word) => outline.mayEnd || goesOnWith(outline, word));
+  const opens = opener(outline);
   return outlined(outline, (tokens, start) => {
-    const first = start < tokens.length && tokens[start];
-    if (first ? !opens(first.kind) : !outline.mayEnd) return null;
+    if (!opens(kindAt(tokens, start))) return null;
     const values = new Array<unknown>(parts.length);
     let end = start;
     for (let index = 0; index < parts.length; index++) {
@@ -82,6 +88,8 @@ export function sequence<const Parts extends Part[], Value = true>(
 /** The part that reads furthest. Of equals, the first. */
 export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf<Parts[number]>> {
   const outlinesOfParts = parts.map(outlineOf);
+  const outline = either(outlinesOfParts);
+  const opens = opener(outline);
   const partsAt = shortlister(parts, outlinesOfParts);
   // Rules often open with the same part, so it is asked the same thing many times running.
   let last = {
@@ -91,7 +99,8 @@ export function oneOf<const Parts extends Part[]>(...parts: Parts): Rule<ValueOf
     best: null as Match<ValueOf<Parts[number]>> | null,
   };
 
-  return outlined(either(outlinesOfParts), (tokens, at) => {
+  return outlined(outline, (tokens, at) => {
+    if (!opens(kindAt(tokens, at))) return null;
     const fitting = partsAt(tokens, at);
     if (!fitting.length) return null;
     if (at === last.at && tokens === last.tokens && tokens.length === last.count) return last.best;

@@ -32,10 +32,15 @@ export function kindOf(senses: Sense[]): Kind {
 /** The kind of a word that is not in the vocabulary. */
 export const UNKNOWN = kindOf([]);
 
-/** Answers a question once for each kind of word. */
-export function perKind<Answer>(ask: (kind: Kind) => Answer): (kind: Kind) => Answer {
-  const answers: Answer[] = [];
-  return (kind) => (answers[kind.id] ??= ask(kind));
+const [NO, YES] = [1, 2];
+
+/** Answers a question once for each kind of word. At a byte each, the answers stay in the cache. */
+export function perKind(ask: (kind: Kind) => boolean): (kind: Kind) => boolean {
+  let answers = new Uint8Array(0);
+  return (kind) => {
+    if (kind.id >= answers.length) answers = new Uint8Array(kinds.size);
+    return (answers[kind.id] ||= ask(kind) ? YES : NO) === YES;
+  };
 }
 
 export const canBeAny = (wanted: Term[]): ((kind: Kind) => boolean) =>

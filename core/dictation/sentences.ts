@@ -4,7 +4,7 @@ import { endsWith, isOnly, maybe, notFollowedBy, oneOf, sequence, several, token
 import { isAfterRest } from './pauses';
 import { connective, subjectAndModal, trim } from './prose';
 import { remark } from './remarks';
-import { is, isVerb, type Token } from './tokens';
+import { hasForm, is, type Token } from './tokens';
 
 /**
  * What a pause in plain text stands for: nothing, the comma after "if it rains", the end of a
@@ -16,7 +16,7 @@ export type Pause = 'nothing' | 'comma' | 'end' | 'unsure';
 const REACH = 30;
 
 const anyVerb = oneOf('verb', 'verbOrNoun');
-const advisedVerb = token(({ mayBeAdvised }) => mayBeAdvised);
+const advisedVerb = token((word) => hasForm(word, 'advisedVerb'));
 
 /** "Then give", "do not sell", "he should wait", "the soil is dry". */
 const clause = oneOf(

@@ -14,7 +14,7 @@ type Shortlist<Choice> = {
   /** No further word can rule a choice out. */
   isFinal: boolean;
   /** The shorter lists, by the kind of the next word. */
-  narrowed: Shortlist<Choice>[];
+  narrowed: Map<number, Shortlist<Choice>>;
 };
 
 /** Bounds the memory of a server that runs for months. Past it, longer lists are used. */
@@ -46,7 +46,7 @@ export function shortlister<Choice>(
       choices: choices.filter((_, at) => candidates.some(({ place }) => place === at)),
       candidates,
       isFinal: candidates.every(({ outline }) => outline.mayEnd),
-      narrowed: [],
+      narrowed: new Map(),
     };
     lists.set(name, list);
     listsMade++;
@@ -58,8 +58,13 @@ export function shortlister<Choice>(
     let list = all;
     while (!list.isFinal) {
       const word = (at < tokens.length && tokens[at++]?.kind) || UNKNOWN;
-      if (!list.narrowed[word.id] && listsMade >= MOST_LISTS) break;
-      list = list.narrowed[word.id] ??= listOf(fitting(list.candidates, word));
+      let shorter = list.narrowed.get(word.id);
+      if (!shorter) {
+        if (listsMade >= MOST_LISTS) break;
+        shorter = listOf(fitting(list.candidates, word));
+        list.narrowed.set(word.id, shorter);
+      }
+      list = shorter;
     }
     return list.choices;
   };

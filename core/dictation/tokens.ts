@@ -21,9 +21,7 @@ export type Token = Span & {
   isBulleted: boolean;
   /** As it is looked up. */
   word: string;
-  isPlural: boolean;
-  /** It has the form of "pruning" or "podar". */
-  mayBeAdvised: boolean;
+  vocabulary: Vocabulary;
   senses: Sense[];
   kind: Kind;
 };
@@ -43,9 +41,13 @@ const ITEM_NUMBER = /^ *\d{1,2}[.)](?= )/gm;
 const UNLISTED: Lexicon = { senses: [], kind: UNKNOWN, next: null };
 
 export function is(token: Token | undefined, term: Term): boolean {
-  if (token) for (const sense of token.senses) if (sense.term === term) return true;
+  if (token) for (const sense of token.kind.senses) if (sense.term === term) return true;
   return false;
 }
+
+/** Whether the word is spelled like one of these, be it in the vocabulary or not. */
+export const hasForm = (token: Token | undefined, form: 'plural' | 'advisedVerb'): boolean =>
+  !!token?.vocabulary[form].test(token.word);
 
 export const isVerb = (token: Token | undefined): boolean =>
   is(token, 'verb') || is(token, 'verbOrNoun');
@@ -134,8 +136,7 @@ export function tokenize(said: string, language: Language): Token[] {
       gap: gapOf(between, previous, text),
       isBulleted: between !== ' ' && BULLET.test(between),
       word,
-      isPlural: word[word.length - 1] === 's' && vocabulary.plural.test(word),
-      mayBeAdvised: vocabulary.advisedVerb.test(word),
+      vocabulary,
       senses,
       kind: figure ? kindOf(senses) : entry.kind,
     };

@@ -15,7 +15,7 @@ import {
 } from '../grammar';
 import type { Unit } from '../lexicon';
 import { correction } from '../prose';
-import type { Token } from '../tokens';
+import { hasForm, type Token } from '../tokens';
 import type { Area } from '../vocabulary/terms';
 import { andFraction, extent, number, smallNumber } from './numbers';
 
@@ -86,7 +86,7 @@ const spokenTens = sequence(
   [followedBy(where('number', (value) => value >= 20)), close(smallNumber)],
   ([, value]) => value,
 );
-const plural = followedBy(close(token(({ isPlural }) => isPlural)));
+const plural = followedBy(close(token((word) => hasForm(word, 'plural'))));
 
 /** Numbers said with a word left out, as in "one fifty". */
 const shorthand: Rule<Amount> = oneOf(

@@ -13,7 +13,7 @@ import {
 } from '../grammar';
 import { connective, correction, subjectAndModal } from '../prose';
 import { opensRemark } from '../remarks';
-import { is, isApart, type Token } from '../tokens';
+import { hasForm, is, isApart, type Token } from '../tokens';
 import { amount, amountWithUnit, isUsable, numberedName, perDose, type Amount } from './amounts';
 import { buy } from './choices';
 import { number } from './numbers';
@@ -95,7 +95,7 @@ function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Am
   const match =
     amount(tokens, at) ??
     rate(tokens, at) ??
-    (opensClause && !first?.isPlural ? lonePack(tokens, at) : null);
+    (opensClause && !hasForm(first, 'plural') ? lonePack(tokens, at) : null);
   if (!match || !isUsable(match.value)) return null;
   if (match.value.unit) return match;
 
@@ -108,7 +108,7 @@ function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Am
   if (is(first, 'article')) return hasProduct ? match : null;
   // With no product after it, only a plural makes it a count: "traps 20", but "mancozeb 80".
   return (hasProduct && !number(tokens, match.end)) ||
-    (before?.isPlural && !amountWithUnit(tokens, match.end))
+    (hasForm(before, 'plural') && !amountWithUnit(tokens, match.end))
     ? match
     : null;
 }

@@ -44,7 +44,11 @@ export function opensClause({ tokens, at, before }: Spot, leadIn: number): boole
 
 /** Whether the part comes right before a lead-in of this length, with no punctuation between. */
 export function isAfter(part: Part, { tokens, at, before }: Spot, leadIn: number): boolean {
-  return !isApart(tokens[at - leadIn]) && endsWith(part, dropLast(before, leadIn));
+  return (
+    before.length > leadIn &&
+    !isApart(tokens[at - leadIn]) &&
+    endsWith(part, dropLast(before, leadIn))
+  );
 }
 
 export function open(section: Section, { tokens, at }: Spot, leadIn: number, end: number): Cue {

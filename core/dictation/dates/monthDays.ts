@@ -12,6 +12,7 @@ import {
   where,
   type Rule,
 } from '../grammar';
+import { hasForm } from '../tokens';
 import {
   anyMonth,
   findDay,
@@ -150,7 +151,7 @@ const dayAlone = oneOf(
 
 /** Not the number of "(Monday) 15 cows". */
 const uncountedDay = sequence(
-  [cardinalDay, notFollowedBy(token(({ isPlural, senses }) => isPlural && !senses.length))],
+  [cardinalDay, notFollowedBy(token((word) => !word.senses.length && hasForm(word, 'plural')))],
   ([day]) => day,
 );
 

@@ -1,4 +1,5 @@
 import { endsWith, maybe, oneOf, sequence, several } from '../grammar';
+import { canBeAny } from '../kinds';
 import { isAfterRest } from '../pauses';
 import { connective } from '../prose';
 import { is, isApart, type Token } from '../tokens';
@@ -12,6 +13,7 @@ const LONGEST_LINK = 3;
 const link = oneOf('preposition', 'condition');
 const signOff = sequence([several(connective, 0, 3), maybe(timing), 'ownPlan']);
 const beforeBoundPlan = oneOf('cueLink', 'qualifier', 'joiner');
+const mayOpenPlan = canBeAny(['ownPlan']);
 
 /** Whether the adviser starts to speak of their own plans at this word. */
 export function opensPlan(tokens: Token[], at: number): boolean {
@@ -20,7 +22,7 @@ export function opensPlan(tokens: Token[], at: number): boolean {
 }
 
 export const holdsOwnPlan = (words: Token[]): boolean =>
-  words.some((_, at) => opensPlan(words, at));
+  words.some(({ kind }, at) => mayOpenPlan(kind) && opensPlan(words, at));
 
 /** Where each sign-off starts, with any date that is said ahead of it. */
 export function findSignOffs(tokens: Token[]): Set<number> {
