@@ -224,6 +224,7 @@ describe('something to buy instead', () =>
     ],
     ['en', 'buy 5 kg lime or maybe 2 kg gypsum', 'lime or maybe 2 kg gypsum ?twoProducts'],
     ['en', 'Buy 5 kg lime. If not, buy 2 kg ash', 'lime. If not, buy 2 kg ash ?twoProducts'],
+    ['es', 'comprar 5 kg de cal o si no 2 kg de yeso', 'cal o si no 2 kg de yeso ?twoProducts'],
     ['en', 'buy 5 kg lime or 2 kg gypsum', 'lime or 2 kg gypsum ?twoProducts'],
     ['en', 'buy 5 kg lime or gypsum 3 traps', 'lime or gypsum', 'traps'],
   ]));

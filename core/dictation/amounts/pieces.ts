@@ -114,7 +114,8 @@ function readAmount(tokens: Token[], at: number, opensClause: boolean): Match<Am
 }
 
 const priceAside = oneOf(price, sequence([connective, price]));
-const keptWhole = oneOf(numberedName, dose, sequence(['some', notFollowedBy(number)]));
+/** Among them "o si no", whose "no" corrects nothing. */
+const keptWhole = oneOf(numberedName, dose, 'or', sequence(['some', notFollowedBy(number)]));
 
 export function readPieces(tokens: Token[]): Piece[] {
   const pieces: Piece[] = [];
