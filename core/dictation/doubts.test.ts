@@ -235,6 +235,8 @@ test.each([
     'Buy half a liter of Coragen, 4 bags of 10-20-20 and 1,500 seedlings. Actually make that 6 bags.',
     ['0.5 liter', '6 bag', '1500 unit'],
   ],
+  ['en', 'Buy 4 bags of urea, 90 stakes. Actually make the urea 6 bags', ['6 bag', '90 unit']],
+  ['es', 'comprar 2 sacos de urea y 3 palas perdón de urea son 5 sacos', ['5 saco', '3 unit']],
   ['es', 'comprar 4 bultos de urea y 200 colinos perdón 6 bultos', ['6 bulto', '200 unit']],
   ['en', 'buy 4 bags of urea and 2 bags of lime make that 6 bags of urea', ['6 bag', '2 bag']],
   ['en', 'buy 4 bags of urea and 2 bags of lime make that 6 bags', ['4 bag', '6 bag']],

@@ -123,19 +123,25 @@ function addWords(line: Line, piece: Piece): void {
   if (leadsToChoice(piece.words)) line.choice = 'awaited';
 }
 
-/** Applies a correction that is meant for a line before the last, and gives the pieces it took. */
-function correctEarlier(lines: Line[], piece: Counted, next?: Piece): Piece[] {
+/**
+ * Applies a correction that does not simply follow its line, and gives the pieces that it took.
+ * It may name its product on either side: "make that 6 bags of urea", "make the urea 6 bags".
+ */
+function correctEarlier(lines: Line[], piece: Piece, next?: Piece): Piece[] {
+  const [counted, named] = piece.amount
+    ? [piece, namesProduct(next) ? next : undefined]
+    : [next, piece];
+  if (!counted || !isCounted(counted)) return [];
   const recent = lines.slice(-MOST_LINES_BACK);
-  const named = next && namesProduct(next) ? [next] : [];
   const { at, isGuess } = findCorrected(
-    recent.map(({ counted, product }) => ({ amount: counted?.amount, product })),
-    { amount: piece.amount, product: named[0]?.words ?? [] },
+    recent.map((line) => ({ amount: line.counted?.amount, product: line.product })),
+    { amount: counted.amount, product: named?.words ?? [] },
   );
-  const line = recent[at];
+  const line = recent.at(at ?? -1);
   if (line) line.isGuess ||= isGuess;
-  if (!line || line === lines.at(-1)) return [];
-  addAmount(line, piece);
-  return [piece, ...named];
+  if (!line || at === undefined || (line === lines.at(-1) && counted === piece)) return [];
+  addAmount(line, { ...counted, joint: 'correction' });
+  return named ? [counted, named] : [counted];
 }
 
 function readLines(pieces: Piece[]): Line[] {
@@ -143,8 +149,7 @@ function readLines(pieces: Piece[]): Line[] {
   const lines: Line[] = [];
   let taken: Piece[] = [];
   pieces.forEach((piece, at) => {
-    if (piece.joint === 'correction' && isCounted(piece))
-      taken = correctEarlier(lines, piece, pieces[at + 1]);
+    if (piece.joint === 'correction') taken = correctEarlier(lines, piece, pieces[at + 1]);
     if (taken.includes(piece)) return;
     let line = lines.at(-1);
     if (!line || startsLine(line, { piece, next: pieces[at + 1], closing })) {

@@ -1,4 +1,4 @@
-import { amount, numberedName } from '../amounts/amounts';
+import { amount, amountWithUnit, numberedName } from '../amounts/amounts';
 import { buyInstead } from '../amounts/choices';
 import { buyAgain } from '../amounts/pieces';
 import { openingTiming, timing } from '../dates/timings';
@@ -84,7 +84,12 @@ const noCue = oneOf(
   'ordinary',
   sequence(['correction', notFollowedBy(numberedName), followedBy(amount)]),
 );
-const noCueInPurchases = oneOf(noCue, buyAgain, buyInstead);
+/** "Actually make the urea (6 bags)". */
+const namedCorrection = sequence([
+  'correction',
+  followedBy(sequence([notFollowedBy('cueVerb', 'verb', 'verbOrNoun'), token(), amountWithUnit])),
+]);
+const noCueInPurchases = oneOf(noCue, namedCorrection, buyAgain, buyInstead);
 
 const CUE_TERMS: Term[] = ['cueVerb', 'cueNoun', 'looseCue', 'buying', 'misheardBuy'];
 const mayBeCue = canBeAny(CUE_TERMS);

@@ -40,7 +40,7 @@ export const en: Vocabulary = {
     also: 'also, additionally, in addition',
     correction: `[no|oh] sorry [no], [no|sorry|no sorry] i mean[t], [no] (correction|scratch that),
       [no|sorry|no sorry|actually|no wait|no actually|better] make (that|it), no wait, wait no,
-      or rather, no actually, actually no`,
+      or rather, no actually, actually no, (no|sorry|actually) (make|change) the`,
     looseCorrection: 'no [no], actually, rather, wait, [no] better',
 
     preamble: `i (think|believe|guess|would say) [that], (for|because of) (that|this) [reason],
