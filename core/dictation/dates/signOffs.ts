@@ -11,12 +11,15 @@ const LONGEST_LINK = 3;
 
 /** "Before (the next visit)", "cuando (vuelvo)": it only says when the owner's task is due. */
 const link = oneOf('preposition', 'condition');
-const signOff = sequence([several(connective, 0, 3), maybe(timing), 'ownPlan']);
+const loosePlan = sequence(['looseOwnPlan', timing]);
+const signOff = sequence([several(connective, 0, 3), maybe(timing), oneOf('ownPlan', loosePlan)]);
 const beforeBoundPlan = oneOf('cueLink', 'qualifier', 'joiner');
-const mayOpenPlan = canBeAny(['ownPlan']);
+const mayOpenPlan = canBeAny(['ownPlan', 'looseOwnPlan']);
 
 /** Whether the adviser starts to speak of their own plans at this word. */
 export function opensPlan(tokens: Token[], at: number): boolean {
+  if (loosePlan(tokens, at))
+    return tokens[at]?.gap !== 'space' || is(tokens[at - 1], 'joiner') || at === 0;
   if (!is(tokens[at], 'ownPlan') || is(tokens[at - 1], 'ownPlan')) return false;
   return isApart(tokens[at]) || !endsWith(link, tokens.slice(Math.max(0, at - LONGEST_LINK), at));
 }

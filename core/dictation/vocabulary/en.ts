@@ -81,6 +81,7 @@ export const en: Vocabulary = {
     speaker: 'me, myself',
     ownPlan: `i'll, i (will|shall), (im|i am) (going to|coming|back), (we'll|we will) (be back|come back|return),
       see you, [the|my|our] (next|follow up) visit`,
+    looseOwnPlan: '[be|coming] back',
     cueLink: 'to, that, about, of, the following',
     buying: 'buying, purchasing, the purchase of',
     misheardBuy: 'by, bye',

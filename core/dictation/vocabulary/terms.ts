@@ -55,6 +55,7 @@ export type Role =
   | 'addressee' // (remind) him
   | 'speaker' // (remind) me
   | 'ownPlan' // I'll (be back): the adviser's doing, not the owner's
+  | 'looseOwnPlan' // back (in a week): a plan only at the head of a clause, before a date
   | 'cueLink' // (remind him) to
   | 'buying' // a cue only as advice: (I recommend) buying
   | 'misheardBuy'
