@@ -341,6 +341,7 @@ describe('a pause in plain text', () => {
       ['en', 'recommend 2 liters of\ncopper\nper hectare', '2 liters of copper per hectare'],
       ['en', 'recommendations do not\nspray at noon', 'do not spray at noon'],
       ['en', "recommendations if it rains\ndon't spray", "if it rains, don't spray"],
+      ['es', 'recomendaciones las vacas\ndeben tomar agua', 'las vacas deben tomar agua'],
       ['es', 'recomiendo evitar\nregar de noche', 'evitar regar de noche'],
       [
         'es',
@@ -394,6 +395,12 @@ describe('a purchase with no cue', () => {
       'cutting the weeds by 2 kg of lime ?heardBy',
     ],
     ['en', 'the cows get 2 kg of meal', 'the cows get 2 kg of meal'],
+    [
+      'es',
+      'unos sí y otros no\ncomprar 2 kg de cal',
+      'unos sí y otros',
+      'no comprar 2 kg de cal ?heardBy',
+    ],
     ['en', 'the crop needs 3 more weeks', 'the crop needs 3 more weeks'],
     ['es', 'no necesita 2 bultos de urea', 'no necesita 2 bultos de urea'],
   ]);

@@ -53,6 +53,7 @@ export function isAfterRest(tokens: Token[], at: number): boolean {
   const before = wordsBefore(tokens, at);
   if (endsMidPhrase(before)) return false;
   if (isAfterVerdict(tokens, at) || endsWith('finished', before)) return true;
-  // "Check… the traps"
-  return !endsWith(leadsOn, before) && !(isVerb(tokens[at - 1]) && is(tokens[at], 'determiner'));
+  // "Check… the traps", "come… back"
+  const completesVerb = is(tokens[at], 'determiner') || is(tokens[at], 'manner');
+  return !endsWith(leadsOn, before) && !(isVerb(tokens[at - 1]) && completesVerb);
 }

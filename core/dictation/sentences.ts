@@ -76,15 +76,17 @@ function beforeClause(sentence: Token[]): Pause {
 const isSubject = (words: Token[]): boolean => is(words[0], 'determiner') && !holdsClause(words);
 
 /** "The cows in the north pen… (have mastitis)". */
-const awaitsVerb = (sentence: Token[]): boolean =>
-  isSubject(lastPhrase(sentence)) || !(advisedVerb(sentence, 0) || holdsClause(sentence));
+function awaitsVerb(sentence: Token[], next: Token[]): boolean {
+  if (isSubject(lastPhrase(sentence))) return is(next[0], 'modal') || !!predicate(next, 0);
+  return !!predicate(next, 0) && !advisedVerb(sentence, 0) && !holdsClause(sentence);
+}
 
 /** "Apply…", "the calves…". */
 const bareOpening = oneOf(anyVerb, advisedVerb, sequence(['determiner', token()]));
 
 function readPause(sentence: Token[], next: Token[]): Pause {
   if (!sentence.length || !trim(next).length || sequel(next, 0)) return 'nothing';
-  if (predicate(next, 0) && awaitsVerb(sentence)) return 'nothing';
+  if (awaitsVerb(sentence, next)) return 'nothing';
   // "Don't let the cows… go in", "(recomiendo) que pode… que abone"
   const isGoverned = anyVerb(next, 0) && sentence.some((word) => is(word, 'causative'));
   if (clause(next, 0)) return isGoverned ? 'unsure' : beforeClause(sentence);

@@ -29,5 +29,6 @@ const mayAsk = canBeAny(['lacks', 'need', 'misheardBuy', 'cueVerb']);
 /** Whether words outside the purchases seem to ask for something to be bought. */
 export const soundsLikePurchase = (words: Token[]): boolean =>
   words.some(
-    ({ kind }, at) => mayAsk(kind) && request(words, at) && !is(words[at - 1], 'negation'),
+    ({ kind, gap }, at) =>
+      mayAsk(kind) && request(words, at) && (gap === 'pause' || !is(words[at - 1], 'negation')),
   );

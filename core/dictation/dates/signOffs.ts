@@ -16,10 +16,12 @@ const signOff = sequence([several(connective, 0, 3), maybe(timing), oneOf('ownPl
 const beforeBoundPlan = oneOf('cueLink', 'qualifier', 'joiner');
 const mayOpenPlan = canBeAny(['ownPlan', 'looseOwnPlan']);
 
+const opensClause = (tokens: Token[], at: number): boolean =>
+  at === 0 || isApart(tokens[at]) || isAfterRest(tokens, at);
+
 /** Whether the adviser starts to speak of their own plans at this word. */
 export function opensPlan(tokens: Token[], at: number): boolean {
-  if (loosePlan(tokens, at))
-    return tokens[at]?.gap !== 'space' || is(tokens[at - 1], 'joiner') || at === 0;
+  if (loosePlan(tokens, at)) return opensClause(tokens, at) || is(tokens[at - 1], 'joiner');
   if (!is(tokens[at], 'ownPlan') || is(tokens[at - 1], 'ownPlan')) return false;
   return isApart(tokens[at]) || !endsWith(link, tokens.slice(Math.max(0, at - LONGEST_LINK), at));
 }
@@ -33,10 +35,8 @@ export function findSignOffs(tokens: Token[]): Set<number> {
   if (!holdsOwnPlan(tokens)) return starts;
   for (let at = 0; at < tokens.length;) {
     const mayStart =
-      at === 0 ||
-      isApart(tokens[at]) ||
+      opensClause(tokens, at) ||
       is(tokens[at], 'joiner') ||
-      isAfterRest(tokens, at) ||
       (opensPlan(tokens, at) && !beforeBoundPlan(tokens, at - 1));
     const match = mayStart && signOff(tokens, at);
     if (match) starts.add(at);

@@ -137,7 +137,7 @@ export const en: Vocabulary = {
     causative: 'let[ting], allow[ing], (make|making|be) sure, ensure',
     manner: `using, including, following, especially, mainly, thoroughly, carefully, early, late, immediately,
       it, them, up, down, out, off, between, through, along, across, above, below, behind, inside, outside,
-      where, except, instead, away, like`,
+      where, except, instead, away, back, like`,
     again: '[once] again, once more, one more time, a second time',
     redo: 'repeat [it|this|that], do (it|this|that|the same), [the] same',
 
