@@ -2,7 +2,7 @@ import type { Day } from '@/core/days';
 import { deriveId } from '@/core/ids';
 import { LANGUAGES } from '@/core/languages';
 import { LIMITS } from '@/core/limits';
-import type { Draft, Section } from '@/core/records/draft';
+import { rowsOf, type Draft, type Section } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import { defaultDueDate } from './dates/reminders';
 import { afterLeadIn } from './dates/titles';
@@ -47,9 +47,7 @@ export function countedFrom(day: Day, draft: Draft, visit: DictatedVisit): Draft
   // Takes can differ in language. The visit's own comes last, and so prevails.
   for (const language of [...LANGUAGES, visit.language]) {
     const rowsOn = (visitDate: Day) =>
-      sortRows({ transcript, visitDate, language }, LIMITS.rowsPerVisit).filter(
-        (row) => row.section === 'reminders',
-      );
+      rowsOf(sortRows({ transcript, visitDate, language }, LIMITS.rowsPerVisit), 'reminders');
     const moved = rowsOn(day);
     rowsOn(scheduledFor).forEach(({ source, dueDate }, index) => {
       const twin = moved[index];

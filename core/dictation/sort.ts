@@ -1,6 +1,6 @@
 import type { Day } from '@/core/days';
 import { LIMITS } from '@/core/limits';
-import type { Section } from '@/core/records/draft';
+import { rowsOf, type Section } from '@/core/records/draft';
 import { readPurchases } from './amounts/purchases';
 import { readReminders } from './dates/reminders';
 import { readDiagnosis, readRecommendations } from './notes';
@@ -64,9 +64,6 @@ export const joinDiagnosis = (texts: string[]): string =>
     .filter(Boolean)
     .map((text, at, all) => (at < all.length - 1 && !/[.!?…;:,]$/.test(text) ? `${text}.` : text))
     .join(' ');
-
-const rowsOf = <S extends Section>(rows: SortedRow[], section: S) =>
-  rows.filter((row): row is Extract<SortedRow, { section: S }> => row.section === section);
 
 /** The rows of `sortRows` by section, as `npm run sort` prints them. */
 export function sortDictation(dictation: Dictation): SortedVisit {

@@ -6,7 +6,7 @@ export const SECTIONS = ['diagnosis', 'recommendations', 'purchases', 'reminders
 export type Section = (typeof SECTIONS)[number];
 
 /** Where the sorter had to guess. Review points each one out. */
-export const DOUBTS = [
+const DOUBTS = [
   /** No amount was heard, so the line is 1 unit. */
   'noAmount',
   /** "4 to 5 bales" became 5, or "make that 6 bags" could be meant for another line. */
@@ -76,3 +76,9 @@ export const draft = z.object({
 export type DraftRow = z.infer<typeof draftRow>;
 export type RowOf<S extends Section> = Extract<DraftRow, { section: S }>;
 export type Draft = z.infer<typeof draft>;
+
+export const rowsOf = <Row extends { section: Section }, S extends Section>(
+  rows: readonly Row[],
+  section: S,
+): Extract<Row, { section: S }>[] =>
+  rows.filter((row): row is Extract<Row, { section: S }> => row.section === section);

@@ -5,5 +5,9 @@ import { WithNotes } from '@/features/dictation/components/WithNotes';
 
 export default function Dictate(): ReactElement {
   const { t } = useTranslation();
-  return <WithNotes title={t('dictate.title')} help={t('dictate.help')} screen={DictateScreen} />;
+  return (
+    <WithNotes title={t('dictate.title')} help={t('dictate.help')}>
+      {(loaded) => <DictateScreen {...loaded} />}
+    </WithNotes>
+  );
 }

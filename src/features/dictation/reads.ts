@@ -13,21 +13,17 @@ export type Subject = {
   farm: Pick<Farm, 'id' | 'name' | 'hectares'>;
 };
 
-export const readWholeVisit = (db: Database, id: string): Promise<Visit | undefined> =>
-  db.selectFrom('visit').selectAll().where('id', '=', id).executeTakeFirst();
-
-export async function readSubject(
-  db: Database,
-  id: string,
-  farmId: string | undefined,
-): Promise<Subject | null> {
-  const visit = await readWholeVisit(db, id);
-  const farm = await db
-    .selectFrom('farm')
-    .select(['id', 'name', 'hectares'])
-    .where('id', '=', visit?.farmId ?? farmId ?? '')
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
+export async function readSubject(db: Database, id: string, farmId = ''): Promise<Subject | null> {
+  const stored = db.selectFrom('visit').where('id', '=', id);
+  const [visit, farm] = await Promise.all([
+    stored.selectAll().executeTakeFirst(),
+    db
+      .selectFrom('farm')
+      .select(['id', 'name', 'hectares'])
+      .where('id', '=', sql<string>`coalesce(${stored.select('farmId')}, ${farmId})`)
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst(),
+  ]);
   return farm && !visit?.deletedAt ? { id, visit: visit ?? null, farm } : null;
 }
 

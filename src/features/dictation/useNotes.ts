@@ -28,16 +28,17 @@ const SERVER_MS = 500;
 
 const hasWords = ({ words }: Notes): boolean => words.trim() !== '';
 
-/** The words being spoken or typed for a visit, saved as they arrive. Null while they load. */
-export function useNotes({ id, visit, farm }: Subject): NotePad | null {
+/** The words being spoken or typed for a visit, saved as they arrive. They load beside it. */
+export function useNotes(id: string, subject?: Subject | null): NotePad | undefined {
   const { engine } = useSession();
   const { language } = useFormat();
   const write = useWrite();
   const [saving, setSaving] = useState(false);
   const day = field.day.catch(useToday()).parse(useLocalSearchParams().day);
-  const blank: Notes = { farmId: farm.id, day, language, words: '' };
+  const blank: Notes = { farmId: subject?.farm.id ?? '', day, language, words: '' };
   const scratch = useScratch(notesKey(id), blank, hasWords);
-  if (!scratch) return null;
+  if (!scratch || !subject) return undefined;
+  const { visit } = subject;
   const { value: notes, latest, update, clear } = scratch;
 
   /** With no signal the visit stays pending. With a slow one, nobody is kept waiting. */

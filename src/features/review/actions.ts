@@ -1,7 +1,7 @@
 import type { Instant } from '@/core/days';
 import { joinDiagnosis } from '@/core/dictation/sort';
 import { deriveId } from '@/core/ids';
-import type { Draft, DraftRow, RowOf } from '@/core/records/draft';
+import { rowsOf, type Draft, type DraftRow, type RowOf } from '@/core/records/draft';
 import type { PurchaseItem, Visit } from '@/core/records/entities';
 import { sameValue } from '@/core/sync/merge';
 import { fold } from '@/core/text';
@@ -12,7 +12,7 @@ import { editsKey } from '@/features/dictation/scratchKeys';
 import { addTask, deleteTask, editTask } from '@/features/tasks/actions';
 import { applyEdits, type Edits } from './edits';
 import { readStanding } from './reads';
-import { checkRow, rowsOf, textsOf, toRow } from './rows';
+import { checkRow, textsOf, toRow } from './rows';
 
 /** The rows as Review shows them. An edit that could not be confirmed gives way to its row. */
 export async function rowsAsEdited(action: Action, visit: Visit): Promise<DraftRow[]> {

@@ -5,6 +5,6 @@ import { readReviewed, type Reviewed } from './reads';
 export const useReviewed = (visitId: string): UseQueryResult<Reviewed | null> =>
   useLocalQuery({
     key: ['review', visitId],
-    tables: ['visit', 'purchaseItem', 'task', 'plot'],
+    tables: ['visit', 'purchaseItem', 'task', 'farm', 'plot'],
     read: (db) => readReviewed(db, visitId),
   });

@@ -3,8 +3,8 @@ import { deriveId } from '@/core/ids';
 import type { DraftRow } from '@/core/records/draft';
 import type { Task, Visit } from '@/core/records/entities';
 import type { Database } from '@/db/schema';
-import { readWholeVisit } from '@/features/dictation/reads';
-import { readPlace, type Place } from '@/features/places/reads';
+import { readSubject } from '@/features/dictation/reads';
+import { readPlace } from '@/features/places/reads';
 import { textsOf } from './rows';
 
 /** A visit's rows as they stand before any edit in Review. */
@@ -72,14 +72,22 @@ export async function readStanding(db: Database, visit: Visit): Promise<Standing
   };
 }
 
-export type Reviewed = Standing & { visit: Visit; place: Place | null };
+export type Reviewed = Standing & {
+  /** The version of the visit that the rows were read from. */
+  visit: Visit;
+  /** Land over which a rate can be totalled. */
+  areas: { name: string; hectares: number }[];
+};
 
 export async function readReviewed(db: Database, visitId: string): Promise<Reviewed | null> {
-  const visit = await readWholeVisit(db, visitId);
+  const { visit, farm } = (await readSubject(db, visitId)) ?? {};
   if (!visit) return null;
   const [place, standing] = await Promise.all([
     readPlace(db, visit.placeId),
     readStanding(db, visit),
   ]);
-  return { visit, place, ...standing };
+  const areas = [place, farm].flatMap((land) =>
+    land?.hectares ? { name: land.name, hectares: land.hectares } : [],
+  );
+  return { visit, areas, ...standing };
 }

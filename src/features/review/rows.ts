@@ -2,15 +2,14 @@ import { z } from 'zod';
 import type { Day } from '@/core/days';
 import { defaultDueDate } from '@/core/dictation/dates/reminders';
 import { rateOf } from '@/core/dictation/units';
-import type { Doubt, DraftRow, RowOf, Section } from '@/core/records/draft';
+import { rowsOf, type Doubt, type DraftRow, type Section } from '@/core/records/draft';
 import * as field from '@/core/records/fields';
 import { numberInput, writeNumber } from '@/core/typed';
 import type { Row, RowIn } from './edits';
 
 export type Field = 'text' | 'product' | 'quantity' | 'unit' | 'title' | 'dueDate' | 'recurrence';
 
-/** The field that settles each doubt. */
-export const DOUBTED_FIELDS: Record<Doubt, Field> = {
+const DOUBTED_FIELDS: Record<Doubt, Field> = {
   noAmount: 'quantity',
   amountRange: 'quantity',
   heardBy: 'product',
@@ -24,6 +23,10 @@ export const DOUBTED_FIELDS: Record<Doubt, Field> = {
   remindMe: 'title',
 };
 
+/** The field that settles a doubt. */
+export const fieldInDoubt = (row: Row, doubt: Doubt): Field =>
+  'text' in row ? 'text' : DOUBTED_FIELDS[doubt];
+
 const quantityInput = numberInput(field.quantity);
 
 const RULES = {
@@ -33,9 +36,6 @@ const RULES = {
   purchases: z.object({ product: field.line, quantity: quantityInput, unit: field.unit }),
   reminders: z.object({ title: field.line, dueDate: field.day }),
 };
-
-export const rowsOf = <S extends Section>(rows: readonly DraftRow[], section: S): RowOf<S>[] =>
-  rows.filter((row): row is RowOf<S> => row.section === section);
 
 /** A section's lines, without the empty ones. */
 export const textsOf = (

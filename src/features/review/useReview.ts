@@ -5,25 +5,17 @@ import { showToast } from '@/components/Toast';
 import { readAs } from '@/core/dictation/draft';
 import { unitLabel } from '@/core/dictation/units';
 import type { Section } from '@/core/records/draft';
-import type { Visit } from '@/core/records/entities';
-import type { Subject } from '@/features/dictation/reads';
 import { editsKey } from '@/features/dictation/scratchKeys';
 import { useScratch } from '@/features/saving/useScratch';
 import { useFormat } from '@/locales/format';
 import * as edit from './edits';
 import type { Row, RowChange } from './edits';
 import { useReviewed } from './queries';
-import type { Standing } from './reads';
+import type { Reviewed } from './reads';
 import { blankRow, toRow, wordsOf } from './rows';
 
-/** Land over which a rate can be totalled. */
-export type Area = { name: string; hectares: number };
-
-export type Review = Omit<Standing, 'rows'> & {
-  /** The version of the visit that the rows were read from. */
-  visit: Visit;
+export type Review = Omit<Reviewed, 'rows'> & {
   rows: Row[];
-  areas: Area[];
   edited: boolean;
   /** The dictated words that a row came from. */
   saidFor(row: Row): string;
@@ -36,24 +28,16 @@ export type Review = Omit<Standing, 'rows'> & {
 };
 
 /** A visit's rows with the adviser's edits, which are kept on the phone until Confirm. */
-export function useReview({ id: visitId, farm }: Subject): Review | null {
+export function useReview(visitId: string): Review | null {
   const { t } = useTranslation();
   const { newId } = useSession().logbook;
   const { typed, language } = useFormat();
   const scratch = useScratch(editsKey(visitId), edit.NO_EDITS, edit.hasEdits);
   const { data } = useReviewed(visitId);
   const standing = useMemo(() => data?.rows.map((row) => toRow(row, typed)), [data, typed]);
-  const place = data?.place;
-  const areas = useMemo(
-    () =>
-      [place, farm].flatMap((land) =>
-        land?.hectares ? { name: land.name, hectares: land.hectares } : [],
-      ),
-    [place, farm],
-  );
   if (!scratch || !data || !standing) return null;
 
-  const { visit, answers, bought } = data;
+  const { visit, answers, bought, areas } = data;
   const { value: edits, update } = scratch;
 
   const saidFor = ({ source }: Row): string =>

@@ -34,10 +34,11 @@ export function AnswerCard({ row: { task, farm, namesFarm }, onCouldNot }: Props
     spokenLabel: `${label}: ${title}`,
   });
 
-  function done(): Promise<void> {
-    keepInPlace(id, today);
-    return write('done', (action) => answerTask(action, id, 'done'));
-  }
+  const done = (): Promise<void> =>
+    write('done', (action) => {
+      keepInPlace(id, today);
+      return answerTask(action, id, 'done');
+    });
   const undo = (): Promise<void> => write('open', (action) => undoAnswer(action, id));
 
   function excuse(): string {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { RecordScreen } from '@/components/RecordScreen';
 import { useSubject } from '../queries';
 import type { Subject } from '../reads';
@@ -8,24 +8,18 @@ import { StrandedWords } from './StrandedWords';
 
 export type VisitProps = { subject: Subject; notes: NotePad };
 
-type Props = { title: string; help: string; screen: ComponentType<VisitProps> };
-
-function Notes({
-  subject,
-  screen: Shown,
-}: { subject: Subject } & Pick<Props, 'screen'>): ReactElement | null {
-  const notes = useNotes(subject);
-  return notes && <Shown subject={subject} notes={notes} />;
-}
+type Props = { title: string; help: string; children(loaded: VisitProps): ReactElement };
 
 /** Loads the visit that the address names, and its unsaved words, for Dictate or Visit Review. */
-export function WithNotes({ screen, ...frame }: Props): ReactElement {
+export function WithNotes({ children, ...frame }: Props): ReactElement {
   const { id, farmId } = useLocalSearchParams<{ id: string; farmId?: string }>();
-  const query = useSubject(id, farmId);
-  if (query.data === null) return <StrandedWords visitId={id} title={frame.title} />;
+  const { data: subject, isError, refetch } = useSubject(id, farmId);
+  const notes = useNotes(id, subject);
+  if (subject === null) return <StrandedWords visitId={id} title={frame.title} />;
+  const data = subject && notes && { subject, notes };
   return (
-    <RecordScreen {...frame} query={query}>
-      {(subject) => <Notes key={subject.id} subject={subject} screen={screen} />}
+    <RecordScreen {...frame} query={{ data, isError, refetch }}>
+      {children}
     </RecordScreen>
   );
 }

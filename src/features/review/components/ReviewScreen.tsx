@@ -12,7 +12,7 @@ import type { VisitProps } from '@/features/dictation/components/WithNotes';
 import { dictateHref } from '@/features/dictation/useOpenDictation';
 import { useGate } from '@/features/saving/useGate';
 import { useWrite } from '@/features/saving/useWrite';
-import { useReview } from '../useReview';
+import type { Review } from '../useReview';
 import { ConfirmButton } from './ConfirmButton';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewList, type ReviewListRef } from './ReviewList';
@@ -20,11 +20,12 @@ import { RowEditor } from './RowEditor';
 import { TypedNotes } from './TypedNotes';
 import { Unsorted } from './Unsorted';
 
-export function ReviewScreen({ subject, notes }: VisitProps): ReactElement {
+type Props = VisitProps & { review: Review | null };
+
+export function ReviewScreen({ subject, notes, review }: Props): ReactElement {
   const { t } = useTranslation();
   const mayWrite = useGate();
   const write = useWrite();
-  const review = useReview(subject);
   const list = useRef<ReviewListRef>(null);
   const [openId, setOpenId] = useState<string>();
   const [askedToType, setAskedToType] = useState(!!useLocalSearchParams().typing);

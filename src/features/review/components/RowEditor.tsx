@@ -8,7 +8,7 @@ import { TextField } from '@/components/TextField';
 import { SECTIONS, type Section } from '@/core/records/draft';
 import { SECTION_LOOKS } from '@/features/dictation/sectionLooks';
 import type { Row, RowChange } from '../edits';
-import { checkRow, DOUBTED_FIELDS, wordsOf, type Field } from '../rows';
+import { checkRow, fieldInDoubt, wordsOf, type Field } from '../rows';
 import { problemsOf } from '../rowText';
 import type { Review } from '../useReview';
 import type { FieldsProps } from './fieldProps';
@@ -22,7 +22,7 @@ const ONE_LINE = 36;
 function fieldToOpen(row: Row): Field | undefined {
   const [doubt] = row.doubts;
   const wrong = checkRow(row).flags[0]?.[0];
-  return wrong ?? (doubt && DOUBTED_FIELDS[doubt]) ?? (wordsOf(row) ? undefined : 'text');
+  return wrong ?? (doubt && fieldInDoubt(row, doubt)) ?? (wordsOf(row) ? undefined : 'text');
 }
 
 type Props = { row: Row; review: Review; onClose(): void };
@@ -37,7 +37,7 @@ export function RowEditor({ row, review, onClose }: Props): ReactElement {
   const isNew = !opened.source && !wordsOf(opened);
 
   const about: FieldsProps<Section>['about'] = (field) => {
-    const doubt = row.doubts.find((each) => DOUBTED_FIELDS[each] === field);
+    const doubt = row.doubts.find((each) => fieldInDoubt(row, each) === field);
     return {
       label: t(`review.fields.${field}`),
       hint: doubt && t(`review.doubtHints.${doubt}`),
@@ -47,7 +47,7 @@ export function RowEditor({ row, review, onClose }: Props): ReactElement {
   };
 
   function change(values: RowChange): void {
-    const doubts = row.doubts.filter((doubt) => !(DOUBTED_FIELDS[doubt] in values));
+    const doubts = row.doubts.filter((doubt) => !(fieldInDoubt(row, doubt) in values));
     review.change(row.id, { ...values, doubts });
   }
 
