@@ -26,6 +26,9 @@ type Props = {
   ref: Ref<ReviewListRef>;
 };
 
+/** FlashList would fill the screen two rows at a time, with a layout for each pair. */
+const SHORT_ROWS = { initialDrawBatchSize: 12 };
+
 const slicesOf = (rows: Row[]): Slice[] =>
   SECTIONS.flatMap((section) => {
     const own = rows.filter((row) => row.section === section);
@@ -95,6 +98,7 @@ export function ReviewList({ review, header, footer, onOpen, ref }: Props): Reac
       data={slices}
       getItemType={({ row }) => row?.section ?? 'title'}
       renderItem={renderSlice}
+      overrideProps={SHORT_ROWS}
       contentContainerStyle={{ paddingHorizontal: 16 }}
       ListHeaderComponent={<View className="gap-3 py-3">{header}</View>}
       ListFooterComponent={<View className="gap-2 pb-4 pt-1">{footer}</View>}
