@@ -17,7 +17,7 @@ const SEARCH = { scope: { farmId: 'a' }, search: 'urea', confirmedOnly: true, li
 test.each<[string, (db: Database) => Promise<unknown>]>([
   ['visitByDay', (db) => readWeek(db, DAY)],
   ['visitByFarm', (db) => readHistory(db, SEARCH)],
-  ['visitToCorrect', readWaitingVisits],
+  ['visitToConfirm', readWaitingVisits],
   ['farmByName', (db) => readFarms(db, 'a', 40)],
   ['taskByFarmStatus', (db) => readTasks(db, { status: 'done', search: '' }, 40)],
   ['taskByFarmStatus', (db) => readTask(db, 'a')],

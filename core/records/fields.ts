@@ -10,10 +10,14 @@ export const day = z.iso
   .date({ error: flag('notDay') })
   .refine((value) => value >= '2000' && value < '2200', flag('notDay'));
 
+const isNormal = (value: string): boolean => /\.\d{3}Z$/.test(value);
+
 /** Normalised, so that instants compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
+  .overwrite((value) =>
+    isNormal(value) || Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString(),
+  );
 
 /** PostgreSQL cannot store NUL, and nobody means to type it. */
 export const text = (limit: number): z.ZodString =>

@@ -68,8 +68,12 @@ const MIGRATIONS = [
   `
   DROP INDEX purchaseToBuy;
   CREATE INDEX purchaseByBought ON purchaseItem (boughtAt);
-  CREATE INDEX visitToCorrect ON visit (status)
-    WHERE status = 'done' AND (structuring <> 'ready' OR draft ->> 'unconfirmed');
+
+  DROP INDEX visitToReview;
+  CREATE INDEX visitToConfirm ON visit (status, scheduledFor) WHERE structuring IS NOT NULL
+    AND (status = 'scheduled' OR structuring <> 'ready' OR draft ->> 'unconfirmed');
+
+  DROP INDEX taskByFarm;
 
   -- An empty layer of edits keeps a visit among those that wait, as the older mark did.
   INSERT OR IGNORE INTO scratch

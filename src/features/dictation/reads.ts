@@ -84,9 +84,9 @@ export type WaitingVisit = {
   step: 'interrupted' | 'sorting' | 'review' | 'correcting';
 };
 
-/** Worded as in the index `visitToCorrect`, or SQLite would not use that. */
-const DICTATED_SINCE_CONFIRM = sql<boolean>`
-  status = 'done' and (structuring <> 'ready' or draft ->> 'unconfirmed')`;
+/** Worded as in the index `visitToConfirm`, or SQLite would not use that. */
+const HAS_UNCONFIRMED_WORDS = sql<boolean>`structuring is not null
+  and (status = 'scheduled' or structuring <> 'ready' or draft ->> 'unconfirmed')`;
 
 /** Visits with work that the owner has not seen: broken off first, then the newest. */
 export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
@@ -99,10 +99,9 @@ export async function readWaitingVisits(db: Database): Promise<WaitingVisit[]> {
     .select(['id', 'farmId', 'scheduledFor as day', 'status', 'structuring'])
     .where('deletedAt', 'is', null);
   const unconfirmed = await visits
-    .where('status', '=', 'scheduled')
-    .where('structuring', 'is not', null)
+    .where('status', 'in', ['scheduled', 'done'])
+    .where(HAS_UNCONFIRMED_WORDS)
     .union(visits.where('id', 'in', anyOf(edited)))
-    .union(visits.where(DICTATED_SINCE_CONFIRM))
     .orderBy('day', 'desc')
     .execute();
 
