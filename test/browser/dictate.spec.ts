@@ -105,6 +105,15 @@ test('a visit written up late can keep its day', async ({ world, open }) => {
   await expect(rowsIn(page, 'reminders')).toContainText([dayAfter(14)]);
 });
 
+test('the day chosen before any words is kept for typing', async ({ world, open }) => {
+  const { adviser, visit } = await plannedVisit(world, plusDays(today(), -1));
+  const page = await open(adviser, { path: `/dictate/${visit.id}`, prepare });
+  await tap(page, 'Yesterday', 'radio');
+  await tap(page, 'Type instead');
+  await expect(page.getByRole('heading', { name: 'Visit Review' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
+});
+
 test('a visit is dictated, reviewed and confirmed in Spanish', async ({ world, open }) => {
   const { adviser, visit } = await plannedVisit(world);
   const page = await open(adviser, { path: `/dictate/${visit.id}`, prepare, locale: 'es-CO' });

@@ -1,9 +1,9 @@
 import { addDictation } from '@/features/dictation/actions';
 import { answerTask } from '@/features/tasks/actions';
-import type { Person, World } from '@/test/support/world';
+import type { World } from '@/test/support/world';
 import { expect, fill, setSignal, shown, tap, test } from './support/fixtures';
 import { say, scriptRecogniser } from './support/recogniser';
-import { dayAfter, plannedVisit, rowsIn } from './support/visits';
+import { dayAfter, live, plannedVisit, rowsIn } from './support/visits';
 
 async function dictated(world: World, words: string) {
   const planned = await plannedVisit(world);
@@ -13,9 +13,6 @@ async function dictated(world: World, words: string) {
   });
   return { ...planned, path: `/review/${planned.visit.id}` };
 }
-
-const live = async (person: Person, table: 'task' | 'purchaseItem' | 'visit') =>
-  (await person.db()).selectFrom(table).selectAll().where('deletedAt', 'is', null).execute();
 
 test('a doubt opens its field, a wrong quantity blocks Confirm, and "0,75" is 0.75', async ({
   world,
@@ -40,6 +37,16 @@ test('a doubt opens its field, a wrong quantity blocks Confirm, and "0,75" is 0.
   await expect
     .poll(() => live(owner, 'purchaseItem'))
     .toMatchObject([{ product: 'lime', quantity: 0.75, unit: 'liter' }]);
+});
+
+test('a purchase said with no cue is marked, explained and moved', async ({ world, open }) => {
+  const { adviser, path } = await dictated(world, 'There is leaf rust. He needs 3 bags of urea.');
+  const page = await open(adviser, { path });
+  await tap(page, /Something to buy\?/);
+  await expect(page.getByText(/This sounded like a purchase/)).toBeVisible();
+  await tap(page, 'Move to Purchases');
+  await expect(rowsIn(page, 'purchases')).toContainText([/^Urea3 bags/]);
+  await expect(rowsIn(page, 'diagnosis')).toHaveCount(1);
 });
 
 test('three taps on Confirm make one set of tasks', async ({ world, open }) => {

@@ -1,12 +1,10 @@
+import { setBought } from '@/features/purchases/actions';
 import { answerTask } from '@/features/tasks/actions';
-import type { Person } from '@/test/support/world';
-import { expect, shown, tap, test } from './support/fixtures';
-import { rowsIn } from './support/visits';
+import { writeVisit } from '@/test/support/visits';
+import { expect, fill, shown, tap, test } from './support/fixtures';
+import { dayAfter, live, rowsIn } from './support/visits';
 
 const WORDS = 'diagnosis leaf rust, buy 3 bags urea, remind in 2 days prune, remind in 3 days weed';
-
-const live = async (person: Person, table: 'task' | 'purchaseItem' | 'visit') =>
-  (await person.db()).selectFrom(table).selectAll().where('deletedAt', 'is', null).execute();
 
 test('a visit confirmed at the wrong farm leaves it, and is confirmed at the right one', async ({
   world,
@@ -58,6 +56,7 @@ test('a deleted visit leaves only its answered task, which can be set again', as
   await expect
     .poll(async () => (await live(owner, 'task')).map(({ title, status }) => `${title} ${status}`))
     .toEqual(['prune could_not', 'prune open']);
+  await expect(page.getByText(/^Due again/)).toContainText(dayAfter(3));
 });
 
 test('the owner is told which plot a task and its visit are about', async ({ world, open }) => {
@@ -111,4 +110,37 @@ test('a second visit on one day, and a second farm of one name, are pointed out'
   await expect(page.getByText(/with this name: Hill Farm · Tom Hale/)).toBeVisible();
   await page.getByLabel('Farm name').fill('Hill');
   await expect(page.getByText(/with this name/)).toHaveCount(0);
+});
+
+test('a correction shows what the owner has bought', async ({ world, open }) => {
+  const { adviser, owner, farm } = await world.pair();
+  const visit = await adviser.act((action) =>
+    world.recordVisit(action, { farmId: farm.id, words: WORDS }),
+  );
+  const [urea] = await live(owner, 'purchaseItem');
+  await owner.act((action) => setBought(action, [urea.id], true));
+  const page = await open(adviser, { path: `/review/${visit.id}` });
+  await expect(rowsIn(page, 'purchases')).toContainText([/Urea.*Already bought/]);
+});
+
+test('a search that finds nothing goes on in another farm', async ({ world, open }) => {
+  const { adviser, owner, farm } = await world.pair();
+  const creek = await world.server.join(owner, adviser, 'Creek');
+  await adviser.act(async (action) => {
+    await writeVisit(action, farm, { diagnosis: 'Leaf rust' });
+    await writeVisit(action, creek, { diagnosis: 'A tick on each calf' });
+  });
+  const page = await open(owner, { path: `/farm/${farm.id}/visits` });
+  await page.getByRole('searchbox').fill('ticks');
+  await tap(page, 'Look in Creek');
+  await expect(shown(page, 'A tick on each calf')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('ticks');
+});
+
+test('a phone number shows the country that it is taken for', async ({ world, open }) => {
+  const page = await open(await world.person('adviser'), { path: '/profile' });
+  await fill(page, 'Phone', '312 456 7890');
+  await expect(page.getByText(/^Country code \+1\./)).toBeVisible();
+  await fill(page, 'Phone', '+57 312 456 7890');
+  await expect(page.getByText(/^Country code \+57\./)).toBeVisible();
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { sql } from 'kysely';
 import { Share } from 'react-native';
 import { api } from '@/auth/session';
+import { useSessionState } from '@/auth/store';
 import { speak } from '@/device/speaker';
 import { writeVisit } from '@/test/support/visits';
 import { fill, launchApp, phone, setSignal, tap, world } from './support/app';
@@ -93,6 +95,21 @@ test('an overdue task can be undone after a restart, and a half-typed reason is 
   await screen.findByDisplayValue('Broken saw, No time');
   await tap('Save');
   expect(await screen.findByText('Reason: Broken saw, No time')).toBeOnTheScreen();
+});
+
+test('a Done that cannot be saved is taken back', async () => {
+  const { adviser, owner, farm } = await world.pair();
+  await adviser.act((action) =>
+    action.create('task', { farmId: farm.id, title: 'Prune', dueDate: '2026-03-04' }),
+  );
+  await launchApp('/', owner);
+  await screen.findByText('Prune');
+  await sql`create trigger fullDisk before insert on pendingChange
+    begin select raise(abort, 'full'); end`.execute(useSessionState.getState().logbook.db);
+  await tap('Done: Prune');
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Done: Prune' })).toBeOnTheScreen();
 });
 
 test('a farm joined just as the signal goes is there, and so is Settings before it', async () => {

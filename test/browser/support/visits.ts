@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { plusDays, toDate, toDay } from '@/core/days';
 import type { Section } from '@/core/records/draft';
 import { planVisit } from '@/features/visits/actions';
-import type { World } from '@/test/support/world';
+import type { Person, World } from '@/test/support/world';
 
 export const today = () => toDay(new Date());
 
@@ -20,3 +20,7 @@ export async function plannedVisit(world: World, scheduledFor = today()) {
 /** The lines of one section of Visit Review. */
 export const rowsIn = (page: Page, section: Section) =>
   page.getByTestId(`row-${section}`).filter({ visible: true });
+
+/** The records that a person holds and that are not deleted. */
+export const live = async (person: Person, table: 'task' | 'purchaseItem' | 'visit') =>
+  (await person.db()).selectFrom(table).selectAll().where('deletedAt', 'is', null).execute();
