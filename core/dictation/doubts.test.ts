@@ -437,3 +437,21 @@ describe("the adviser's sign-off", () =>
     ['en', "buy 2 kg lime I'll be back soon", 'lime', "I'll be back soon ?noAmount"],
     ['es', 'recordar podar hoy antes de la próxima visita', 'podar antes de la próxima visita'],
   ]));
+
+describe('a pack that is itself the product', () =>
+  sortsInto([
+    ['en', 'Buy 6 pallets and one tarpaulin.', 'pallets', 'tarpaulin'],
+    ['en', 'buy 6 buckets, 2 shovels', 'buckets', 'shovels'],
+    ['en', 'buy 6 buckets and gloves', 'buckets', 'gloves ?noAmount'],
+    ['es', 'comprar 6 sacos y dos palas', 'sacos', 'palas'],
+    ['en', 'buy 6 bags, 50 kg of urea', '50 kg of urea'],
+  ]));
+
+describe('names and goodbyes around a task', () =>
+  sortsInto([
+    ['es', 'Recuérdale a la señora Quispe vacunar mañana.', 'vacunar'],
+    ['es', 'recordarle a Wilmer que llame mañana', 'llame'],
+    ['en', 'Remind the owner Roundup is due tomorrow', 'Roundup is due'],
+    ['en', "remind him to dip today\nthat's all thanks", 'dip'],
+    ['es', 'recordar podar mañana\neso es todo gracias', 'podar'],
+  ]));

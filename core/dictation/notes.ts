@@ -52,7 +52,7 @@ export function readDiagnosis(tokens: Token[]): SortedRow[] {
 /** Not "in addition to", nor an "also" that closes its sentence. */
 const also = sequence(['also', notFollowedBy('of', 'cueLink'), followedBy(token())]);
 const subjectAlso = sequence([oneOf('pronoun', person), oneOf(also, sequence(['modal', also]))]);
-const midClause = oneOf('pronoun', 'person', 'modal', 'linkingVerb');
+const midClause = oneOf('pronoun', 'person', 'formalPerson', 'modal', 'linkingVerb');
 
 const startsAnother = (tokens: Token[], at: number): boolean =>
   isAfterStop(tokens[at]) ||

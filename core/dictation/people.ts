@@ -6,14 +6,22 @@ import { is, isApart, type Token } from './tokens';
 const CAPITALISED = /^[A-ZÁÉÍÓÚÑ][a-záéíóúüñ]+$/;
 
 const capitalised = token(({ text, senses }) => !senses.length && CAPITALISED.test(text));
+const furtherName = maybe(close(oneOf('givenName', capitalised)));
 /** "Pedro", "juan carlos", "Mary Otieno". */
-const commonName = sequence(['givenName', maybe(close(oneOf('givenName', capitalised)))]);
+const commonName = sequence(['givenName', furtherName]);
 
-/** "The owner", "Mr Otieno". */
-export const person = oneOf('person', sequence(['honorific', oneOf(token(), commonName)]));
+/** "The owner", "la señora Quispe", "Mr Otieno". */
+export const person = oneOf(
+  'person',
+  sequence(['formalPerson', furtherName]),
+  sequence(['honorific', oneOf(token(), commonName)]),
+);
 
-/** "(Remind) Pedro (to)", "(recordarle) a Ana (que)". */
-export const namedPerson = sequence([maybe('toPerson'), commonName]);
+/** "(Remind) Pedro (to)", "(recordarle) a Wilmer (que)". */
+export const namedPerson = oneOf(
+  sequence([maybe('toPerson'), commonName]),
+  sequence(['toPerson', capitalised]),
+);
 
 /** "With (Pedro)", "the cow (Rosa)". */
 const beforeMention = oneOf('preposition', 'determiner', 'linkingVerb', 'beforeNamesake');

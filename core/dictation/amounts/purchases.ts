@@ -89,9 +89,16 @@ function wordsStartLine(line: Line, { piece, next, closing }: Outlook): boolean 
   );
 }
 
+/** In "6 buckets and a shovel" the pack is the product. In "6 bags, 50 kg of urea" it is not. */
+const endsAtPack = ({ counted, product }: Line, { joint, amount }: Piece): boolean =>
+  !!counted?.amount.unit?.isPack &&
+  !product.length &&
+  (joint === 'and' || (joint === 'comma' && !!amount && amount.unit?.isPack !== false));
+
 function startsLine(line: Line, outlook: Outlook): boolean {
   const { amount, joint, words } = outlook.piece;
   if (fallback(words, 0) || (line.choice && buy(words, words.length - 1))) return false;
+  if (endsAtPack(line, outlook.piece)) return true;
   if (!amount) return wordsStartLine(line, outlook);
   return (line.choice !== 'awaited' || joint === 'and') && amountStartsLine(line, outlook);
 }

@@ -32,8 +32,8 @@ export const en: Vocabulary = {
 
     hesitation: 'um[m|mm], uh[h|m], er[r|m], ah[h], eh[h], hm[m|mm], mmm',
     filler: `ok[ay], alright, all right, yeah, anyway, basically, lets see, let me (see|think), oh,
-      you know, (thats|that is) (all|it) [for today|for now], thanks, thank you, please, what else,
-      one (more|last) thing`,
+      you know, (thats|that is) (all|it|everything) [for today|for now] [thanks], thanks, thank you,
+      cheers, [good]bye, please, what else, one (more|last) thing, before i forget`,
     looseFiller: 'well, right, now, next, first, second, yes, like, good, look, after that',
     joiner: `and, then, also, so, but, plus, finally, lastly, therefore, additionally, in addition,
       and (so|now|next|after that)`,
@@ -50,6 +50,7 @@ export const en: Vocabulary = {
     person: `[the|our|my] [farm] (farmer|owner|grower|producer|client|manager|foreman|rancher),
       the (worker[s]|staff|team|crew|caretaker|herdsman|herder|shepherd|stockman|milker|operator),
       the (supervisor|irrigator|beekeeper|tenant|family|son|daughter|wife|husband)`,
+    formalPerson: 'the (gentleman|lady)',
     honorific: 'mr, mrs, ms, mister, don',
     givenName: GIVEN_NAMES,
     beforeNamesake:

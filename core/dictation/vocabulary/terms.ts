@@ -37,6 +37,7 @@ export type Role =
   | 'pronoun'
   | 'person' // the owner
   | 'honorific' // Mr (Otieno)
+  | 'formalPerson' // la señora, with or without (Quispe)
   | 'givenName'
   | 'beforeNamesake' // San (Pedro) is no person
   | 'toPerson' // (recordar) a (Pedro)
