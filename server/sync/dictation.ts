@@ -1,6 +1,6 @@
 import { toInstant, type Instant } from '@/core/days';
 import { extendDraft } from '@/core/dictation/draft';
-import { draft as draftSchema } from '@/core/records/draft';
+import { draft as draftSchema, type Draft } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import { later, merge, overwrite, stampOf } from '@/core/sync/merge';
 import type { Basis, Copy, Fields } from '@/core/sync/protocol';
@@ -8,6 +8,14 @@ import { keepBoth, startedFrom } from '@/core/sync/transcripts';
 import { validFields } from '@/core/sync/validate';
 
 const sortedLength = ({ draft }: Fields): number => (draft as Visit['draft'])?.sortedLength ?? 0;
+
+/** A phone that sorts more words may not have heard of the Confirm, whose rows must stand. */
+function overConfirmed({ status, draft: stored }: Visit, sent: Draft | null): Draft | null {
+  if (status !== 'done' || !stored || !sent?.unconfirmed) return sent;
+  if (sent.sortedLength <= stored.sortedLength) return stored;
+  const added = sent.rows.filter(({ source }) => source && source.start >= stored.sortedLength);
+  return { ...sent, rows: [...stored.rows, ...added] };
+}
 
 /** Like `merge`, but when two phones dictate one visit, no words are lost or left unsorted. */
 export function mergeVisit(visit: Copy, fields: Fields, stamp: Instant, basis?: Basis): Copy {
@@ -23,7 +31,8 @@ export function mergeVisit(visit: Copy, fields: Fields, stamp: Instant, basis?: 
     sent === undefined
       ? startedFrom(stored.slice(0, basis.kept), basis)
       : transcript.startsWith(sent);
-  let merged = merge(visit, fits && draft !== undefined ? { ...others, draft } : others, stamp);
+  const sorted = fits && draft !== undefined && { draft: overConfirmed(visit as Visit, draft) };
+  let merged = merge(visit, { ...others, ...sorted }, stamp);
 
   if (transcript !== stored) {
     // Strictly later, so that this version also wins when phones send back theirs after a restore.

@@ -1,6 +1,7 @@
 import { addDictation, sortNow } from '@/features/dictation/actions';
 import { readWaitingVisits } from '@/features/dictation/reads';
 import { readShoppingList } from '@/features/purchases/reads';
+import { confirmVisit } from '@/features/review/actions';
 import { moveVisit, rescheduleVisit } from '@/features/visits/actions';
 import { addFarm } from '@/test/support/adviser';
 import { OFFLINE, syncAll } from '@/test/support/phone';
@@ -85,6 +86,26 @@ test.each([
   await confirm(adviser, id);
   await syncAll(...phones);
   expect(await waiting()).toEqual([[], []]);
+});
+
+test('a phone that missed the Confirm adds its rows, and brings back none that were removed', async () => {
+  const { server, adviser, newPhone, farmId } = await openFarm();
+  const id = await dictate(adviser, farmId);
+  await adviser.sync();
+  const other = await newPhone('adviser');
+  const { draft } = await adviser.get('visit', id);
+  await adviser.act((action) => confirmVisit(action, id, { ...draft, rows: [draft.rows[0]] }));
+  server.clock.advance(MINUTE);
+  for (const words of ['buy 5 kg lime', 'buy 3 bags urea']) {
+    await other.act((action) => addDictation(action, id, words, 'en'));
+  }
+  await syncAll(adviser, other);
+
+  expect((await other.get('visit', id)).draft.rows).toMatchObject([
+    { text: 'leaf rust' },
+    { product: 'lime' },
+    { product: 'urea' },
+  ]);
 });
 
 test('words added while the server was sorting the first ones are sorted too', async () => {
