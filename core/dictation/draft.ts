@@ -1,8 +1,6 @@
-import type { Day } from '@/core/days';
 import { deriveId } from '@/core/ids';
-import { LANGUAGES } from '@/core/languages';
 import { LIMITS } from '@/core/limits';
-import { rowsOf, type Draft, type Section } from '@/core/records/draft';
+import type { Draft, Section } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
 import { defaultDueDate } from './dates/reminders';
 import { afterLeadIn } from './dates/titles';
@@ -38,28 +36,6 @@ export function extendDraft(draft: Draft | null, visit: DictatedVisit): Draft {
     return { ...row, source, id: rowId(visit, source) };
   });
   return { rows: [...rows, ...added], sortedLength: visit.transcript.length, unconfirmed: true };
-}
-
-/** Counts the draft's reminders from another day. A date that the adviser chose stays. */
-export function countedFrom(day: Day, draft: Draft, visit: DictatedVisit): Draft {
-  const { transcript, scheduledFor } = visit;
-  const newDates = new Map<string, Day>();
-  // Takes can differ in language. The visit's own comes last, and so prevails.
-  for (const language of [...LANGUAGES, visit.language]) {
-    const rowsOn = (visitDate: Day) =>
-      rowsOf(sortRows({ transcript, visitDate, language }, LIMITS.rowsPerVisit), 'reminders');
-    const moved = rowsOn(day);
-    rowsOn(scheduledFor).forEach(({ source, dueDate }, index) => {
-      const twin = moved[index];
-      if (twin?.source.start === source.start) newDates.set(source.start + dueDate, twin.dueDate);
-    });
-  }
-  const rows = draft.rows.map((row) =>
-    row.section === 'reminders' && row.source
-      ? { ...row, dueDate: newDates.get(row.source.start + row.dueDate) ?? row.dueDate }
-      : row,
-  );
-  return { ...draft, rows };
 }
 
 /** The row for words in which the section's reader finds nothing, such as a lone "okay". */

@@ -92,6 +92,14 @@ test('takes stay apart with no signal and through a rescheduling, in either lang
   ]);
 });
 
+test('a reminder with no date counts anew, whatever the next take begins with', async () => {
+  const { act, id, dictate } = await planned();
+  await dictate('remind him to spray');
+  await dictate('tomorrow the vet comes');
+  const { draft } = await act((action) => rescheduleVisit(action, id, '2027-03-25'));
+  expect(draft!.rows[0]).toMatchObject({ title: 'spray', dueDate: '2027-04-01' });
+});
+
 test('a cancelled visit keeps its words, and waits again once it is put back', async () => {
   const { act, db, id, breakOff } = await planned();
   await breakOff(WORDS);

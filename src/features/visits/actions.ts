@@ -1,5 +1,5 @@
 import type { Day } from '@/core/days';
-import { countedFrom } from '@/core/dictation/draft';
+import { countedFrom } from '@/core/dictation/recount';
 import { deriveId } from '@/core/ids';
 import type { Draft } from '@/core/records/draft';
 import type { Visit } from '@/core/records/entities';
