@@ -64,7 +64,7 @@ test('an edit after an undone answer reaches the next instance, and spares its o
   expect(await open()).toMatchObject([{ id }, next]);
 
   await act((action) => editTask(action, nextInstanceId(id), { dueDate: '2027-02-09' }));
-  await act((action) => editTask(action, id, { title: 'Dust' }));
+  await act((action) => editTask(action, id, { title: 'Dust', recurrence: 'none' }));
   expect(await open()).toMatchObject([{ id }, { title: 'Dust', dueDate: '2027-02-09' }]);
 });
 

@@ -32,8 +32,9 @@ export async function editTask(
 /** After an undone answer, an open task has a next instance already, made from its old plan. */
 async function passOnEdit(action: Action, before: Task): Promise<void> {
   const next = await action.find('task', nextInstanceId(before.id));
-  const planned: Fields | null = nextInstance(await action.get('task', before.id));
-  if (next?.status !== 'open' || !planned) return;
+  if (next?.status !== 'open') return;
+  const after = await action.get('task', before.id);
+  const planned: Fields = nextInstance(after) ?? pick(after, ['title', 'placeId']);
   const earlier: Fields = nextInstance(before) ?? next;
   const edited = Object.keys(planned).filter((field) => planned[field] !== earlier[field]);
   await action.update('task', next.id, pick(planned, edited));
