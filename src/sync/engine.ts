@@ -135,6 +135,6 @@ export async function createSyncEngine(options: Options): Promise<SyncEngine> {
     discard: (actionId) => discardAction(logbook, actionId),
     queuePhoto: (photo) => photos.queuePhoto(logbook, photo).finally(syncSoon),
     retryPhoto: (id) => photos.retryPhoto(logbook, id).finally(syncSoon),
-    discardPhoto: (id) => photos.discardPhoto(logbook, id),
+    discardPhoto: (id) => photos.discardPhoto(logbook, id).finally(syncSoon),
   };
 }

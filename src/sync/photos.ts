@@ -5,7 +5,7 @@ import { SCHEMAS, type NewRecord } from '@/core/records/entities';
 import { parseOrRefuse } from '@/core/sync/validate';
 import { readKey, writeKey } from '@/db/keyed';
 import type { Logbook } from '@/db/logbook';
-import { anyOf, type Writer } from '@/db/rows';
+import { anyOf, readCopies, type Writer } from '@/db/rows';
 import type { Database, PhotoUpload } from '@/db/schema';
 import type { Round } from './round';
 
@@ -78,13 +78,13 @@ const readDiscarded = async (db: Database): Promise<string[]> =>
 
 /** Deletes the discarded photos that reached the server all the same. */
 export async function removeDiscarded(logbook: Logbook): Promise<void> {
-  const arrived = await logbook.db
-    .selectFrom('photo')
-    .select('id')
-    .where('id', 'in', anyOf(await readDiscarded(logbook.db)))
-    .where('deletedAt', 'is', null)
-    .execute();
-  for (const { id } of arrived) await logbook.act((action) => action.remove('photo', id));
+  for (const { id } of await readCopies(logbook.db, 'photo', await readDiscarded(logbook.db))) {
+    await logbook.act((action) => action.remove('photo', id));
+    await logbook.write(async (writer) => {
+      const others = (await readDiscarded(writer.db)).filter((other) => other !== id);
+      await writeKey(writer, 'meta', DISCARDED, others);
+    });
+  }
 }
 
 /** An upload leaves the queue in the transaction that brings its record, so it is always shown. */

@@ -49,7 +49,7 @@ async function exchange(round: Round, { onPage }: Hooks): Promise<boolean> {
     throw error;
   }
   const hasNews = await pull(round, onPage);
-  if (hasNews) await removeDiscarded(round.logbook);
+  await removeDiscarded(round.logbook);
   return hasNews;
 }
 
