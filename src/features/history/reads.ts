@@ -30,7 +30,7 @@ const ofVisit = sql`from purchaseItem where visitId = visit.id and deletedAt is 
 const SEPARATOR = '\u001f';
 
 /** Near enough for a search, which also takes the start of a word: "ticks" finds "tick". */
-const singular = (word: string): string => word.replace(/^([a-z]{4,}?)e?s$/, '$1');
+const singular = (word: string): string => word.replace(/^([a-z]{3,}?)e?s$/, '$1');
 
 /** Newest first. Each word of the search must be in the visit, its products or its tasks. */
 export async function readHistory(

@@ -8,7 +8,7 @@ import { readPlace } from '@/features/places/reads';
 import { textsOf } from './rows';
 
 /** A visit's rows as they stand before any edit in Review. */
-export type Standing = {
+type Standing = {
   rows: DraftRow[];
   /** Tasks that have an answer, and so cannot be changed here. */
   answers: Record<string, Task['status']>;
