@@ -10,3 +10,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A tab that is not in front only lies underneath, where the keyboard could still reach it. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -16,6 +16,21 @@ test("the first screen holds Call, Message and the first task's buttons, and a d
   await expect(page.getByRole('button', { name: 'Undo' })).toBeInViewport({ ratio: 1 });
 });
 
+test('the keyboard reaches nothing in the tabs underneath', async ({ world, open }) => {
+  const { adviser, owner, farm } = await world.pair();
+  await adviser.act((action) => writeVisit(action, farm, { buy: [[1, 'bag', 'urea']] }));
+  const page = await open(owner, { path: '/to-buy' });
+  await expect(shown(page, 'Urea')).toBeVisible();
+  await tap(page, 'This Month', 'tab');
+  const reached = [];
+  for (let count = 0; count < 12; count++) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Call Ana Ruiz');
+  expect(reached).not.toContain('Bought: Urea');
+});
+
 test('a browser with no dialer is given the link, and then shows the number to copy', async ({
   world,
   open,
